@@ -1,0 +1,92 @@
+import type { ExpoConfig } from 'expo/config';
+
+import { version } from './package.json';
+
+const APP_ID = 'se.varsko.app';
+const BRAND_COLOR = '#1B4F8A';
+
+const LOCATION_PURPOSE = {
+  en: 'Varsko uses your location to show warnings and shelters near you. It never leaves your phone.',
+  sv: 'Varsko använder din plats för att visa varningar och skyddsrum nära dig. Den lämnar aldrig telefonen.',
+};
+
+const androidMapKey = process.env.GOOGLE_MAPS_ANDROID_KEY?.trim() || undefined;
+const iosMapKey = process.env.GOOGLE_MAPS_IOS_KEY?.trim() || undefined;
+
+/** `assetDirectory` is relative to the Expo project root, which differs for the dev entry. */
+export function createAppConfig(assetDirectory: string): ExpoConfig {
+  const getImagePath = (name: string) => `${assetDirectory}/images/${name}.png`;
+  const fonts = ['Regular', 'Medium', 'Bold'].map(
+    (weight) => `${assetDirectory}/fonts/GoogleSans-${weight}.ttf`,
+  );
+
+  return {
+    name: 'Varsko',
+    slug: 'varsko',
+    scheme: 'varsko',
+    version,
+    platforms: ['ios', 'android'],
+    userInterfaceStyle: 'automatic',
+    icon: getImagePath('icon'),
+    locales: {
+      en: { ios: { NSLocationWhenInUseUsageDescription: LOCATION_PURPOSE.en } },
+      sv: { ios: { NSLocationWhenInUseUsageDescription: LOCATION_PURPOSE.sv } },
+    },
+    ios: {
+      bundleIdentifier: APP_ID,
+      config: { usesNonExemptEncryption: false },
+      entitlements: { 'com.apple.developer.usernotifications.time-sensitive': true },
+    },
+    android: {
+      package: APP_ID,
+      allowBackup: false,
+      adaptiveIcon: {
+        foregroundImage: getImagePath('adaptive-icon'),
+        monochromeImage: getImagePath('adaptive-icon'),
+        backgroundColor: BRAND_COLOR,
+      },
+      blockedPermissions: [
+        'READ_EXTERNAL_STORAGE',
+        'WRITE_EXTERNAL_STORAGE',
+        'SYSTEM_ALERT_WINDOW',
+      ].map((name) => `android.permission.${name}`),
+    },
+    plugins: [
+      ['expo-font', { fonts }],
+      ['expo-localization', { supportedLocales: ['en', 'sv'] }],
+      [
+        'expo-location',
+        {
+          locationWhenInUsePermission: LOCATION_PURPOSE.en,
+          locationAlwaysPermission: false,
+          locationAlwaysAndWhenInUsePermission: false,
+          motionUsagePermission: false,
+        },
+      ],
+      ['expo-notifications', { icon: getImagePath('notification-icon'), color: BRAND_COLOR }],
+      [
+        'expo-splash-screen',
+        {
+          image: getImagePath('splash-icon'),
+          imageWidth: 144,
+          backgroundColor: '#F5F8FC',
+          dark: { backgroundColor: '#0D1B2A' },
+        },
+      ],
+      'expo-background-task',
+      [
+        'react-native-maps',
+        {
+          androidGoogleMapsApiKey: androidMapKey,
+          iosGoogleMapsApiKey: iosMapKey,
+        },
+      ],
+    ],
+    extra: {
+      trafficApiKey: process.env.TRAFIKVERKET_API_KEY ?? '',
+      hasMapKey: { android: Boolean(androidMapKey), ios: Boolean(iosMapKey) },
+    },
+  };
+}
+
+export default createAppConfig('./assets');
