@@ -1,0 +1,24 @@
+import { type Event, type Hazard, WEATHER_LEVELS, type WeatherLevel } from '../events/event';
+
+export const WEATHER_THRESHOLDS = ['orange', 'red', 'off'] as const;
+
+export interface AlertPreferences {
+  notifyVma: boolean;
+  notifyWeatherMinLevel: (typeof WEATHER_THRESHOLDS)[number];
+  notifyHazards: readonly Hazard[];
+}
+
+export function getSubscribedLevels({ notifyWeatherMinLevel }: AlertPreferences): WeatherLevel[] {
+  if (notifyWeatherMinLevel === 'off') return [];
+  return WEATHER_LEVELS.slice(WEATHER_LEVELS.indexOf(notifyWeatherMinLevel));
+}
+
+export function isSubscribedTo(event: Event, preferences: AlertPreferences): boolean {
+  if (event.kind === 'vma') return preferences.notifyVma;
+  const { weather } = event;
+  if (!weather?.level) return false;
+  return (
+    getSubscribedLevels(preferences).includes(weather.level) &&
+    weather.hazards.some((hazard) => preferences.notifyHazards.includes(hazard))
+  );
+}

@@ -1,0 +1,11 @@
+import type { Position } from './geometry';
+import townTable from './townTable.json';
+
+export interface Town extends Position {
+  name: string;
+  /** The municipality's code. */
+  code: string;
+}
+
+// Separate from the municipality table, which is needed for the first screen; this one is not.
+export const TOWNS: readonly Town[] = townTable.towns;
