@@ -1,0 +1,53 @@
+export const common = {
+  back: 'Back',
+  cancel: 'Cancel',
+  close: 'Close',
+  done: 'Done',
+  save: 'Save',
+  undo: 'Undo',
+  tryAgain: 'Try again',
+  viewAll: 'View all',
+  viewAllOf: 'View all: {{section}}',
+  clearSearch: 'Clear search',
+  openSystemSettings: 'Open system settings',
+  openInBrowser: 'Open in browser',
+  pageFailed: 'The page could not be loaded. Check your connection.',
+  actionFailed: 'That did not work. Try again.',
+  tooLong: 'Use at most {{limit}} characters.',
+  callNumber: 'Call {{number}}',
+  discard: {
+    title: 'Discard your changes?',
+    message: 'What you typed has not been saved.',
+    confirm: 'Discard',
+    cancel: 'Keep editing',
+  },
+  tabs: {
+    Home: 'Home',
+    Feed: 'Feed',
+    Map: 'Map',
+    Shelters: 'Shelters',
+    Prepare: 'Prepare',
+    Settings: 'Settings',
+  },
+  tabWithUnread_one: '{{tab}}, {{count}} unread',
+  tabWithUnread_other: '{{tab}}, {{count}} unread',
+  time: {
+    justNow: 'just now',
+    minutesAgo: '{{minutes}} min ago',
+    hoursAgo: '{{hours}} h ago',
+  },
+  recovery: {
+    title: 'This screen could not be shown',
+    message: 'Warnings may be in force that you cannot see here. Listen to Sveriges Radio P4.',
+  },
+  emergencyNumber: 'Only when life, property or the environment is in acute danger.',
+  informationNumber: 'Questions about a major accident or crisis. English is spoken.',
+  storage: {
+    writeFailed: 'Your changes could not be saved. Free up space on the phone and try again.',
+    readFailed:
+      'Your saved data could not be read, so changes are not being saved. Restart the app.',
+    newerVersion:
+      'Your data comes from a newer version of Varsko, so changes are not being saved. Update the app.',
+    damaged: 'Your saved data was damaged and could not be opened. Check your settings.',
+  },
+};

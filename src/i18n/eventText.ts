@@ -1,0 +1,72 @@
+import type { Event } from '@/domain/events/event';
+import { getEventText, type LocalizedEventText } from '@/domain/events/translations';
+import {
+  compactAreaCodes,
+  COUNTRY_CODE,
+  findCounty,
+  getMunicipalityName,
+} from '@/domain/places/municipalities';
+
+import { formatUpcomingTime } from './timeFormat';
+import type { Translator } from './translator';
+
+const MAX_AREA_NAMES_IN_LABEL = 3;
+
+/** "VMA", "VMA (test)", "Weather warning – orange" */
+export function getEventLabel(event: Event, { t }: Translator): string {
+  const level = event.weather?.level;
+  const kind = level ? t(`events.weatherLevels.${level}`) : t(`events.kinds.${event.kind}`);
+  return event.isTest ? t('events.testLabel', { kind }) : kind;
+}
+
+export function getEndedLabel(event: Event, { t }: Translator): string {
+  const isWarning = event.kind === 'vma' || event.kind === 'weatherWarning';
+  return t(isWarning ? 'events.marks.noLongerInForce' : 'events.marks.ended');
+}
+
+export function describeAreas(
+  municipalityCodes: readonly string[],
+  { t }: Translator,
+  maxNameCount = Infinity,
+): string {
+  const codes = compactAreaCodes(municipalityCodes);
+  if (codes.length === 0) return t('events.area.unknown');
+  if (codes[0] === COUNTRY_CODE) return t('events.area.nationwide');
+  const names = codes
+    .slice(0, maxNameCount)
+    .map((code) => findCounty(code)?.name ?? getMunicipalityName(code))
+    .join(', ');
+  const remainder = codes.length - maxNameCount;
+  return remainder > 0 ? t('events.area.andMore', { names, remainder }) : names;
+}
+
+/** The source's text, with the app's own words only where the source gave none. */
+export function getDisplayText(event: Event, translator: Translator): LocalizedEventText {
+  const { t } = translator;
+  const { headline, body, areaLabel, language } = getEventText(event, translator.language);
+  const isVma = event.kind === 'vma';
+  const hasText = headline !== '' || body !== '';
+  return {
+    headline:
+      headline || (isVma ? t('events.unreadableVma.headline') : getEventLabel(event, translator)),
+    body: body || (isVma ? t('events.unreadableVma.body') : ''),
+    areaLabel: areaLabel || describeAreas(event.areas, translator, MAX_AREA_NAMES_IN_LABEL),
+    language: hasText ? language : translator.language,
+  };
+}
+
+/** When the event applies, or null for kinds that have no period. */
+export function describePeriod(event: Event, now: number, translator: Translator): string | null {
+  const { t, language } = translator;
+  if (event.source !== 'weather' && event.source !== 'traffic') return null;
+
+  const { startsAt, expiresAt } = event;
+  const end = expiresAt && formatUpcomingTime(expiresAt, now, language);
+  if (!startsAt || Date.parse(startsAt) <= now) {
+    return end ? t('events.period.until', { end }) : t('events.period.untilFurtherNotice');
+  }
+  const start = formatUpcomingTime(startsAt, now, language);
+  return end
+    ? t('events.period.fromUntil', { start, end })
+    : t('events.period.fromUntilFurtherNotice', { start });
+}

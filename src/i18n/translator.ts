@@ -1,0 +1,40 @@
+import { createInstance, type i18n, type TFunction } from 'i18next';
+
+import type { Language } from '@/domain/text/language';
+
+import { ENGLISH_TEXTS } from './en';
+import { SWEDISH_TEXTS } from './sv';
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    resources: { translation: typeof ENGLISH_TEXTS };
+  }
+}
+
+export interface Translator {
+  t: TFunction;
+  language: Language;
+}
+
+const instances: Partial<Record<Language, i18n>> = {};
+
+function createI18n(language: Language): i18n {
+  const instance = createInstance();
+  void instance.init({
+    lng: language,
+    resources: { [language]: { translation: language === 'sv' ? SWEDISH_TEXTS : ENGLISH_TEXTS } },
+    initAsync: false,
+    // Translations are shown as plain text. The print-out escapes its own HTML.
+    interpolation: { escapeValue: false },
+  });
+  return instance;
+}
+
+/** One instance per language, so that only the language in use is loaded. */
+export function getI18n(language: Language): i18n {
+  return (instances[language] ??= createI18n(language));
+}
+
+export function getTranslator(language: Language): Translator {
+  return { t: getI18n(language).t, language };
+}
