@@ -1,0 +1,25 @@
+import { combineSlices, createAction, type Reducer } from '@reduxjs/toolkit';
+
+import { placesSchema, placesSlice } from './slices/placesSlice';
+import { readMarksSchema, readMarksSlice } from './slices/readMarksSlice';
+import { settingsSchema, settingsSlice } from './slices/settingsSlice';
+import { createStoredObject } from './storedSchemas';
+
+const combinedReducer = combineSlices(settingsSlice, placesSlice, readMarksSlice);
+
+export type RootState = ReturnType<typeof combinedReducer>;
+
+const rootSchema = createStoredObject({
+  settings: settingsSchema,
+  places: placesSchema,
+  readMarks: readMarksSchema,
+});
+
+export function parseRootState(stored: unknown): RootState {
+  return rootSchema.parse(stored);
+}
+
+export const resetUserData = createAction('resetUserData');
+
+export const rootReducer: Reducer<RootState> = (state, action) =>
+  combinedReducer(resetUserData.match(action) ? undefined : state, action);

@@ -1,0 +1,26 @@
+export interface Observable<T> {
+  get(): T;
+  subscribe(listener: () => void): () => void;
+}
+
+export interface MutableObservable<T> extends Observable<T> {
+  set(value: T): void;
+}
+
+/** Holds state outside React, so that the background task can use it with no screen mounted. */
+export function createObservable<T>(initialValue: T): MutableObservable<T> {
+  let value = initialValue;
+  const listeners = new Set<() => void>();
+  return {
+    get: () => value,
+    set(nextValue) {
+      if (nextValue === value) return;
+      value = nextValue;
+      for (const listener of [...listeners]) listener();
+    },
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+  };
+}

@@ -1,0 +1,22 @@
+const TIME_SLICE_MS = 8;
+
+export function yieldToEventLoop(): Promise<void> {
+  return new Promise((resolve) => setTimeout(resolve, 0));
+}
+
+/** `Array.map` that yields regularly, so a large reply cannot delay a VMA or a tap. */
+export async function mapInTimeSlices<T, R>(
+  items: readonly T[],
+  transform: (item: T) => R,
+): Promise<R[]> {
+  const results: R[] = [];
+  let sliceStart = performance.now();
+  for (const item of items) {
+    if (performance.now() - sliceStart > TIME_SLICE_MS) {
+      await yieldToEventLoop();
+      sliceStart = performance.now();
+    }
+    results.push(transform(item));
+  }
+  return results;
+}
