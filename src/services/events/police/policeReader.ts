@@ -1,0 +1,57 @@
+import { z } from 'zod/v3';
+
+import type { IncomingEvent } from '@/domain/events/event';
+import { createIncomingEvent } from '@/domain/events/incomingEvent';
+import { PUBLISHERS } from '@/domain/events/publishers';
+import { expandAreaCodes, findMunicipality } from '@/domain/places/municipalities';
+import { resolvePlaceName } from '@/domain/places/placeNames';
+import { idField, lineField, textField, timeField } from '@/domain/schemas/fieldSchemas';
+import { parseWebUrl } from '@/domain/text/webUrl';
+import { DAY_MS } from '@/domain/time/durations';
+import { toTimestamp } from '@/domain/time/timestamps';
+
+import { toPlainText } from '../plainText';
+
+const MAX_EVENT_AGE_MS = DAY_MS;
+/** Qualifiers such as "försök" and "misstänkt" follow a comma. */
+const SERIOUS_TYPE_PATTERN = /^(?:explosion|detonation|skottlossning|bombhot|mord\/dråp)(?:$| ?,)/i;
+
+// `location.gps` is ignored: it is the county's centre for every event.
+const policeItemSchema = z.object({
+  id: idField,
+  datetime: timeField.pipe(z.string()),
+  name: lineField,
+  summary: textField,
+  url: textField,
+  type: lineField,
+  location: z.object({ name: lineField }).catch({ name: '' }),
+});
+
+/** The title ends with the municipality, or with the county when the police name none. */
+function readAreaCodes(title: string, locationName: string): readonly string[] {
+  const titleCodes = resolvePlaceName(title.slice(title.lastIndexOf(',') + 1), 'municipality');
+  return titleCodes.length === 1 ? titleCodes : resolvePlaceName(locationName, 'municipality');
+}
+
+export function readPoliceItem(rawItem: unknown): IncomingEvent {
+  const item = policeItemSchema.parse(rawItem);
+  const areaCodes = readAreaCodes(item.name, item.location.name);
+  const seat = areaCodes.length === 1 ? findMunicipality(areaCodes[0] ?? '') : undefined;
+  const isSerious = SERIOUS_TYPE_PATTERN.test(item.type);
+
+  return createIncomingEvent({
+    id: `police-${item.id}`,
+    source: 'police',
+    kind: 'policeEvent',
+    severity: isSerious ? 'severe' : 'info',
+    isRoutine: !isSerious,
+    headline: toPlainText(item.name || item.type),
+    body: toPlainText(item.summary),
+    issuedAt: item.datetime,
+    expiresAt: toTimestamp(Date.parse(item.datetime) + MAX_EVENT_AGE_MS),
+    areas: expandAreaCodes(areaCodes),
+    shapes: seat ? [{ type: 'Point', coordinates: [seat.lon, seat.lat] }] : [],
+    isApproximate: seat !== undefined,
+    url: parseWebUrl(item.url, PUBLISHERS.police.homepageUrl),
+  });
+}

@@ -1,0 +1,88 @@
+import { z } from 'zod/v3';
+
+import type { IncomingEvent, Severity } from '@/domain/events/event';
+import { createIncomingEvent } from '@/domain/events/incomingEvent';
+import type { Shape } from '@/domain/places/geometry';
+import type { MunicipalityLocator } from '@/domain/places/locator';
+import {
+  createListField,
+  flagField,
+  idField,
+  lineField,
+  timeField,
+} from '@/domain/schemas/fieldSchemas';
+
+import { countyCodesField, findTrafficAreas, TRAFFIC_PAGE_URL } from './trafficAreas';
+
+const NORMAL_CONDITION_CODE = '1';
+/** Code 4, ice- and snow-covered, is an ordinary winter road and not the worst level. */
+const SEVERITY_BY_CONDITION_CODE = new Map<string, Severity>([
+  ['2', 'moderate'],
+  ['3', 'severe'],
+]);
+
+const wordListField = createListField(lineField).transform((words) =>
+  words.filter(Boolean).join(', '),
+);
+
+const roadConditionSchema = z.object({
+  Id: idField,
+  Deleted: flagField,
+  ConditionCode: idField.optional(),
+  ConditionText: lineField,
+  ConditionInfo: wordListField,
+  Warning: wordListField,
+  Cause: wordListField,
+  Measure: wordListField,
+  LocationText: lineField,
+  CountyNo: countyCodesField,
+  StartTime: timeField,
+  EndTime: timeField,
+  ModifiedTime: timeField,
+});
+
+export const ROAD_CONDITION_FIELDS = Object.keys(roadConditionSchema.shape);
+
+export function toRoadEventId(roadId: string): string {
+  return `roadCondition-${roadId}`;
+}
+
+export function readRoadCondition(
+  rawItem: unknown,
+  shapesByEventId: ReadonlyMap<string, readonly Shape[]>,
+  locator: MunicipalityLocator,
+): IncomingEvent | null {
+  const road = roadConditionSchema.parse(rawItem);
+  if (road.Deleted) return null;
+  if (!road.ConditionCode) throw new Error(`Road condition Id=${road.Id} has no ConditionCode`);
+
+  const id = toRoadEventId(road.Id);
+  const shapes = shapesByEventId.get(id) ?? [];
+  const severity = SEVERITY_BY_CONDITION_CODE.get(road.ConditionCode) ?? 'info';
+  // The labels are Swedish because the values are, and the text is marked as Swedish as a whole.
+  const details = {
+    Väglag: road.ConditionInfo,
+    Varning: road.Warning,
+    Orsak: road.Cause,
+    Åtgärd: road.Measure,
+  };
+
+  return createIncomingEvent({
+    id,
+    source: 'roadCondition',
+    kind: 'roadCondition',
+    severity,
+    isRoutine: severity !== 'severe',
+    isMapOnly: road.ConditionCode === NORMAL_CONDITION_CODE,
+    headline: [road.ConditionText, road.LocationText].filter(Boolean).join(': '),
+    body: Object.entries(details)
+      .flatMap(([label, words]) => (words ? `${label}: ${words}` : []))
+      .join('\n'),
+    issuedAt: road.StartTime,
+    updatedAt: road.ModifiedTime,
+    expiresAt: road.EndTime,
+    areas: findTrafficAreas(shapes, road.CountyNo, locator),
+    shapes,
+    url: TRAFFIC_PAGE_URL,
+  });
+}

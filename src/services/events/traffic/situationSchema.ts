@@ -1,0 +1,46 @@
+import { z } from 'zod/v3';
+
+import { flagField, idField, lineField, textField, timeField } from '@/domain/schemas/fieldSchemas';
+
+import { countyCodesField } from './trafficAreas';
+
+const wktField = z.object({ WGS84: textField }).optional().catch(undefined);
+
+const deviationSchema = z.object({
+  MessageType: lineField,
+  MessageTypeValue: lineField,
+  MessageCode: lineField,
+  MessageCodeValue: lineField,
+  IconId: lineField,
+  Header: lineField,
+  Message: textField,
+  LocationDescriptor: lineField,
+  TemporaryLimit: lineField,
+  RoadNumber: lineField,
+  RoadName: lineField,
+  CountyNo: countyCodesField,
+  StartTime: timeField,
+  EndTime: timeField,
+  ValidUntilFurtherNotice: flagField,
+  CreationTime: timeField,
+  VersionTime: timeField,
+  Suspended: flagField,
+  Geometry: z.object({ Point: wktField, Line: wktField }).optional().catch(undefined),
+});
+
+export const situationSchema = z.object({
+  Id: idField,
+  Deleted: flagField,
+  Deviation: z.array(deviationSchema).optional(),
+});
+
+export type Deviation = z.output<typeof deviationSchema>;
+
+/** Derived from the schema, so that the request asks for exactly what the reader uses. */
+export const SITUATION_FIELDS = [
+  'Id',
+  'Deleted',
+  ...Object.keys(deviationSchema.shape)
+    .flatMap((name) => (name === 'Geometry' ? [`${name}.Point.WGS84`, `${name}.Line.WGS84`] : name))
+    .map((name) => `Deviation.${name}`),
+];
