@@ -1,0 +1,36 @@
+import { type Announcement, isQuietAnnouncement } from '@/domain/alerts/announcements';
+import { getAffectedPlaceNames } from '@/domain/events/matching';
+import { getPublisher } from '@/domain/events/publishers';
+import type { UserArea } from '@/domain/places/userArea';
+import { getDisplayText, getEventLabel } from '@/i18n/eventText';
+import type { Translator } from '@/i18n/translator';
+
+import type { AppNotification } from './alertServices';
+
+/** Holds a whole VMA several times over, and stays under the systems' payload limits. */
+const MAX_BODY_LENGTH = 2000;
+
+export function buildEventNotification(
+  announcement: Announcement,
+  area: UserArea,
+  translator: Translator,
+): AppNotification {
+  const { event, type } = announcement;
+  const { t } = translator;
+  const { headline, body, areaLabel } = getDisplayText(event, translator);
+  const places = getAffectedPlaceNames(event, area).join(', ') || areaLabel;
+  const title = t(`alerts.titles.${type}`, { label: getEventLabel(event, translator), places });
+  const text = `${headline}\n${body}`;
+  const excerpt = text.length > MAX_BODY_LENGTH ? `${text.slice(0, MAX_BODY_LENGTH)}…` : text;
+  const credit = t('events.sourceCredit', { publisher: getPublisher(event.source).name });
+  const loudChannel = event.kind === 'vma' ? 'vma' : 'weather';
+
+  return {
+    id: event.id,
+    channel: isQuietAnnouncement(announcement) ? 'quiet' : loudChannel,
+    title: event.isTest ? `${t('events.marks.test')}: ${title}` : title,
+    // Instructions that no longer apply are not repeated.
+    body: `${type === 'ended' ? headline : excerpt}\n${credit}`,
+    path: `/event/${encodeURIComponent(event.id)}`,
+  };
+}

@@ -1,0 +1,57 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import NetInfo from '@react-native-community/netinfo';
+import { openSettings, openURL } from 'expo-linking';
+import { printAsync } from 'expo-print';
+import { setBackgroundColorAsync } from 'expo-system-ui';
+import { AccessibilityInfo, Appearance, Share } from 'react-native';
+
+import type { Services } from '../services';
+import { readAppConfig } from './appConfig';
+import { deviceBackground } from './deviceBackground';
+import { DeviceBrowserView } from './DeviceBrowserView';
+import { deviceFiles } from './deviceFiles';
+import { deviceNotifications } from './deviceNotifications';
+import { devicePosition } from './devicePosition';
+import { deviceSpeech } from './deviceSpeech';
+
+/** iOS rejects with this code when the user closes the print dialog. */
+const PRINT_CANCELLED_CODE = 'ERR_PRINT_INCOMPLETE';
+
+export function createDeviceServices(): Services {
+  return {
+    config: readAppConfig(),
+    // Cookies would let a source recognise the phone between requests.
+    fetch: (url, request) => fetch(url, { ...request, credentials: 'omit' }),
+    storage: AsyncStorage,
+    files: deviceFiles,
+    position: devicePosition,
+    notifications: deviceNotifications,
+    background: deviceBackground,
+    speech: deviceSpeech,
+    screenReader: {
+      announceText: (text) => AccessibilityInfo.announceForAccessibility(text),
+      focusView: (view) => AccessibilityInfo.sendAccessibilityEvent(view, 'focus'),
+    },
+    BrowserView: DeviceBrowserView,
+    subscribeToConnectivity(listener) {
+      // The reachability check calls a third party; the app's own requests tell the same thing.
+      NetInfo.configure({ reachabilityShouldRun: () => false });
+      return NetInfo.addEventListener(({ isConnected }) => listener(isConnected !== false));
+    },
+    async shareText(message) {
+      await Share.share({ message });
+    },
+    printHtml: (html) =>
+      printAsync({ html }).catch((error: { code?: string }) => {
+        if (error.code !== PRINT_CANCELLED_CODE) throw error;
+      }),
+    async openUrl(url) {
+      await openURL(url);
+    },
+    openSystemSettings: () => openSettings(),
+    applySystemTheme(theme, backgroundColor) {
+      Appearance.setColorScheme(theme === 'system' ? 'unspecified' : theme);
+      void setBackgroundColorAsync(backgroundColor);
+    },
+  };
+}

@@ -1,0 +1,26 @@
+import { maxSpeechInputLength, speak, stop } from 'expo-speech';
+
+import { LANGUAGE_TAGS } from '@/domain/text/language';
+
+import type { SpeechService } from '../services';
+
+/** Android refuses longer utterances, so long texts are queued in parts, split between words. */
+function splitIntoUtterances(text: string): string[] {
+  const maxLength = Math.min(maxSpeechInputLength, 3000) - 1;
+  return text.match(new RegExp(`[^]{1,${maxLength}}(?:\\s|$)|[^]{${maxLength}}`, 'g')) ?? [''];
+}
+
+export const deviceSpeech: SpeechService = {
+  speakText: (text, language) =>
+    new Promise((resolve, reject) => {
+      splitIntoUtterances(text).forEach((utterance, index, utterances) =>
+        speak(utterance, {
+          language: LANGUAGE_TAGS[language],
+          onDone: index === utterances.length - 1 ? () => resolve() : undefined,
+          onStopped: () => resolve(),
+          onError: reject,
+        }),
+      );
+    }),
+  stopSpeaking: () => void stop(),
+};

@@ -1,0 +1,55 @@
+import type { ComponentType } from 'react';
+import type { View } from 'react-native';
+
+import type { Language } from '@/domain/text/language';
+
+import type { BackgroundService, NotificationService, PushService } from './alerts/alertServices';
+import type { HttpFetch } from './http/httpClient';
+import type { PositionService } from './places/positionService';
+import type { FileService } from './storage/fileService';
+import type { KeyValueStorage } from './storage/keyValueStorage';
+
+export interface AppConfig {
+  version: string;
+  trafficApiKey: string | null;
+}
+
+export interface BrowserViewProps {
+  url: string;
+  onError(): void;
+}
+
+export interface SpeechService {
+  /** Resolves when the text has been read or the reading was stopped. */
+  speakText(text: string, language: Language): Promise<void>;
+  stopSpeaking(): void;
+}
+
+export interface ScreenReaderService {
+  announceText(text: string): void;
+  focusView(view: View): void;
+}
+
+/** Everything outside the app. An entry point builds one value of this type. */
+export interface Services {
+  config: AppConfig;
+  fetch: HttpFetch;
+  storage: KeyValueStorage;
+  files: FileService;
+  position: PositionService;
+  notifications: NotificationService;
+  background: BackgroundService;
+  speech: SpeechService;
+  screenReader: ScreenReaderService;
+  /** The released app has none and notifies from its own polls. */
+  push?: PushService;
+  BrowserView: ComponentType<BrowserViewProps>;
+  subscribeToConnectivity(listener: (isOnline: boolean) => void): () => void;
+  shareText(text: string): Promise<void>;
+  printHtml(html: string): Promise<void>;
+  /** Hands a URL to the system: its browser, dialler or maps app. */
+  openUrl(url: string): Promise<void>;
+  openSystemSettings(): Promise<void>;
+  /** Applies the theme to what the system draws: keyboard, pickers and the root view. */
+  applySystemTheme(theme: 'system' | 'light' | 'dark', backgroundColor: string): void;
+}
