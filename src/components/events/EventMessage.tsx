@@ -1,0 +1,89 @@
+import { StyleSheet } from 'react-native';
+
+import { getPublisher } from '@/domain/events/publishers';
+import type { FeedItem } from '@/domain/events/ranking';
+import { useClockValue } from '@/hooks/useClock';
+import { useTranslator } from '@/hooks/useTranslator';
+import { describePeriod, getDisplayText, getEventLabel } from '@/i18n/eventText';
+import { formatTime } from '@/i18n/timeFormat';
+import { SPACE } from '@/theme/metrics';
+import { useColors } from '@/theme/useColors';
+
+import { EventBody } from './EventBody';
+import {
+  getContextMarks,
+  getEventTone,
+  getStatusMarks,
+  MarkChips,
+  SeverityChip,
+} from './EventChips';
+import { getEventIcon } from './eventIcons';
+import { ScreenTitle } from '../layout/ScreenTitle';
+import { SourceErrors } from '../status/SourceErrors';
+import { Card } from '../ui/Card';
+import { WrappingRow } from '../ui/Chip';
+import { Icon } from '../ui/Icon';
+import { Notice } from '../ui/Notice';
+import { Typography } from '../ui/Typography';
+
+/** The top of Event detail: what kind of event it is, and the issuer's own words. */
+export function EventMessage({ item }: { item: FeedItem }) {
+  const { event, isEnded } = item;
+  const translator = useTranslator();
+  const { t } = translator;
+  const toneColor = useColors().tones[getEventTone(item)].text;
+  const { headline, body, areaLabel, language } = getDisplayText(event, translator);
+  const time = useClockValue((now) => formatTime(event.updatedAt, now, translator.language));
+  const period = useClockValue((now) => (isEnded ? null : describePeriod(event, now, translator)));
+  // The portal's English is a separate text that may say less than the Swedish.
+  const showsOriginal = language === 'en' && event.english !== null && event.source !== 'weather';
+
+  return (
+    <>
+      <Card tone={getEventTone(item)}>
+        <WrappingRow>
+          <Icon name={getEventIcon(event)} color={toneColor} />
+          <Typography variant="subheading" color={toneColor} style={styles.label}>
+            {getEventLabel(event, translator)}
+          </Typography>
+          <MarkChips marks={getStatusMarks(item, translator)} />
+        </WrappingRow>
+        <ScreenTitle language={language}>{headline}</ScreenTitle>
+        <Typography>{[areaLabel, period].filter(Boolean).join('\n')}</Typography>
+        <WrappingRow>
+          <SeverityChip item={item} />
+          <MarkChips marks={getContextMarks(item, language, translator)} />
+        </WrappingRow>
+      </Card>
+      <SourceErrors sourceIds={[event.source]} />
+      {event.isTest && <Notice text={t('events.detail.testNotice')} />}
+      {isEnded && event.kind === 'vma' && !event.isTest && (
+        <Notice text={t('events.detail.endedVmaNotice')} />
+      )}
+      <Card style={styles.body}>
+        {body !== '' && (
+          <EventBody body={body} language={language} hasTitles={event.source === 'weather'} />
+        )}
+        <Typography variant="caption" isMuted>
+          {t('events.sourceCredit', { publisher: getPublisher(event.source).name })} · {time}
+        </Typography>
+      </Card>
+      {showsOriginal && (
+        <Card>
+          <Typography variant="captionStrong" headingLevel={2} isMuted>
+            {t('events.detail.swedishOriginal')}
+          </Typography>
+          <Typography language="sv" selectable>
+            {`${event.headline}\n\n${event.body}`.trim()}
+          </Typography>
+        </Card>
+      )}
+      {event.source === 'police' && <Notice text={t('events.detail.policeExcerpt')} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  label: { flexShrink: 1 },
+  body: { gap: SPACE.md },
+});

@@ -1,0 +1,51 @@
+import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
+
+import { RADIUS, SPACE } from '@/theme/metrics';
+import { FONTS, TEXT_STYLES } from '@/theme/textStyles';
+import { useColors } from '@/theme/useColors';
+
+import { Typography } from '../ui/Typography';
+
+export interface TextFieldProps extends Omit<TextInputProps, 'style'> {
+  label: string;
+  error?: string;
+}
+
+export function TextField({ label, error, ...inputProps }: TextFieldProps) {
+  const colors = useColors();
+  const errorColor = colors.tones.extreme.text;
+  const borderColor = error ? errorColor : colors.controlBorder;
+  return (
+    <View style={styles.field}>
+      <Typography variant="label">{label}</Typography>
+      <TextInput
+        aria-label={label}
+        placeholderTextColor={colors.mutedText}
+        {...inputProps}
+        style={[
+          styles.input,
+          inputProps.multiline && styles.multiline,
+          { color: colors.text, backgroundColor: colors.card, borderColor },
+        ]}
+      />
+      {error ? (
+        <Typography role="alert" aria-live="polite" variant="captionStrong" color={errorColor}>
+          {error}
+        </Typography>
+      ) : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { gap: SPACE.xs },
+  input: {
+    minHeight: 48,
+    padding: SPACE.md,
+    borderWidth: 1,
+    borderRadius: RADIUS.control,
+    fontFamily: FONTS.regular,
+    fontSize: TEXT_STYLES.lead.fontSize,
+  },
+  multiline: { minHeight: 104, textAlignVertical: 'top' },
+});

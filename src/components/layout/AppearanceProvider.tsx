@@ -1,0 +1,34 @@
+import { useLocales } from 'expo-localization';
+import { StatusBar } from 'expo-status-bar';
+import { type ReactNode, useEffect } from 'react';
+import { I18nextProvider } from 'react-i18next';
+import { useColorScheme } from 'react-native';
+
+import { useServices } from '@/hooks/useRuntime';
+import { useSetting } from '@/hooks/useUserData';
+import { resolveLanguage } from '@/i18n/deviceLanguage';
+import { getI18n } from '@/i18n/translator';
+import { DARK_COLORS, LIGHT_COLORS } from '@/theme/colors';
+import { ColorsContext } from '@/theme/useColors';
+
+/** Provides the theme and the language, from the user's settings or else the phone's. */
+export function AppearanceProvider({ children }: { children: ReactNode }) {
+  const { applySystemTheme } = useServices();
+  const [theme] = useSetting('theme');
+  const [languageSetting] = useSetting('language');
+  const systemScheme = useColorScheme();
+  const language = resolveLanguage(languageSetting, useLocales());
+
+  const isDark = (theme === 'system' ? systemScheme : theme) === 'dark';
+  const colors = isDark ? DARK_COLORS : LIGHT_COLORS;
+  useEffect(() => applySystemTheme(theme, colors.page), [applySystemTheme, theme, colors]);
+
+  return (
+    <I18nextProvider i18n={getI18n(language)}>
+      <ColorsContext value={colors}>
+        <StatusBar style={isDark ? 'light' : 'dark'} />
+        {children}
+      </ColorsContext>
+    </I18nextProvider>
+  );
+}

@@ -1,0 +1,36 @@
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import type { ReactNode, Ref } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { SPACE } from '@/theme/metrics';
+
+interface VirtualListProps<Item> extends Omit<FlashListProps<Item>, 'ListHeaderComponent'> {
+  ref?: Ref<FlashListRef<Item>>;
+  /** Scrolls with the list, so that large text leaves room for the rows. */
+  header: ReactNode;
+}
+
+function RowGap() {
+  return <View style={styles.gap} />;
+}
+
+/** A virtualised page with the same margins as `ScrollContent`. */
+export function VirtualList<Item>({ header, ...listProps }: VirtualListProps<Item>) {
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <FlashList
+      keyboardShouldPersistTaps="handled"
+      maintainVisibleContentPosition={{ disabled: true }}
+      contentContainerStyle={{ paddingHorizontal: SPACE.lg, paddingBottom: bottom + SPACE.lg }}
+      ListHeaderComponent={<View style={styles.header}>{header}</View>}
+      ItemSeparatorComponent={RowGap}
+      {...listProps}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: SPACE.md, paddingTop: SPACE.sm, paddingBottom: SPACE.md },
+  gap: { height: SPACE.md },
+});

@@ -1,0 +1,84 @@
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
+import { useController, useForm } from 'react-hook-form';
+import { z } from 'zod/v3';
+
+import { getMunicipalityName } from '@/domain/places/municipalities';
+import { type FollowedPlace, getPlaceName, MAX_PLACE_LABEL_LENGTH } from '@/domain/places/userArea';
+import { useUserArea } from '@/hooks/places/useUserArea';
+import { useTranslator } from '@/hooks/useTranslator';
+import { useUserDataDispatch } from '@/hooks/useUserData';
+import { removeFollowedPlace, saveFollowedPlace } from '@/redux/slices/placesSlice';
+
+import { ControlledTextField } from '../form/ControlledTextField';
+import { FormSheet } from '../form/FormSheet';
+import { SwitchRow } from '../form/SwitchRow';
+import { Button } from '../ui/Button';
+import { showToast } from '../ui/toasts';
+
+interface FollowedPlaceFormProps {
+  municipalityCode: string;
+  onSaved(): void;
+  onClose(): void;
+}
+
+/** Follows a municipality, or edits it when it is followed already. */
+export function FollowedPlaceForm({ municipalityCode, onSaved, onClose }: FollowedPlaceFormProps) {
+  const { t } = useTranslator();
+  const dispatch = useUserDataDispatch();
+  const savedPlace = useUserArea().followedPlaces.find(
+    (place) => place.municipalityCode === municipalityCode,
+  );
+
+  const limit = MAX_PLACE_LABEL_LENGTH;
+  const schema = z.object({
+    label: z.string().trim().max(limit, t('common.tooLong', { limit })),
+    notify: z.boolean(),
+  });
+  const { control, handleSubmit, formState } = useForm({
+    resolver: standardSchemaResolver(schema),
+    defaultValues: { label: savedPlace?.label ?? '', notify: savedPlace?.notify ?? true },
+  });
+  const notifyField = useController({ control, name: 'notify' }).field;
+
+  const savePlace = handleSubmit((values) => {
+    dispatch(saveFollowedPlace({ municipalityCode, ...values }));
+    onSaved();
+  });
+
+  function removePlace(place: FollowedPlace) {
+    dispatch(removeFollowedPlace(municipalityCode));
+    onClose();
+    showToast({
+      text: t('places.followed.removed', { name: getPlaceName(place) }),
+      onUndo: () => dispatch(saveFollowedPlace(place)),
+    });
+  }
+
+  return (
+    <FormSheet
+      title={getMunicipalityName(municipalityCode)}
+      isDirty={formState.isDirty}
+      onSubmit={savePlace}
+      onClose={onClose}
+    >
+      <ControlledTextField
+        control={control}
+        name="label"
+        label={t('places.followed.label')}
+        placeholder={t('places.followed.labelExample')}
+      />
+      <SwitchRow
+        title={t('places.followed.notify')}
+        value={notifyField.value}
+        onChange={notifyField.onChange}
+      />
+      {savedPlace && (
+        <Button
+          appearance="destructiveText"
+          label={t('places.followed.remove')}
+          onPress={() => removePlace(savedPlace)}
+        />
+      )}
+    </FormSheet>
+  );
+}

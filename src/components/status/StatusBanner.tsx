@@ -1,0 +1,85 @@
+import { useNavigation } from '@react-navigation/native';
+
+import { getPublisher } from '@/domain/events/publishers';
+import { getMunicipalityName } from '@/domain/places/municipalities';
+import { getAreaStatus } from '@/domain/status/areaStatus';
+import { WARNING_SOURCE_IDS, type WarningCoverage } from '@/domain/status/warningCoverage';
+import { joinSentences } from '@/domain/text/normalization';
+import { useAlerts } from '@/hooks/events/useFeed';
+import { useUserArea } from '@/hooks/places/useUserArea';
+import { useWarningCoverage } from '@/hooks/status/useSourceStatus';
+import { useNow } from '@/hooks/useClock';
+import { useTranslator } from '@/hooks/useTranslator';
+import { describeOutage } from '@/i18n/coverageText';
+import { formatTime } from '@/i18n/timeFormat';
+
+import { AlertBanner } from './AlertBanner';
+import { BannerFrame } from './BannerFrame';
+import { ActionHint } from '../ui/ActionHint';
+import { Typography } from '../ui/Typography';
+
+function CannotCheckBanner({ coverage }: { coverage: WarningCoverage }) {
+  const translator = useTranslator();
+  const { t } = translator;
+  const now = useNow();
+
+  if (coverage.health === 'checking') {
+    return (
+      <BannerFrame tone="neutral" icon="sync" title={t('status.checking')}>
+        <Typography>{t('status.checkingText')}</Typography>
+      </BannerFrame>
+    );
+  }
+  return (
+    <BannerFrame tone="moderate" icon="help" title={t('status.cannotCheck')}>
+      <Typography>{describeOutage(coverage, now, translator)}</Typography>
+      <Typography variant="subheading">{t('status.listenToRadio')}</Typography>
+    </BannerFrame>
+  );
+}
+
+function NoAreaBanner() {
+  const navigation = useNavigation();
+  const { t } = useTranslator();
+  const action = {
+    label: joinSentences([t('status.noArea'), t('status.noAreaText'), t('status.noAreaAction')]),
+    onPress: () => navigation.navigate('HomeMunicipality'),
+  };
+  return (
+    <BannerFrame tone="info" icon="location" title={t('status.noArea')} action={action}>
+      <Typography>{t('status.noAreaText')}</Typography>
+      <ActionHint label={t('status.noAreaAction')} />
+    </BannerFrame>
+  );
+}
+
+function CalmBanner({ coverage }: { coverage: WarningCoverage }) {
+  const { t, language } = useTranslator();
+  const now = useNow();
+  const { localCodes } = useUserArea();
+  const publishers = WARNING_SOURCE_IDS.map((id) => getPublisher(id).name).join(', ');
+  const time = coverage.checkedAt && formatTime(coverage.checkedAt, now, language);
+  return (
+    <BannerFrame tone="success" icon="checkmark" title={t('status.calm')}>
+      <Typography variant="subheading">{localCodes.map(getMunicipalityName).join(', ')}</Typography>
+      <Typography variant="caption">{t('status.calmSources', { publishers, time })}</Typography>
+    </BannerFrame>
+  );
+}
+
+export function StatusBanner() {
+  const coverage = useWarningCoverage();
+  const alerts = useAlerts().filter((item) => item.affectsUser);
+  const status = getAreaStatus(alerts, coverage, useUserArea().localCodes.length > 0);
+
+  switch (status.type) {
+    case 'alert':
+      return <AlertBanner item={status.item} otherCount={status.otherCount} coverage={coverage} />;
+    case 'cannotCheck':
+      return <CannotCheckBanner coverage={coverage} />;
+    case 'noArea':
+      return <NoAreaBanner />;
+    case 'calm':
+      return <CalmBanner coverage={coverage} />;
+  }
+}

@@ -1,0 +1,40 @@
+import { StyleSheet, Text, type TextProps } from 'react-native';
+
+import { type Language, LANGUAGE_TAGS } from '@/domain/text/language';
+import { TEXT_STYLES, type TextVariant } from '@/theme/textStyles';
+import { useColors } from '@/theme/useColors';
+
+export interface TypographyProps extends TextProps {
+  variant?: TextVariant;
+  color?: string;
+  isMuted?: boolean;
+  headingLevel?: 1 | 2 | 3;
+  /** Set it for text that may differ from the app's language. */
+  language?: Language;
+}
+
+export function Typography({
+  variant = 'body',
+  color,
+  isMuted,
+  headingLevel,
+  language,
+  style,
+  ...textProps
+}: TypographyProps) {
+  const colors = useColors();
+  return (
+    <Text
+      {...(headingLevel && { role: 'heading', 'aria-level': headingLevel })}
+      {...(language && { lang: language, accessibilityLanguage: LANGUAGE_TAGS[language] })}
+      {...textProps}
+      style={[
+        styles[variant],
+        { color: color ?? (isMuted ? colors.mutedText : colors.text) },
+        style,
+      ]}
+    />
+  );
+}
+
+const styles = StyleSheet.create(TEXT_STYLES);

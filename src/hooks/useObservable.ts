@@ -1,0 +1,7 @@
+import { useSyncExternalStore } from 'react';
+
+import type { Observable } from '@/services/async/observable';
+
+export function useObservable<T>(observable: Observable<T>): T {
+  return useSyncExternalStore(observable.subscribe, observable.get);
+}

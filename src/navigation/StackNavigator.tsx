@@ -1,0 +1,60 @@
+import { createStackNavigator } from '@react-navigation/stack';
+import { StyleSheet } from 'react-native';
+
+import { ErrorBoundary } from '@/components/layout/ErrorBoundary';
+import { useReducedMotion } from '@/hooks/useReducedMotion';
+import { SelfCheckScreen } from '@/screens/alerts/SelfCheckScreen';
+import { EventDetailScreen } from '@/screens/events/EventDetailScreen';
+import { OnboardingScreen } from '@/screens/onboarding/OnboardingScreen';
+import { AddFollowedPlaceScreen } from '@/screens/places/AddFollowedPlaceScreen';
+import { FollowedPlacesScreen } from '@/screens/places/FollowedPlacesScreen';
+import { HomeMunicipalityScreen } from '@/screens/places/HomeMunicipalityScreen';
+import { PlaceFeedScreen } from '@/screens/places/PlaceFeedScreen';
+import { PrivacyScreen } from '@/screens/settings/PrivacyScreen';
+import { SourcesScreen } from '@/screens/settings/SourcesScreen';
+import { WebPageScreen } from '@/screens/WebPageScreen';
+
+import type { RootStackParamList } from './routes';
+import { TabNavigator } from './TabNavigator';
+
+const Stack = createStackNavigator<RootStackParamList>();
+
+// With Metro's inline requires, `getComponent` defers a screen's modules until it is opened.
+export function StackNavigator({ isOnboarded }: { isOnboarded: boolean }) {
+  const isMotionReduced = useReducedMotion();
+  return (
+    <Stack.Navigator
+      screenOptions={{
+        headerShown: false,
+        cardStyle: styles.card,
+        animation: isMotionReduced ? 'none' : undefined,
+      }}
+      screenLayout={({ children, navigation }) => (
+        <ErrorBoundary onBack={navigation.canGoBack() ? navigation.goBack : undefined}>
+          {children}
+        </ErrorBoundary>
+      )}
+    >
+      {isOnboarded ? (
+        <>
+          <Stack.Screen name="Tabs" getComponent={() => TabNavigator} />
+          <Stack.Screen name="EventDetail" getComponent={() => EventDetailScreen} />
+          <Stack.Screen name="WebPage" getComponent={() => WebPageScreen} />
+          <Stack.Screen name="HomeMunicipality" getComponent={() => HomeMunicipalityScreen} />
+          <Stack.Screen name="FollowedPlaces" getComponent={() => FollowedPlacesScreen} />
+          <Stack.Screen name="AddFollowedPlace" getComponent={() => AddFollowedPlaceScreen} />
+          <Stack.Screen name="PlaceFeed" getComponent={() => PlaceFeedScreen} />
+          <Stack.Screen name="SelfCheck" getComponent={() => SelfCheckScreen} />
+          <Stack.Screen name="Sources" getComponent={() => SourcesScreen} />
+          <Stack.Screen name="Privacy" getComponent={() => PrivacyScreen} />
+        </>
+      ) : (
+        <Stack.Screen name="Onboarding" getComponent={() => OnboardingScreen} />
+      )}
+    </Stack.Navigator>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flex: 1 },
+});

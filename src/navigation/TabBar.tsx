@@ -1,0 +1,120 @@
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { Icon } from '@/components/ui/Icon';
+import { Touchable } from '@/components/ui/Touchable';
+import { Typography } from '@/components/ui/Typography';
+import { useUnreadItems } from '@/hooks/events/useUnread';
+import { useIsKeyboardOpen } from '@/hooks/useIsKeyboardOpen';
+import { useTranslator } from '@/hooks/useTranslator';
+import { RADIUS, SPACE } from '@/theme/metrics';
+import { useColors } from '@/theme/useColors';
+
+import type { TabParamList } from './routes';
+
+type TabName = keyof TabParamList;
+
+const TAB_ICONS = {
+  Home: 'home',
+  Feed: 'newspaper',
+  Settings: 'settings',
+} as const satisfies Record<TabName, string>;
+
+/** Below this width, six Swedish labels fit one row only in smaller type. */
+const COMPACT_WIDTH = 375;
+const MAX_BADGE_COUNT = 99;
+
+interface TabProps {
+  name: TabName;
+  isSelected: boolean;
+  isCompact: boolean;
+  badgeCount: number;
+  onPress(): void;
+}
+
+function Tab({ name, isSelected, isCompact, badgeCount, onPress }: TabProps) {
+  const { t } = useTranslator();
+  const colors = useColors();
+  const color = isSelected ? colors.action : colors.mutedText;
+  const label = t(`common.tabs.${name}`);
+  return (
+    <Touchable
+      role="tab"
+      aria-selected={isSelected}
+      label={badgeCount > 0 ? t('common.tabWithUnread', { tab: label, count: badgeCount }) : label}
+      onPress={onPress}
+      style={styles.tab}
+    >
+      <View>
+        <Icon
+          name={isSelected ? TAB_ICONS[name] : `${TAB_ICONS[name]}-outline`}
+          size={24}
+          color={color}
+        />
+        {badgeCount > 0 && (
+          <View style={[styles.badge, { backgroundColor: colors.tones.extreme.text }]}>
+            <Typography variant="captionStrong" color={colors.inverseText} allowFontScaling={false}>
+              {Math.min(badgeCount, MAX_BADGE_COUNT)}
+            </Typography>
+          </View>
+        )}
+      </View>
+      <Typography variant="captionStrong" color={color} style={isCompact && styles.compactLabel}>
+        {label}
+      </Typography>
+    </Touchable>
+  );
+}
+
+export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
+  const colors = useColors();
+  const unreadCount = useUnreadItems().length;
+  const isCompact = useWindowDimensions().width < COMPACT_WIDTH;
+  if (useIsKeyboardOpen()) return null;
+
+  const surface = { backgroundColor: colors.card, boxShadow: colors.shadow };
+  const margins = {
+    marginHorizontal: isCompact ? SPACE.xs : SPACE.sm,
+    marginBottom: Math.max(insets.bottom, SPACE.sm),
+  };
+  return (
+    <View role="tablist" style={[styles.bar, surface, margins]}>
+      {state.routes.map((route, index) => (
+        <Tab
+          key={route.key}
+          name={route.name as TabName}
+          isSelected={index === state.index}
+          isCompact={isCompact}
+          badgeCount={route.name === 'Feed' ? unreadCount : 0}
+          onPress={() => {
+            navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
+            navigation.navigate(route.name, route.params);
+          }}
+        />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  // In large text the tabs wrap to a second row instead of clipping their labels.
+  bar: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    marginTop: SPACE.xs,
+    paddingHorizontal: 2,
+    borderRadius: RADIUS.sheet,
+  },
+  tab: { flexGrow: 1, alignItems: 'center', gap: 2, paddingVertical: SPACE.sm },
+  compactLabel: { fontSize: 11 },
+  badge: {
+    position: 'absolute',
+    top: -5,
+    left: 14,
+    alignItems: 'center',
+    justifyContent: 'center',
+    width: 20,
+    height: 20,
+    borderRadius: RADIUS.round,
+  },
+});

@@ -1,0 +1,47 @@
+import type { LinkingOptions, NavigatorScreenParams } from '@react-navigation/native';
+
+export type TabParamList = {
+  Home: undefined;
+  Feed: { segment?: string } | undefined;
+  Settings: undefined;
+};
+
+export type RootStackParamList = {
+  Onboarding: undefined;
+  Tabs: NavigatorScreenParams<TabParamList> | undefined;
+  EventDetail: { id: string };
+  WebPage: { url: string };
+  HomeMunicipality: undefined;
+  FollowedPlaces: undefined;
+  AddFollowedPlace: undefined;
+  PlaceFeed: { code: string };
+  SelfCheck: undefined;
+  Sources: undefined;
+  Privacy: undefined;
+};
+
+declare global {
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- declaration merging
+    interface RootParamList extends RootStackParamList {}
+  }
+}
+
+/** These paths are public: links and stored notifications use them. */
+export const LINKING: LinkingOptions<RootStackParamList> = {
+  prefixes: ['varsko://'],
+  config: {
+    // A link to a screen above the tabs gets the tabs beneath it, so that Back has a target.
+    initialRouteName: 'Tabs',
+    screens: {
+      Onboarding: 'welcome',
+      Tabs: { screens: { Home: '', Feed: 'feed', Settings: 'settings' } },
+      EventDetail: 'event/:id',
+      HomeMunicipality: 'settings/home',
+      FollowedPlaces: 'settings/places',
+      SelfCheck: 'settings/self-check',
+      Sources: 'settings/sources',
+      Privacy: 'settings/privacy',
+    },
+  },
+};

@@ -1,0 +1,56 @@
+import { type StaticScreenProps, useIsFocused } from '@react-navigation/native';
+import { useCallback } from 'react';
+
+import { EventActions } from '@/components/events/EventActions';
+import { EventFacts } from '@/components/events/EventFacts';
+import { EventHelp } from '@/components/events/EventHelp';
+import { EventLinks } from '@/components/events/EventLinks';
+import { EventMessage } from '@/components/events/EventMessage';
+import { EventTimeline } from '@/components/events/EventTimeline';
+import { MissingEvent } from '@/components/events/MissingEvent';
+import { StackScreen } from '@/components/layout/ScrollScreen';
+import type { FeedItem } from '@/domain/events/ranking';
+import { isWarningSource } from '@/domain/status/warningCoverage';
+import { useFeedItem } from '@/hooks/events/useFeed';
+import { useIsUnread, useMarkAsRead } from '@/hooks/events/useUnread';
+import { useForegroundEffect } from '@/hooks/useForegroundEffect';
+
+/** An update that arrives while the screen is covered or the app is closed stays unread. */
+function useMarkAsReadWhileVisible(item: FeedItem): void {
+  const markAsRead = useMarkAsRead();
+  const isUnread = useIsUnread(item);
+  const isFocused = useIsFocused();
+  useForegroundEffect(
+    useCallback(() => {
+      if (isUnread && isFocused) markAsRead([item]);
+    }, [isUnread, isFocused, markAsRead, item]),
+  );
+}
+
+function EventDetail({ item }: { item: FeedItem }) {
+  const { event } = item;
+  useMarkAsReadWhileVisible(item);
+  const showsHelp = isWarningSource(event.source) || event.source === 'news' || !item.isRoutine;
+
+  return (
+    <StackScreen testID="event-detail" footer={<EventActions item={item} />}>
+      <EventMessage item={item} />
+      <EventLinks event={event} />
+      {showsHelp && <EventHelp event={event} />}
+      <EventFacts item={item} />
+      <EventTimeline item={item} />
+    </StackScreen>
+  );
+}
+
+export function EventDetailScreen({ route }: StaticScreenProps<{ id: string }>) {
+  const { id } = route.params;
+  const item = useFeedItem(id);
+  return item ? (
+    <EventDetail key={id} item={item} />
+  ) : (
+    <StackScreen>
+      <MissingEvent eventId={id} />
+    </StackScreen>
+  );
+}

@@ -1,0 +1,57 @@
+import { useDeferredValue } from 'react';
+import { RefreshControl } from 'react-native';
+
+import { EventSection, PoliceSection } from '@/components/events/EventSection';
+import { ScreenTitle } from '@/components/layout/ScreenTitle';
+import { ScrollContent } from '@/components/layout/ScrollScreen';
+import { TitleRow } from '@/components/layout/TitleRow';
+import { FollowedPlacesSection } from '@/components/places/FollowedPlacesSection';
+import { PositionNotice } from '@/components/places/PositionNotice';
+import { StatusBanner } from '@/components/status/StatusBanner';
+import { VmaElsewhere } from '@/components/status/VmaElsewhere';
+import { IconButton } from '@/components/ui/IconButton';
+import { useRefresh } from '@/hooks/events/useSourcePolling';
+import { useTranslator } from '@/hooks/useTranslator';
+import { useColors } from '@/theme/useColors';
+
+function HomeSections() {
+  return (
+    <>
+      <FollowedPlacesSection />
+      <EventSection subject="crisis" />
+      <EventSection subject="weather" />
+      <EventSection subject="traffic" />
+      <PoliceSection />
+    </>
+  );
+}
+
+export function HomeScreen() {
+  const { t } = useTranslator();
+  const colors = useColors();
+  const { isRefreshing, refreshSources } = useRefresh();
+  // The banner is drawn on its own first, so that it does not wait for a dozen rows.
+  const showsSections = useDeferredValue(true, false);
+
+  return (
+    <ScrollContent
+      refreshControl={<RefreshControl refreshing={isRefreshing} onRefresh={refreshSources} />}
+    >
+      <TitleRow>
+        <ScreenTitle variant="display" color={colors.primary}>
+          Varsko
+        </ScreenTitle>
+        <IconButton
+          icon="refresh"
+          label={t('alerts.selfCheck.checkNow')}
+          disabled={isRefreshing}
+          onPress={refreshSources}
+        />
+      </TitleRow>
+      <StatusBanner />
+      <VmaElsewhere />
+      <PositionNotice />
+      {showsSections && <HomeSections />}
+    </ScrollContent>
+  );
+}
