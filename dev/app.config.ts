@@ -1,0 +1,12 @@
+import 'tsx/cjs';
+
+import type { ExpoConfig } from 'expo/config';
+
+import { createAppConfig } from '../app.config';
+
+const config: ExpoConfig = {
+  ...createAppConfig('../assets'),
+  platforms: ['ios', 'android', 'web'],
+};
+
+export default config;

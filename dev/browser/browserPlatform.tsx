@@ -1,0 +1,79 @@
+import { readAppConfig } from '@/services/device/appConfig';
+import type { Services } from '@/services/services';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { enableScreens } from 'react-native-screens';
+
+import type { DevPlatform } from '../platform';
+import { browserFiles } from './browserFiles';
+import { browserNotifications } from './browserNotifications';
+import { browserSpeech, createBrowserScreenReader, printInFrame } from './browserOutput';
+import { BrowserPage } from './BrowserPage';
+import { browserPosition } from './browserPosition';
+import { consumeLaunchOptions } from './launchOptions';
+import { NotificationTray } from './NotificationTray';
+import { sharedText, ShareSheet } from './ShareSheet';
+
+// Hides inactive screens, as a phone does.
+enableScreens();
+
+const services: Services = {
+  config: readAppConfig(),
+  fetch(url, request) {
+    // This header would force a CORS preflight; the cache mode does the same job in a browser.
+    const { 'Cache-Control': _cacheControl, ...headers } = request.headers ?? {};
+    return fetch(url, { ...request, headers, cache: 'no-store' });
+  },
+  storage: AsyncStorage,
+  files: browserFiles,
+  position: browserPosition,
+  notifications: browserNotifications,
+  // A browser runs no background work. The scenario panel can start a check by hand.
+  background: { defineTask() {}, async setEnabled() {}, isAllowed: async () => true },
+  speech: browserSpeech,
+  screenReader: createBrowserScreenReader(),
+  BrowserView: BrowserPage,
+  subscribeToConnectivity(listener) {
+    const controller = new AbortController();
+    const reportState = () => listener(navigator.onLine);
+    addEventListener('online', reportState, { signal: controller.signal });
+    addEventListener('offline', reportState, { signal: controller.signal });
+    reportState();
+    return () => controller.abort();
+  },
+  shareText: async (text) => sharedText.set(text),
+  printHtml: printInFrame,
+  openUrl: async (url) => void open(url, '_blank', 'noopener'),
+  openSystemSettings: async () => sharedText.set('On a phone, the system settings open here.'),
+  applySystemTheme(theme) {
+    document.documentElement.style.colorScheme = theme === 'system' ? 'light dark' : theme;
+  },
+};
+
+function PhoneColumn({ children }: { children: ReactNode }) {
+  return (
+    <View style={styles.desktop}>
+      <View role="main" style={styles.column}>
+        <NotificationTray />
+        {children}
+        <ShareSheet />
+      </View>
+    </View>
+  );
+}
+
+export const platform: DevPlatform = {
+  services,
+  launchOptions: consumeLaunchOptions(),
+  Frame: PhoneColumn,
+  reloadApp: () => location.reload(),
+  applyLanguage(language) {
+    document.documentElement.lang = language;
+  },
+};
+
+const styles = StyleSheet.create({
+  desktop: { flex: 1, alignItems: 'center', backgroundColor: '#5C6670' },
+  column: { flex: 1, width: '100%', maxWidth: 440 },
+});

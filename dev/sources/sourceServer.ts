@@ -1,0 +1,82 @@
+import type { SourceId } from '@/domain/events/event';
+import type { HttpFetch, HttpRequest } from '@/services/http/httpClient';
+import hashText from '@emotion/hash';
+
+import { EMPTY_SOURCE_DATA, type SourceData } from './sourceData';
+import { createTrafficStandIn } from './trafficStandIn';
+
+export interface StandInReply {
+  status: number;
+  body: string;
+  headers?: Record<string, string>;
+}
+
+export type Endpoint = keyof SourceData;
+export type Fault = 'hang' | 'disconnect' | StandInReply;
+
+export const SERVER_ERROR: StandInReply = { status: 500, body: 'Internal Server Error' };
+
+export function findEndpoint(url: string, { body = '' }: HttpRequest): Endpoint | undefined {
+  const isEnglish = url.includes('language=en');
+  const routes: [prefix: string, endpoint: Endpoint][] = [
+    ['https://api.krisinformation.se/v3/vmas', isEnglish ? 'englishVma' : 'vma'],
+    ['https://api.krisinformation.se/v3/news', isEnglish ? 'englishNews' : 'news'],
+    ['https://opendata-download-warnings.smhi.se/ibww/api/version/1/warning.json', 'weather'],
+    ['https://polisen.se/api/events', 'police'],
+    [
+      'https://api.trafikinfo.trafikverket.se/v2/data.json',
+      body.includes('objecttype="Situation"') ? 'traffic' : 'roadCondition',
+    ],
+  ];
+  return routes.find(([prefix]) => url.startsWith(prefix))?.[1];
+}
+
+/** Answers the real addresses in the real formats, without a network. */
+export function createSourceServer(initialData: Partial<SourceData> = {}) {
+  const trafficStandIns = {
+    traffic: createTrafficStandIn('Situation'),
+    roadCondition: createTrafficStandIn('RoadCondition'),
+  } satisfies Partial<Record<SourceId, unknown>>;
+  const faults = new Map<Endpoint, Fault | null>();
+  let data = EMPTY_SOURCE_DATA;
+
+  function updateData(changes: Partial<SourceData>): void {
+    data = { ...data, ...changes };
+    if (changes.traffic) trafficStandIns.traffic.replaceObjects(changes.traffic);
+    if (changes.roadCondition) trafficStandIns.roadCondition.replaceObjects(changes.roadCondition);
+  }
+
+  async function answerRequest(url: string, request: HttpRequest): Promise<StandInReply> {
+    const endpoint = findEndpoint(url, request);
+    if (!endpoint) throw new TypeError(`No stand-in answers url=${url}`);
+
+    const fault = faults.get(endpoint);
+    if (fault === 'hang') return new Promise(() => {});
+    if (fault === 'disconnect') throw new TypeError('Network request failed');
+    if (fault) return fault;
+
+    if (endpoint === 'traffic' || endpoint === 'roadCondition') {
+      const reply = trafficStandIns[endpoint].answerQuery(request.body ?? '');
+      return { status: 200, body: JSON.stringify(reply) };
+    }
+    const body = JSON.stringify(data[endpoint]);
+    const etag = `"${hashText(body)}"`;
+    const isUnchanged = new Headers(request.headers).get('If-None-Match') === etag;
+    return isUnchanged ? { status: 304, body: '' } : { status: 200, body, headers: { ETag: etag } };
+  }
+
+  const fetch: HttpFetch = async (url, request) => {
+    const { status, body, headers } = await answerRequest(url, request);
+    return { status, headers: new Headers(headers), text: async () => body };
+  };
+
+  updateData(initialData);
+  return {
+    fetch,
+    answerRequest,
+    updateData,
+    setFault: (endpoint: Endpoint, fault: Fault | null) => void faults.set(endpoint, fault),
+  };
+}
+
+export type SourceServer = ReturnType<typeof createSourceServer>;

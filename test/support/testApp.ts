@@ -1,0 +1,109 @@
+import { SOURCE_IDS } from '@/domain/events/event';
+import { getAreaStatus } from '@/domain/status/areaStatus';
+import { getWarningCoverage } from '@/domain/status/warningCoverage';
+import { updateSettings } from '@/redux/slices/settingsSlice';
+import { createRuntime } from '@/services/runtime';
+
+import { CODES } from './items';
+import { createMemoryStorage } from './memoryStorage';
+import { createSourceServer } from '../../dev/sources/sourceServer';
+
+function createTestServices(server, requests, notifications) {
+  const storedFiles = new Map();
+  return {
+    config: { version: '1.2.3', trafficApiKey: 'test-key' },
+    fetch(url, request) {
+      requests.push({ url, ...request });
+      return server.fetch(url, request);
+    },
+    storage: createMemoryStorage(),
+    files: {
+      openBundledFile: async () => null,
+      openStoredFile: async (name) =>
+        storedFiles.has(name) ? new Blob([storedFiles.get(name)]) : null,
+      writeStoredFile: async (name, bytes) => storedFiles.set(name, bytes),
+      deleteStoredFile: async (name) => storedFiles.delete(name),
+    },
+    position: {
+      getPermission: jest.fn(async () => 'granted'),
+      getPosition: jest.fn(async () => null),
+    },
+    notifications: {
+      getPermission: jest.fn(async () => 'granted'),
+      configureChannels: jest.fn(async () => {}),
+      showNotification: jest.fn(async (notification) => notifications.push(notification)),
+      replaceScheduled: jest.fn(async () => {}),
+      dismissAll: jest.fn(async () => {}),
+      getPushToken: jest.fn(async () => 'token-1'),
+      subscribeToPushToken: jest.fn(),
+    },
+    background: { defineTask: jest.fn(), setEnabled: jest.fn(async () => {}) },
+  };
+}
+
+/** Runs the real runtime, without screens, against stand-in services. Home is Uppsala. */
+export async function launchTestApp({ data = {}, settings = {}, services: overrides = {} } = {}) {
+  const server = createSourceServer(data);
+  const requests = [];
+  const notifications = [];
+  const services = { ...createTestServices(server, requests, notifications), ...overrides };
+
+  const app = {
+    server,
+    services,
+    requests,
+    notifications,
+    runtime: null,
+
+    /** Starts a new runtime on the same storage. */
+    async restartApp() {
+      await waitForPendingTasks();
+      app.runtime = createRuntime(services);
+      await app.runtime.whenReady;
+    },
+    dispatchAction: (action) => app.runtime.store.dispatch(action),
+    /** Polls one source, after replacing its items if `items` is given. */
+    pollSource(sourceId, items) {
+      if (items) server.updateData({ [sourceId]: items });
+      return app.runtime.repository.pollSource(sourceId);
+    },
+    pollAllSources: () => Promise.all(SOURCE_IDS.map((sourceId) => app.pollSource(sourceId))),
+    moveDevice(position) {
+      services.position.getPosition.mockResolvedValue(position);
+      return app.runtime.positionTracker.refreshPosition();
+    },
+    getFeed() {
+      app.runtime.clock.set(Date.now());
+      return app.runtime.feed.get();
+    },
+    getItems: (sourceId) => app.getFeed().getItems(sourceId ? [sourceId] : SOURCE_IDS),
+    getEvents: (sourceId) => app.getItems(sourceId).map(({ event }) => event),
+    getStatus: (sourceId) => app.runtime.repository.statuses.get()[sourceId],
+    getBanner: () =>
+      getAreaStatus(
+        app.getFeed().alerts.filter((item) => item.affectsUser),
+        getWarningCoverage(app.runtime.repository.statuses.get(), Date.now()),
+        app.runtime.areaContext.get().area.localCodes.length > 0,
+      ),
+  };
+
+  await app.restartApp();
+  app.dispatchAction(
+    updateSettings({ isOnboarded: true, homeMunicipality: CODES.uppsala, ...settings }),
+  );
+  await waitForPendingTasks();
+  return app;
+}
+
+/** Launches the app and polls every source once. */
+export async function launchAndPoll(data, options = {}) {
+  const app = await launchTestApp({ data, ...options });
+  await app.pollAllSources();
+  return app;
+}
+
+const realSetImmediate = setImmediate;
+
+export function waitForPendingTasks() {
+  return new Promise((resolve) => realSetImmediate(resolve));
+}
