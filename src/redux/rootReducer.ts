@@ -1,11 +1,12 @@
 import { combineSlices, createAction, type Reducer } from '@reduxjs/toolkit';
 
 import { placesSchema, placesSlice } from './slices/placesSlice';
+import { prepareSchema, prepareSlice } from './slices/prepareSlice';
 import { readMarksSchema, readMarksSlice } from './slices/readMarksSlice';
 import { settingsSchema, settingsSlice } from './slices/settingsSlice';
 import { createStoredObject } from './storedSchemas';
 
-const combinedReducer = combineSlices(settingsSlice, placesSlice, readMarksSlice);
+const combinedReducer = combineSlices(settingsSlice, placesSlice, readMarksSlice, prepareSlice);
 
 export type RootState = ReturnType<typeof combinedReducer>;
 
@@ -13,6 +14,7 @@ const rootSchema = createStoredObject({
   settings: settingsSchema,
   places: placesSchema,
   readMarks: readMarksSchema,
+  prepare: prepareSchema,
 });
 
 export function parseRootState(stored: unknown): RootState {

@@ -1,0 +1,233 @@
+import type { AdviceSection } from '../types';
+
+export const HEIGHTENED_ALERT_SECTIONS = {
+  'heightened-alert': {
+    icon: 'shield',
+    title: {
+      sv: 'Följ beskeden vid höjd beredskap',
+      en: 'Follow instructions at heightened alert',
+    },
+    keywords: {
+      sv: 'krig krigsfara skärpt högsta beredskapslarm invasion',
+      en: 'war increased highest emergency alarm invasion',
+    },
+    sources: ['mcf', 'krisinformation'],
+    page: 'heightenedAlert',
+    points: [
+      {
+        sv: 'Lyssna på P4 och gör som myndigheterna säger. Höjd beredskap meddelas i radio och tv.',
+        en: 'Listen to P4 and do as the authorities say. Heightened alert is announced on radio and television.',
+      },
+      {
+        sv: 'Regeringen fattar beslutet för att stärka försvaret, till exempel vid krig i närområdet eller ett allvarligt hot mot Sverige. Nivåerna är skärpt och högsta beredskap. I krig råder alltid högsta beredskap.',
+        en: 'The Government takes this step to reinforce the country’s defence, for instance if there is a war close by or Sweden is seriously threatened. The levels are increased alert and highest alert. War always means highest alert.',
+      },
+      {
+        sv: 'Räkna med att särskilda lagar kan gälla. Staten kan ta i anspråk byggnader, fordon, maskiner och annan privat egendom som försvaret behöver.',
+        en: 'Expect that special laws may take effect. The state can requisition buildings, vehicles, machinery and other private property for defence.',
+      },
+      {
+        sv: 'Kommunen ska fortsätta sköta äldreomsorg, skola och sophämtning.',
+        en: 'Your municipality has to keep elder care, schools and refuse collection going.',
+      },
+      {
+        sv: 'Tro inte på uppgifter om att motståndet ska upphöra. De är falska, för Sverige ger aldrig upp vid ett angrepp.',
+        en: 'Do not believe any claim that resistance is over. It is false, because Sweden will never surrender to an attack.',
+        isSecondary: true,
+      },
+    ],
+  },
+  'total-defence': {
+    icon: 'people',
+    title: { sv: 'Känn till din totalförsvarsplikt', en: 'Know your total defence duty' },
+    keywords: {
+      sv: 'totalförsvar värnplikt civilplikt krigsplacering Nato',
+      en: 'conscription military civilian wartime posting NATO defense',
+    },
+    sources: ['mcf', 'krisinformation'],
+    page: 'heightenedAlert',
+    points: [
+      {
+        sv: 'Ta dig direkt till din anvisade plats vid höjd beredskap om du är krigsplacerad med värnplikt eller civilplikt.',
+        en: 'If you hold a wartime posting in military or civilian service, report to your assigned place as soon as heightened alert is declared.',
+      },
+      {
+        sv: 'Fortsätt på jobbet, eller ta andra uppgifter för försvaret, om regeringen inför allmän tjänsteplikt. Det är pliktens tredje form och gäller bara vid höjd beredskap.',
+        en: 'Carry on at work, or take up other defence tasks, if the Government orders general national service. This third form of the duty exists only during heightened alert.',
+      },
+      {
+        sv: 'Plikten gäller från det år du fyller 16 till slutet av det år du fyller 70. Den omfattar svenska medborgare, även utomlands, och utländska medborgare som bor i Sverige.',
+        en: 'You have the duty from the year of your 16th birthday until the year of your 70th is over. It applies to Swedish citizens, abroad too, and to citizens of other countries living in Sweden.',
+      },
+      {
+        sv: 'Totalförsvaret består av militärt och civilt försvar. Sverige är medlem i Nato.',
+        en: 'Total defence has a military part and a civil part. Sweden is a member of NATO.',
+      },
+    ],
+  },
+  'air-raid': {
+    icon: 'airplane',
+    title: { sv: 'Sök skydd vid luftangrepp', en: 'Take cover in an air raid' },
+    keywords: { sv: 'flyglarm flyganfall bomb robot drönare', en: 'air attack bomb missile drone' },
+    sources: ['mcf'],
+    page: 'shelters',
+    points: [
+      {
+        sv: 'Gå genast till närmaste skyddsrum när flyglarmet ljuder, eller till en källare, tunnel eller tunnelbanestation.',
+        en: 'When the air raid warning sounds, head straight for the closest shelter, or else a cellar, a tunnel or a metro station.',
+      },
+      {
+        sv: 'Hinner du inte dit är det säkrare inne än ute, helst i ett rum utan fönster. Ett garage skyddar också, och en mur ger visst skydd.',
+        en: 'If you cannot get there, you are safer inside than out, ideally in a windowless room. A garage protects you too, and a wall helps a little.',
+        isSecondary: true,
+      },
+      {
+        sv: 'Är du ute och inte hinner undan: lägg dig ner, helst i en grop eller ett dike.',
+        en: 'If you are in the open and out of time, get flat on the ground, preferably in a ditch or a dip.',
+        isSecondary: true,
+      },
+      {
+        sv: 'Vänta på signalen Faran över. Hjälp sedan dem som är skadade eller instängda.',
+        en: 'Wait for the all clear. After it, help anyone who is injured or trapped.',
+        isSecondary: true,
+      },
+      {
+        sv: 'Ta i förväg reda på var närmaste skyddsrum ligger, hemma och där du är på dagarna.',
+        en: 'Look up your closest shelter in advance, for your home and for wherever you are in the daytime.',
+      },
+    ],
+  },
+  shelters: {
+    icon: 'business',
+    title: { sv: 'Hitta och använd ett skyddsrum', en: 'Find and use a shelter' },
+    keywords: { sv: 'bunker skylt', en: 'bunker bomb sign' },
+    sources: ['mcf', 'krisinformation'],
+    page: 'shelters',
+    points: [
+      {
+        sv: 'Gå till det närmaste, och vidare till nästa om det är fullt. Ingen har en bestämd plats.',
+        en: 'Go to the closest one, and on to the next if there is no room. No one has an allotted place.',
+      },
+      {
+        sv: 'Leta efter en orange skylt med blå triangel och texten SKYDDSRUM. Vid höjd beredskap har alla som behöver skydd rätt att komma in.',
+        en: 'Look for an orange square with a blue triangle, marked SKYDDSRUM. At heightened alert, everyone in need of protection is entitled to go in.',
+        isSecondary: true,
+      },
+      {
+        sv: 'Gå inte dit vid ett VMA i fredstid. Skyddsrum är till för krig och kan annars användas till annat. Vid höjd beredskap ska de vara klara inom 48 timmar.',
+        en: 'Do not go there for a peacetime VMA. Shelters are meant for war and may have other uses until then. At heightened alert they have to be ready in 48 hours.',
+      },
+      {
+        sv: 'Hjälp till att tömma och ställa i ordning rummet. Utrustning och instruktioner finns där. Fastighetsägaren underhåller och öppnar det.',
+        en: 'Help to clear the room and set it up. The equipment and instructions are kept inside. The owner of the building looks after it and unlocks it.',
+      },
+      {
+        sv: 'Rummet skyddar mot tryckvåg, splitter, brand, gas, biologiska stridsmedel och strålning, men klarar kanske inte en direktträff.',
+        en: 'It shields you from pressure waves, fragments, fire, gas, biological weapons and radiation, but might not withstand a direct hit.',
+      },
+      {
+        sv: 'Sverige har över 60\u00a0000 skyddsrum med plats för ungefär 7 miljoner människor. De har aldrig varit tänkta att räcka till alla.',
+        en: 'Sweden has more than 60,000 shelters, holding roughly 7 million people. They were never intended to be enough for everyone.',
+      },
+    ],
+  },
+  'shelter-bag': {
+    icon: 'bag-handle',
+    title: { sv: 'Packa för skyddsrummet', en: 'Pack for the shelter' },
+    keywords: { sv: 'väska packlista', en: 'bag packing list' },
+    sources: ['mcf', 'krisinformation'],
+    page: 'shelters',
+    points: [
+      {
+        sv: 'Ha en väska packad för några dagar vid höjd beredskap. Ett skyddsrum är byggt för att man ska kunna stanna i minst tre dygn.',
+        en: 'At heightened alert, have a bag ready for a few days away. A shelter is designed for stays of three days or more.',
+      },
+      {
+        sv: 'Ta med färdig mat, vatten, mugg, hygienartiklar och toalettpapper. Där finns vatten, värme, ventilation och toalett, men el, värme och vatten kan sluta fungera.',
+        en: 'Bring ready-to-eat food, water, a mug, toiletries and toilet paper. The room has water, heat, ventilation and toilets, though power, heat and water can be lost.',
+      },
+      {
+        sv: 'Packa också varma kläder, sittunderlag, ficklampa, radio, medicin, hjälpmedel och första hjälpen.',
+        en: 'Also pack warm clothes, a seat pad, a torch, a radio, medicines, personal aids and a first aid kit.',
+      },
+      {
+        sv: 'Glöm inte id-handling, kontanter, bankkort, nycklar och mobil med laddare eller powerbank.',
+        en: 'Remember your ID, cash, bank card and keys, and your phone with a charger or power bank.',
+      },
+    ],
+  },
+  'nuclear-attack': {
+    icon: 'nuclear',
+    title: {
+      sv: 'Sök skydd mot kärnvapen, kemiska och biologiska vapen',
+      en: 'Take cover from nuclear, chemical or biological weapons',
+    },
+    keywords: {
+      sv: 'atombomb radioaktivt nedfall strålning kemiska biologiska',
+      en: 'atomic bomb weapons radioactive fallout radiation',
+    },
+    sources: ['radiationAuthority'],
+    page: 'heightenedAlert',
+    points: [
+      {
+        sv: 'Sök skydd på samma sätt som vid luftangrepp om kärnvapen eller kemiska eller biologiska vapen används. Skyddsrum är bäst.',
+        en: 'Seek cover just as you would in an air raid. Nothing protects better than a shelter.',
+        isSecondary: true,
+      },
+      {
+        sv: 'Ta dig till ett skyddsrum eller en källare med tjocka väggar innan det radioaktiva nedfallet kommer. Du ska kunna stanna i flera dygn. De första är viktigast, eftersom strålningen avtar snabbt.',
+        en: 'Get into a shelter or a cellar with thick walls before radioactive fallout comes down. You need to be able to stay for several days. The first ones count most, as the radiation drops fast.',
+      },
+      {
+        sv: 'Försök inte resa bort efter en explosion. Det är svårt att veta vart nedfallet tar vägen, och du kan stå utan skydd när det kommer.',
+        en: 'Do not try to travel away after an explosion. It is hard to know where the fallout will go, and it could catch you without cover.',
+      },
+      {
+        sv: 'Håll dig borta från fönster och följ myndigheternas besked. Jodtabletter är inte aktuella vid nedfall från kärnvapen.',
+        en: 'Keep back from windows and do as the authorities say. Fallout from a nuclear weapon is no reason to take iodine tablets.',
+        isSecondary: true,
+      },
+    ],
+  },
+  evacuation: {
+    icon: 'exit',
+    title: { sv: 'Var redo att utrymma', en: 'Be ready to evacuate' },
+    keywords: {
+      sv: 'utrymning evakuering lämna hemmet väska packlista',
+      en: 'evacuation leave home bag packing list',
+    },
+    sources: ['mcf'],
+    page: 'brochure',
+    points: [
+      {
+        sv: 'Bestäm i förväg vad ni ska ha med, och ha viktiga papper lätt åtkomliga. Oväder, brand, farliga ämnen, smitta, långa avbrott, terror och krig kan alla leda till utrymning.',
+        en: 'Work out in advance what to bring, and keep key papers within reach. Severe weather, fire, hazardous substances, infection, long outages, terrorism and war can all lead to evacuation.',
+      },
+      {
+        sv: 'Lyssna på P4 och följ instruktionerna. Beskedet kommer bland annat som VMA. Den som inte klarar sig själv kan få hjälp att ta sig iväg.',
+        en: 'Listen to P4 and do as instructed. A VMA is one of the ways that you will be told. Help is available for those who cannot leave unaided.',
+        isSecondary: true,
+      },
+      {
+        sv: 'För några timmar eller ett dygn: ta med id-handling, medicin, hjälpmedel, varma kläder och något att äta och dricka.',
+        en: 'For some hours or a day, bring ID, medicines, personal aids, warm clothes, and some food and drink.',
+      },
+      {
+        sv: 'För längre tid: ta också med radio, batterier, karta, kompass, kort, kontanter, BankID, mobil, dator, laddare, nycklar, hygienartiklar, viktiga papper och en telefonlista.',
+        en: 'For longer, add a radio, batteries, map, compass, cards, cash, BankID, phone, computer, chargers, keys, toiletries, important papers and a list of phone numbers.',
+      },
+      {
+        sv: 'Förklara vad som händer, särskilt för barn och äldre. Låt barnet ta med en favoritsak.',
+        en: 'Tell everyone what is going on, children and the elderly above all. Let a child bring something they love.',
+      },
+      {
+        sv: 'Stäng av gas och el och lås när ni går.',
+        en: 'Shut off the gas and electricity, and lock the door behind you.',
+      },
+      {
+        sv: 'Räddningstjänsten eller polisen beslutar om utrymning, vid höjd beredskap länsstyrelsen. Då ordnar myndigheterna en plats, vatten och mat. Ger du dig av på eget initiativ ordnar du boendet själv.',
+        en: 'Evacuation is ordered by the rescue service or the police, or at heightened alert by the county administrative board. The authorities then provide somewhere to go, with food and water. If you choose to leave, finding a place is up to you.',
+      },
+    ],
+  },
+} satisfies Record<string, AdviceSection>;

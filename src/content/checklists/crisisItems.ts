@@ -1,0 +1,213 @@
+import type { ItemDefinition } from '../types';
+
+export const CRISIS_ITEMS: readonly ItemDefinition[] = [
+  {
+    id: 'drinking-water',
+    need: 'water',
+    title: { sv: 'Dricksvatten', en: 'Drinking water' },
+    hint: {
+      sv: 'Till dryck, mat och enkel hygien. Ställ det mörkt och svalt.',
+      en: 'For drinks, meals and simple washing. Store it somewhere cool and dark.',
+    },
+    amountKind: 'water',
+    checkIntervalMonths: 6,
+    isEssential: true,
+  },
+  {
+    id: 'water-containers',
+    need: 'water',
+    title: { sv: 'Dunkar och hinkar med lock', en: 'Water cans and buckets with lids' },
+    hint: {
+      sv: 'Att hämta vatten i om kommunen ställer ut tankar. Gärna med tappkran.',
+      en: 'For fetching water if the municipality puts out tanks. A can with a tap is best.',
+    },
+  },
+  {
+    id: 'frozen-bottles',
+    need: 'water',
+    title: { sv: 'Frys in vattenflaskor', en: 'Freeze bottles of water' },
+    hint: {
+      sv: 'De kyler maten och blir reservvatten. Använd plastflaskor och fyll dem inte helt.',
+      en: 'They chill food and become reserve water. Use plastic bottles and stop short of full.',
+    },
+    isTask: true,
+  },
+  {
+    id: 'food-store',
+    need: 'food',
+    title: { sv: 'Mat som klarar rumstemperatur', en: 'Food that needs no fridge' },
+    hint: {
+      sv: 'Till exempel konserver, knäckebröd, couscous, bönor och nötter. Välj sådant ni brukar äta.',
+      en: 'Tins, crispbread, couscous, beans and nuts, for example. Choose what you normally eat.',
+    },
+    amountKind: 'food',
+    isEssential: true,
+  },
+  {
+    id: 'infant-food',
+    need: 'food',
+    title: { sv: 'Mat till spädbarn', en: 'Food for infants' },
+    hint: {
+      sv: 'Modersmjölksersättning, välling, gröt eller barnmat.',
+      en: 'Formula, baby food, porridge or gruel.',
+    },
+    amountKind: 'infantFood',
+    condition: 'infants',
+    isEssential: true,
+  },
+  {
+    id: 'snacks-and-drinks',
+    need: 'food',
+    title: { sv: 'Snabb energi och dryck', en: 'Quick energy and drinks' },
+    hint: {
+      sv: 'Choklad, torkad frukt, honung, blåbärssoppa, kaffe eller te.',
+      en: 'Chocolate, dried fruit, honey, blueberry soup, coffee or tea.',
+    },
+  },
+  {
+    id: 'tin-opener',
+    need: 'food',
+    title: { sv: 'Konservöppnare och engångsservis', en: 'Tin opener and disposable tableware' },
+    hint: {
+      sv: 'Så att ni kan öppna burkarna och äta även när kranen är torr.',
+      en: 'So that you can open the tins and eat even when the tap is dry.',
+    },
+  },
+  {
+    id: 'prescription-medicine',
+    need: 'health',
+    title: { sv: 'Receptbelagd medicin för en månad', en: 'Prescription medicine for one month' },
+    hint: {
+      sv: 'Hämta ut nytt när en månads förbrukning återstår. Gäller även förbrukningsartiklar.',
+      en: 'Refill when a month’s worth remains. The same goes for prescribed supplies.',
+    },
+    condition: 'regularMedicine',
+    isEssential: true,
+  },
+  {
+    id: 'home-pharmacy',
+    need: 'health',
+    title: { sv: 'Husapotek och första hjälpen', en: 'Home pharmacy and first aid kit' },
+    hint: {
+      sv: 'Plåster, förband, termometer, vätskeersättning och medel mot värk och feber.',
+      en: 'Plasters, bandages, a thermometer, rehydration salts and something for pain and fever.',
+    },
+  },
+  {
+    id: 'hygiene-supplies',
+    need: 'hygiene',
+    title: { sv: 'Hygienartiklar', en: 'Hygiene supplies' },
+    hint: {
+      sv: 'Toalettpapper, våtservetter, handsprit och mensskydd.',
+      en: 'Toilet paper, hand sanitiser, wet wipes and period products.',
+    },
+  },
+  {
+    id: 'nappies',
+    need: 'hygiene',
+    title: { sv: 'Blöjor', en: 'Nappies' },
+    hint: { sv: 'Butikerna kan bli utan varor i en kris.', en: 'Shops may run out in a crisis.' },
+    amountKind: 'nappies',
+    condition: 'infants',
+  },
+  {
+    id: 'emergency-toilet',
+    need: 'hygiene',
+    title: { sv: 'Nödtoalett', en: 'Emergency toilet' },
+    hint: {
+      sv: 'Sopsäckar, en hink med lock och kompostströ eller sågspån, om det inte går att spola.',
+      en: 'Bin liners, a bucket with a lid, and sawdust or compost litter, for when you cannot flush.',
+    },
+  },
+  {
+    id: 'pet-supplies',
+    need: 'pets',
+    title: { sv: 'Foder och vatten till djuren', en: 'Food and water for pets' },
+    hint: {
+      sv: 'Utöver ert eget vatten. Glöm inte djurens medicin.',
+      en: 'On top of your own water. Remember their medicine too.',
+    },
+    amountKind: 'petFood',
+    condition: 'pets',
+    isEssential: true,
+  },
+  {
+    id: 'pet-carrier',
+    need: 'pets',
+    title: { sv: 'Transportbur', en: 'Pet carrier' },
+    hint: {
+      sv: 'Låt djuret vänja sig vid den, så att det kan följa med vid en utrymning.',
+      en: 'Let the animal get to know it, so that it can come along in an evacuation.',
+    },
+    condition: 'pets',
+  },
+  {
+    id: 'cash',
+    need: 'money',
+    title: { sv: 'Kontanter', en: 'Cash' },
+    hint: {
+      sv: 'Små valörer som räcker till minst en veckas inköp.',
+      en: 'Small notes and coins, enough for a week’s shopping or more.',
+    },
+    amountKind: 'cash',
+  },
+  {
+    id: 'payment-methods',
+    need: 'money',
+    title: { sv: 'Ordna fler sätt att betala', en: 'Set up more ways to pay' },
+    hint: {
+      sv: 'Till exempel kort från olika kortnätverk och Swish. Lär dig pinkoderna.',
+      en: 'Cards on different networks and Swish, for example. Learn your PINs.',
+    },
+    isTask: true,
+  },
+  {
+    id: 'meeting-place',
+    need: 'planning',
+    title: { sv: 'Bestäm en mötesplats', en: 'Choose a meeting place' },
+    hint: {
+      sv: 'Där ses ni om ni inte får tag på varandra. Skriv in den i hushållets plan.',
+      en: 'Where you gather if you lose contact. Put it in your household plan.',
+    },
+    isTask: true,
+  },
+  {
+    id: 'radio-frequency',
+    need: 'planning',
+    title: { sv: 'Skriv upp din P4-frekvens', en: 'Write down your P4 frequency' },
+    hint: {
+      sv: 'P4 sänder även i kris och krig. Hushållets plan länkar till listan.',
+      en: 'P4 keeps broadcasting in crisis and war. The household plan links to the list.',
+    },
+    isTask: true,
+  },
+  {
+    id: 'numbers-on-paper',
+    need: 'planning',
+    title: { sv: 'Ha viktiga nummer på papper', en: 'Put important numbers on paper' },
+    hint: {
+      sv: 'Anhöriga, grannar, sjukhus, kommun, räddningstjänst och elbolag.',
+      en: 'Relatives and neighbours, plus the hospital, municipality, rescue service and power company.',
+    },
+    isTask: true,
+  },
+  {
+    id: 'neighbours',
+    need: 'planning',
+    title: { sv: 'Prata med grannarna', en: 'Talk to your neighbours' },
+    hint: {
+      sv: 'Planera tillsammans. En del utrustning kan ni dela på.',
+      en: 'Plan together. Some equipment can be shared.',
+    },
+    isTask: true,
+  },
+  {
+    id: 'pastimes',
+    need: 'planning',
+    title: { sv: 'Spel och böcker', en: 'Games and books' },
+    hint: {
+      sv: 'Kortlek, pussel och annat som fungerar utan el.',
+      en: 'Cards, puzzles and other things that work without power.',
+    },
+  },
+];

@@ -1,0 +1,104 @@
+import type { LocalizedText } from '@/domain/prepare/localizedText';
+import type { SignalPattern } from '@/domain/prepare/sirens';
+
+import type { Advice, AdvicePoint } from './types';
+
+export interface Signal {
+  id: 'vma' | 'emergency-alarm' | 'air-raid' | 'all-clear';
+  name: LocalizedText;
+  pattern: SignalPattern;
+  /** The pattern in words. */
+  sound: LocalizedText;
+  meaning: LocalizedText;
+  points: readonly AdvicePoint[];
+}
+
+export const SIGNALS: readonly Signal[] = [
+  {
+    id: 'vma',
+    name: { sv: 'Viktigt meddelande (VMA)', en: 'Important announcement (VMA)' },
+    pattern: { toneSeconds: 7, silenceSeconds: 14, totalSeconds: 120 },
+    sound: {
+      sv: '7 sekunders ton och 14 sekunders tystnad, 6 gånger på 2 minuter.',
+      en: 'A 7-second tone and 14 seconds of silence, 6 times in 2 minutes.',
+    },
+    meaning: {
+      sv: 'Omedelbar fara för liv eller hälsa.',
+      en: 'Life or health is in immediate danger.',
+    },
+    points: [
+      {
+        sv: 'Gå in, stäng dörrar, fönster och om möjligt ventilationen och lyssna på P4.',
+        en: 'Go inside, close doors, windows and, if you can, the ventilation, and listen to P4.',
+      },
+    ],
+  },
+  {
+    id: 'emergency-alarm',
+    name: { sv: 'Beredskapslarm', en: 'Emergency alarm' },
+    pattern: { toneSeconds: 30, silenceSeconds: 15, totalSeconds: 300 },
+    sound: {
+      sv: '30 sekunders ton och 15 sekunders tystnad, om och om igen i 5 minuter.',
+      en: 'A 30-second tone and 15 seconds of silence, over and over for 5 minutes.',
+    },
+    meaning: {
+      sv: 'Krig eller omedelbar krigsfara. Högsta beredskap råder.',
+      en: 'Sweden is at war or in imminent danger of it. The highest alert applies.',
+    },
+    points: [
+      {
+        sv: 'Gå in och lyssna på P4. Har du värnplikt eller civilplikt tar du dig genast till platsen i din krigsplaceringsorder. Är du krigsplacerad på jobbet följer du arbetsgivarens besked.',
+        en: 'Go inside and listen to P4. If you are in military or civilian service, leave now for the place named in your posting order. If your posting is at work, do as your employer says.',
+        isSecondary: true,
+      },
+    ],
+  },
+  {
+    id: 'air-raid',
+    name: { sv: 'Flyglarm', en: 'Air raid warning' },
+    pattern: { toneSeconds: 2, silenceSeconds: 2, totalSeconds: 60 },
+    sound: { sv: 'Många korta stötar i 1 minut.', en: 'Many short blasts for 1 minute.' },
+    meaning: { sv: 'Ett luftangrepp hotar.', en: 'There is a threat of attack from the air.' },
+    points: [
+      {
+        sv: 'Sök genast skydd i närmaste skyddsrum, källare eller annat skyddande utrymme.',
+        en: 'Head straight for the closest shelter, cellar or other place that gives cover.',
+      },
+      {
+        sv: 'Varje stöt och varje paus är 2 sekunder.',
+        en: 'Each blast and each pause lasts 2 seconds.',
+        isSecondary: true,
+      },
+    ],
+  },
+  {
+    id: 'all-clear',
+    name: { sv: 'Faran över', en: 'All clear' },
+    pattern: { toneSeconds: 30, silenceSeconds: 0, totalSeconds: 30 },
+    sound: {
+      sv: 'En sammanhängande ton i 30 sekunder.',
+      en: 'A single steady tone for 30 seconds.',
+    },
+    meaning: { sv: 'Det är inte längre någon fara.', en: 'There is no longer any danger.' },
+    points: [],
+  },
+];
+
+export const SIREN_ADVICE: Advice & { keywords: LocalizedText } = {
+  keywords: {
+    sv: 'Hesa Fredrik siren tyfon tuta larm utomhusvarning test',
+    en: 'Hesa Fredrik siren horn alarm test',
+  },
+  sources: ['mcf', 'krisinformation', 'sosAlarm', 'parliament', 'municipalities'],
+  page: 'brochure',
+  points: [
+    {
+      sv: 'Sirenerna, som kallas Hesa Fredrik, testas klockan 15.00 den första helgfria måndagen i mars, juni, september och december. Först hörs Viktigt meddelande och klockan 15.05 Faran över.',
+      en: 'The sirens, known as Hesa Fredrik, are tested at 15:00 in March, June, September and December, on the first Monday that is a working day. The VMA signal comes first, then the all clear at 15:05.',
+    },
+    {
+      sv: 'På många platser finns ingen siren. Du kan också få varningar i apparna från Krisinformation, SOS Alarm, Sveriges Radio och SVT.',
+      en: 'In many areas there is no siren. You can also be warned by the apps from Krisinformation, SOS Alarm, Sveriges Radio and SVT.',
+    },
+  ],
+};

@@ -1,0 +1,63 @@
+import { countPeople, type Household, type MemberKind } from './household';
+
+export const AMOUNT_KINDS = [
+  'water',
+  'food',
+  'infantFood',
+  'nappies',
+  'petFood',
+  'cash',
+  'perPerson',
+] as const;
+export type AmountKind = (typeof AMOUNT_KINDS)[number];
+
+export interface NumberRange {
+  min: number;
+  max: number;
+}
+
+export const DAILY_WATER_LITRES: NumberRange = { min: 3, max: 5 };
+export const CASH_PER_ADULT_SEK = 1000;
+
+/** The factors of an amount: `memberCount` × `dayCount` × `rate`. An absent factor is 1. */
+interface AmountFactors {
+  unit: 'litres' | 'rations' | 'dailySupplies' | 'kronor' | 'sets';
+  memberKind: MemberKind | 'people';
+  memberCount: number;
+  dayCount?: number;
+  rate?: NumberRange;
+}
+
+export interface Amount extends AmountFactors {
+  total: NumberRange;
+}
+
+function getFactors(kind: AmountKind, household: Household): AmountFactors {
+  const { adults, children, infants, pets, days: dayCount } = household;
+  const everyone = { memberKind: 'people', memberCount: countPeople(household) } as const;
+  switch (kind) {
+    case 'water':
+      return { unit: 'litres', ...everyone, dayCount, rate: DAILY_WATER_LITRES };
+    case 'food':
+      return { unit: 'rations', memberKind: 'people', memberCount: adults + children, dayCount };
+    case 'infantFood':
+      return { unit: 'rations', memberKind: 'infants', memberCount: infants, dayCount };
+    case 'nappies':
+      return { unit: 'dailySupplies', memberKind: 'infants', memberCount: infants, dayCount };
+    case 'petFood':
+      return { unit: 'rations', memberKind: 'pets', memberCount: pets, dayCount };
+    case 'cash': {
+      const rate = { min: CASH_PER_ADULT_SEK, max: CASH_PER_ADULT_SEK };
+      return { unit: 'kronor', memberKind: 'adults', memberCount: adults, rate };
+    }
+    case 'perPerson':
+      return { unit: 'sets', ...everyone };
+  }
+}
+
+export function calculateAmount(kind: AmountKind, household: Household): Amount {
+  const factors = getFactors(kind, household);
+  const { memberCount, dayCount = 1, rate = { min: 1, max: 1 } } = factors;
+  const multiplier = memberCount * dayCount;
+  return { ...factors, total: { min: multiplier * rate.min, max: multiplier * rate.max } };
+}

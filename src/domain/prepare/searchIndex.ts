@@ -1,0 +1,65 @@
+import MiniSearch, { type Query } from 'minisearch';
+
+import { getCompoundTails, getStems, removeStopWords, splitWords } from './wordForms';
+import type { Language } from '../text/language';
+
+/** A shorter stem must match a whole word: "fir", from "fire", must not find "first". */
+const MIN_PREFIX_STEM_LENGTH = 4;
+const MAX_TYPO_RATIO = 0.25;
+const FIELD_BOOSTS = { title: 6, keywords: 4, body: 1, compoundTails: 0.4 };
+
+export interface SearchDocument<Target> {
+  target: Target;
+  title: string;
+  keywords: string;
+  body: string;
+}
+
+export type SearchFunction<Target> = (query: string) => Target[];
+
+function buildWordQuery(word: string, language: Language): Query {
+  return {
+    combineWith: 'OR',
+    queries: [word, ...getStems(word, language)],
+    prefix: (term) => term === word || term.length >= MIN_PREFIX_STEM_LENGTH,
+  };
+}
+
+function listCompoundTails({ title, body }: SearchDocument<unknown>): string {
+  return [...new Set(splitWords(`${title} ${body}`))].flatMap(getCompoundTails).join(' ');
+}
+
+/** Indexes `documents` once. The returned function gives the matching targets, best first. */
+export function createSearch<Target>(
+  documents: readonly SearchDocument<Target>[],
+  language: Language,
+): SearchFunction<Target> {
+  const index = new MiniSearch({
+    fields: Object.keys(FIELD_BOOSTS),
+    tokenize: splitWords,
+    searchOptions: { boost: FIELD_BOOSTS },
+  });
+  index.addAll(
+    documents.map((document, id) => ({
+      ...document,
+      id,
+      compoundTails: language === 'sv' ? listCompoundTails(document) : '',
+    })),
+  );
+
+  return function searchDocuments(query) {
+    const words = removeStopWords([...new Set(splitWords(query))], language);
+    const queries = words.map((word) => buildWordQuery(word, language));
+    // From strict to lenient: all words, all words with typos, any word.
+    const attempts: Query[] = [
+      { queries, combineWith: 'AND' },
+      { queries, combineWith: 'AND', fuzzy: MAX_TYPO_RATIO },
+      { queries, combineWith: 'OR' },
+    ];
+    for (const attempt of attempts) {
+      const results = index.search(attempt);
+      if (results.length > 0) return results.flatMap(({ id }) => documents[id]?.target ?? []);
+    }
+    return [];
+  };
+}
