@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { enableScreens } from 'react-native-screens';
 
 import type { DevPlatform } from '../platform';
+import { BrowserDatePicker } from './BrowserDatePicker';
 import { browserFiles } from './browserFiles';
 import { browserNotifications } from './browserNotifications';
 import { browserSpeech, createBrowserScreenReader, printInFrame } from './browserOutput';
@@ -34,6 +35,7 @@ const services: Services = {
   speech: browserSpeech,
   screenReader: createBrowserScreenReader(),
   BrowserView: BrowserPage,
+  DatePicker: BrowserDatePicker,
   subscribeToConnectivity(listener) {
     const controller = new AbortController();
     const reportState = () => listener(navigator.onLine);

@@ -11,6 +11,7 @@ import { useAlertDelivery } from '@/hooks/alerts/useAlertDelivery';
 import { useScreenReaderAlerts } from '@/hooks/alerts/useScreenReaderAlerts';
 import { useSourcePolling } from '@/hooks/events/useSourcePolling';
 import { usePositionTracking } from '@/hooks/places/usePosition';
+import { useChecklistReminders } from '@/hooks/prepare/useChecklistReminders';
 import { useClockTicks } from '@/hooks/useClock';
 import { useSetting } from '@/hooks/useUserData';
 import { useColors } from '@/theme/useColors';
@@ -25,6 +26,7 @@ function ForegroundTasks() {
   usePositionTracking();
   useAlertDelivery();
   useScreenReaderAlerts();
+  useChecklistReminders();
   return null;
 }
 

@@ -10,6 +10,12 @@ import { AddFollowedPlaceScreen } from '@/screens/places/AddFollowedPlaceScreen'
 import { FollowedPlacesScreen } from '@/screens/places/FollowedPlacesScreen';
 import { HomeMunicipalityScreen } from '@/screens/places/HomeMunicipalityScreen';
 import { PlaceFeedScreen } from '@/screens/places/PlaceFeedScreen';
+import { ActionCardScreen } from '@/screens/prepare/ActionCardScreen';
+import { AdviceScreen } from '@/screens/prepare/AdviceScreen';
+import { GuideScreen } from '@/screens/prepare/GuideScreen';
+import { HouseholdScreen } from '@/screens/prepare/HouseholdScreen';
+import { PlanScreen } from '@/screens/prepare/PlanScreen';
+import { SignalsScreen } from '@/screens/prepare/SignalsScreen';
 import { PrivacyScreen } from '@/screens/settings/PrivacyScreen';
 import { SourcesScreen } from '@/screens/settings/SourcesScreen';
 import { WebPageScreen } from '@/screens/WebPageScreen';
@@ -44,6 +50,12 @@ export function StackNavigator({ isOnboarded }: { isOnboarded: boolean }) {
           <Stack.Screen name="FollowedPlaces" getComponent={() => FollowedPlacesScreen} />
           <Stack.Screen name="AddFollowedPlace" getComponent={() => AddFollowedPlaceScreen} />
           <Stack.Screen name="PlaceFeed" getComponent={() => PlaceFeedScreen} />
+          <Stack.Screen name="Guide" getComponent={() => GuideScreen} />
+          <Stack.Screen name="Advice" getComponent={() => AdviceScreen} />
+          <Stack.Screen name="ActionCard" getComponent={() => ActionCardScreen} />
+          <Stack.Screen name="Signals" getComponent={() => SignalsScreen} />
+          <Stack.Screen name="Household" getComponent={() => HouseholdScreen} />
+          <Stack.Screen name="Plan" getComponent={() => PlanScreen} />
           <Stack.Screen name="SelfCheck" getComponent={() => SelfCheckScreen} />
           <Stack.Screen name="Sources" getComponent={() => SourcesScreen} />
           <Stack.Screen name="Privacy" getComponent={() => PrivacyScreen} />

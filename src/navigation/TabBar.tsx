@@ -17,6 +17,7 @@ type TabName = keyof TabParamList;
 const TAB_ICONS = {
   Home: 'home',
   Feed: 'newspaper',
+  Prepare: 'checkbox',
   Settings: 'settings',
 } as const satisfies Record<TabName, string>;
 

@@ -3,6 +3,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { ErrorBoundary } from '@/components/layout/ErrorBoundary';
 import { FeedScreen } from '@/screens/events/FeedScreen';
 import { HomeScreen } from '@/screens/home/HomeScreen';
+import { PrepareScreen } from '@/screens/prepare/PrepareScreen';
 import { SettingsScreen } from '@/screens/settings/SettingsScreen';
 
 import type { TabParamList } from './routes';
@@ -19,6 +20,7 @@ export function TabNavigator() {
     >
       <Tabs.Screen name="Home" getComponent={() => HomeScreen} />
       <Tabs.Screen name="Feed" getComponent={() => FeedScreen} />
+      <Tabs.Screen name="Prepare" getComponent={() => PrepareScreen} />
       <Tabs.Screen name="Settings" getComponent={() => SettingsScreen} />
     </Tabs.Navigator>
   );

@@ -3,6 +3,7 @@ import type { LinkingOptions, NavigatorScreenParams } from '@react-navigation/na
 export type TabParamList = {
   Home: undefined;
   Feed: { segment?: string } | undefined;
+  Prepare: undefined;
   Settings: undefined;
 };
 
@@ -15,6 +16,12 @@ export type RootStackParamList = {
   FollowedPlaces: undefined;
   AddFollowedPlace: undefined;
   PlaceFeed: { code: string };
+  Guide: { guideId: string; view?: string; itemId?: string };
+  Advice: { adviceId: string };
+  ActionCard: { cardId: string };
+  Signals: undefined;
+  Household: undefined;
+  Plan: undefined;
   SelfCheck: undefined;
   Sources: undefined;
   Privacy: undefined;
@@ -35,8 +42,14 @@ export const LINKING: LinkingOptions<RootStackParamList> = {
     initialRouteName: 'Tabs',
     screens: {
       Onboarding: 'welcome',
-      Tabs: { screens: { Home: '', Feed: 'feed', Settings: 'settings' } },
+      Tabs: { screens: { Home: '', Feed: 'feed', Prepare: 'prepare', Settings: 'settings' } },
       EventDetail: 'event/:id',
+      Guide: 'prepare/:guideId',
+      Advice: 'prepare/advice/:adviceId',
+      ActionCard: 'prepare/now/:cardId',
+      Signals: 'prepare/signals',
+      Household: 'prepare/household',
+      Plan: 'prepare/plan',
       HomeMunicipality: 'settings/home',
       FollowedPlaces: 'settings/places',
       SelfCheck: 'settings/self-check',

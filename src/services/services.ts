@@ -19,6 +19,16 @@ export interface BrowserViewProps {
   onError(): void;
 }
 
+/** The picker is open for as long as it is mounted. Dates are in the phone's time zone. */
+export interface DatePickerProps {
+  label: string;
+  language: Language;
+  value: Date;
+  onChange(date: Date): void;
+  /** Called by a picker that closes itself, such as a dialog. */
+  onClose(): void;
+}
+
 export interface SpeechService {
   /** Resolves when the text has been read or the reading was stopped. */
   speakText(text: string, language: Language): Promise<void>;
@@ -44,6 +54,7 @@ export interface Services {
   /** The released app has none and notifies from its own polls. */
   push?: PushService;
   BrowserView: ComponentType<BrowserViewProps>;
+  DatePicker: ComponentType<DatePickerProps>;
   subscribeToConnectivity(listener: (isOnline: boolean) => void): () => void;
   shareText(text: string): Promise<void>;
   printHtml(html: string): Promise<void>;

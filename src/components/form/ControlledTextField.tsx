@@ -7,20 +7,22 @@ interface ControlledTextFieldProps<Values extends FieldValues, Output> extends T
   name: FieldPath<Values>;
 }
 
-/** A `TextField` bound to a react-hook-form field. */
+/** A `TextField` bound to a react-hook-form field. A refused submit focuses the invalid field. */
 export function ControlledTextField<Values extends FieldValues, Output>({
   control,
   name,
   ...fieldProps
 }: ControlledTextFieldProps<Values, Output>) {
   const { field, fieldState } = useController({ control, name });
+  const { ref, value, onChange, onBlur } = field;
   return (
     <TextField
       {...fieldProps}
-      value={field.value}
+      ref={ref}
+      value={value}
       error={fieldState.error?.message}
-      onChangeText={field.onChange}
-      onBlur={field.onBlur}
+      onChangeText={onChange}
+      onBlur={onBlur}
     />
   );
 }

@@ -1,3 +1,4 @@
+import type { ReactNode, Ref } from 'react';
 import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
 
 import { RADIUS, SPACE } from '@/theme/metrics';
@@ -7,27 +8,33 @@ import { useColors } from '@/theme/useColors';
 import { Typography } from '../ui/Typography';
 
 export interface TextFieldProps extends Omit<TextInputProps, 'style'> {
+  ref?: Ref<TextInput>;
   label: string;
   error?: string;
+  /** A button beside the input. */
+  accessory?: ReactNode;
 }
 
-export function TextField({ label, error, ...inputProps }: TextFieldProps) {
+export function TextField({ label, error, accessory, ...inputProps }: TextFieldProps) {
   const colors = useColors();
   const errorColor = colors.tones.extreme.text;
   const borderColor = error ? errorColor : colors.controlBorder;
   return (
     <View style={styles.field}>
       <Typography variant="label">{label}</Typography>
-      <TextInput
-        aria-label={label}
-        placeholderTextColor={colors.mutedText}
-        {...inputProps}
-        style={[
-          styles.input,
-          inputProps.multiline && styles.multiline,
-          { color: colors.text, backgroundColor: colors.card, borderColor },
-        ]}
-      />
+      <View style={styles.inputRow}>
+        <TextInput
+          aria-label={label}
+          placeholderTextColor={colors.mutedText}
+          {...inputProps}
+          style={[
+            styles.input,
+            inputProps.multiline && styles.multiline,
+            { color: colors.text, backgroundColor: colors.card, borderColor },
+          ]}
+        />
+        {accessory}
+      </View>
       {error ? (
         <Typography role="alert" aria-live="polite" variant="captionStrong" color={errorColor}>
           {error}
@@ -39,7 +46,10 @@ export function TextField({ label, error, ...inputProps }: TextFieldProps) {
 
 const styles = StyleSheet.create({
   field: { gap: SPACE.xs },
+  inputRow: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs },
   input: {
+    flex: 1,
+    minWidth: 0,
     minHeight: 48,
     padding: SPACE.md,
     borderWidth: 1,

@@ -1,4 +1,4 @@
-import MiniSearch, { type Query } from 'minisearch';
+import MiniSearch, { type Query, type SearchOptions } from 'minisearch';
 
 import { getCompoundTails, getStems, removeStopWords, splitWords } from './wordForms';
 import type { Language } from '../text/language';
@@ -6,16 +6,27 @@ import type { Language } from '../text/language';
 /** A shorter stem must match a whole word: "fir", from "fire", must not find "first". */
 const MIN_PREFIX_STEM_LENGTH = 4;
 const MAX_TYPO_RATIO = 0.25;
-const FIELD_BOOSTS = { title: 6, keywords: 4, body: 1, compoundTails: 0.4 };
+const FIELD_BOOSTS = { title: 6, keywords: 4, body: 1, note: 1, compoundTails: 0.4 };
 
 export interface SearchDocument<Target> {
   target: Target;
   title: string;
   keywords: string;
   body: string;
+  /** Indexed without compound tails, since it can be long. */
+  note?: string;
 }
 
-export type SearchFunction<Target> = (query: string) => Target[];
+type MatchMode = Pick<SearchOptions, 'combineWith' | 'fuzzy'>;
+
+/** From strict to lenient: all words, all words with typos, any word. */
+export const MATCH_MODES: readonly MatchMode[] = [
+  { combineWith: 'AND' },
+  { combineWith: 'AND', fuzzy: MAX_TYPO_RATIO },
+  { combineWith: 'OR' },
+];
+
+export type SearchFunction<Target> = (query: string, mode: MatchMode) => Target[];
 
 function buildWordQuery(word: string, language: Language): Query {
   return {
@@ -47,19 +58,9 @@ export function createSearch<Target>(
     })),
   );
 
-  return function searchDocuments(query) {
+  return function searchDocuments(query, mode) {
     const words = removeStopWords([...new Set(splitWords(query))], language);
     const queries = words.map((word) => buildWordQuery(word, language));
-    // From strict to lenient: all words, all words with typos, any word.
-    const attempts: Query[] = [
-      { queries, combineWith: 'AND' },
-      { queries, combineWith: 'AND', fuzzy: MAX_TYPO_RATIO },
-      { queries, combineWith: 'OR' },
-    ];
-    for (const attempt of attempts) {
-      const results = index.search(attempt);
-      if (results.length > 0) return results.flatMap(({ id }) => documents[id]?.target ?? []);
-    }
-    return [];
+    return index.search({ ...mode, queries }).flatMap(({ id }) => documents[id]?.target ?? []);
   };
 }

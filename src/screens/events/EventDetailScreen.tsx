@@ -9,6 +9,7 @@ import { EventMessage } from '@/components/events/EventMessage';
 import { EventTimeline } from '@/components/events/EventTimeline';
 import { MissingEvent } from '@/components/events/MissingEvent';
 import { StackScreen } from '@/components/layout/ScrollScreen';
+import { EventAdvice } from '@/components/prepare/EventAdvice';
 import type { FeedItem } from '@/domain/events/ranking';
 import { isWarningSource } from '@/domain/status/warningCoverage';
 import { useFeedItem } from '@/hooks/events/useFeed';
@@ -36,6 +37,7 @@ function EventDetail({ item }: { item: FeedItem }) {
     <StackScreen testID="event-detail" footer={<EventActions item={item} />}>
       <EventMessage item={item} />
       <EventLinks event={event} />
+      <EventAdvice item={item} />
       {showsHelp && <EventHelp event={event} />}
       <EventFacts item={item} />
       <EventTimeline item={item} />

@@ -7,6 +7,7 @@ import { ScrollContent } from '@/components/layout/ScrollScreen';
 import { TitleRow } from '@/components/layout/TitleRow';
 import { FollowedPlacesSection } from '@/components/places/FollowedPlacesSection';
 import { PositionNotice } from '@/components/places/PositionNotice';
+import { ReadinessSection } from '@/components/prepare/ReadinessSection';
 import { StatusBanner } from '@/components/status/StatusBanner';
 import { VmaElsewhere } from '@/components/status/VmaElsewhere';
 import { IconButton } from '@/components/ui/IconButton';
@@ -22,6 +23,7 @@ function HomeSections() {
       <EventSection subject="weather" />
       <EventSection subject="traffic" />
       <PoliceSection />
+      <ReadinessSection />
     </>
   );
 }

@@ -9,6 +9,7 @@ import type { Services } from '../services';
 import { readAppConfig } from './appConfig';
 import { deviceBackground } from './deviceBackground';
 import { DeviceBrowserView } from './DeviceBrowserView';
+import { DeviceDatePicker } from './DeviceDatePicker';
 import { deviceFiles } from './deviceFiles';
 import { deviceNotifications } from './deviceNotifications';
 import { devicePosition } from './devicePosition';
@@ -33,6 +34,7 @@ export function createDeviceServices(): Services {
       focusView: (view) => AccessibilityInfo.sendAccessibilityEvent(view, 'focus'),
     },
     BrowserView: DeviceBrowserView,
+    DatePicker: DeviceDatePicker,
     subscribeToConnectivity(listener) {
       // The reachability check calls a third party; the app's own requests tell the same thing.
       NetInfo.configure({ reachabilityShouldRun: () => false });

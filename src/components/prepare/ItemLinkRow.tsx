@@ -1,0 +1,31 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
+
+import type { ChecklistItem } from '@/domain/prepare/checklist';
+import { useTranslator } from '@/hooks/useTranslator';
+import type { Tone } from '@/theme/colors';
+
+import { NEED_ICONS } from './prepareIcons';
+import { ListRow } from '../ui/ListRow';
+
+interface ItemLinkRowProps {
+  item: ChecklistItem;
+  /** Defaults to the name of the item's guide. */
+  subtitle?: string;
+  tone?: Tone;
+}
+
+/** Opens the item's guide, scrolled to the item. */
+export const ItemLinkRow = memo(function ItemLinkRow({ item, subtitle, tone }: ItemLinkRowProps) {
+  const navigation = useNavigation();
+  const { t, language } = useTranslator();
+  return (
+    <ListRow
+      icon={NEED_ICONS[item.need]}
+      tone={tone}
+      title={item.title[language]}
+      subtitle={subtitle ?? t(`prepare.guides.names.${item.guideId}`)}
+      onPress={() => navigation.navigate('Guide', { guideId: item.guideId, itemId: item.id })}
+    />
+  );
+});

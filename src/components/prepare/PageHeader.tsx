@@ -1,0 +1,44 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { SPACE } from '@/theme/metrics';
+import { useColors } from '@/theme/useColors';
+
+import { ScreenTitle } from '../layout/ScreenTitle';
+import { Card } from '../ui/Card';
+import type { IconName } from '../ui/Icon';
+import { IconCircle } from '../ui/IconCircle';
+import { Typography } from '../ui/Typography';
+
+interface PageHeaderProps {
+  icon: IconName;
+  title: string;
+  summary?: string;
+  children?: ReactNode;
+}
+
+/** The tinted card at the top of a guide and its related screens. */
+export function PageHeader({ icon, title, summary, children }: PageHeaderProps) {
+  const colors = useColors();
+  return (
+    <Card tone="info">
+      <View style={styles.titleRow}>
+        <IconCircle name={icon} isSolid />
+        <ScreenTitle color={colors.tones.info.text}>{title}</ScreenTitle>
+      </View>
+      {summary && <Typography>{summary}</Typography>}
+      {children}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  // A long title moves below the icon and takes the full width.
+  titleRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: SPACE.md,
+    rowGap: SPACE.sm,
+  },
+});

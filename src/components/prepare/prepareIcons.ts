@@ -1,0 +1,38 @@
+import type { ActionCardId } from '@/content/actionCardIds';
+import type { GuideId, Need } from '@/domain/prepare/checklist';
+
+import type { IconName } from '../ui/Icon';
+
+export const SIGNALS_ICON: IconName = 'volume-high';
+
+export const GUIDE_ICONS: Record<GuideId, IconName> = {
+  crisis: 'home',
+  'power-cut': 'flash-off',
+  'heightened-alert': 'shield',
+};
+
+export const ACTION_CARD_ICONS: Record<ActionCardId, IconName> = {
+  vma: 'megaphone',
+  'air-raid': 'airplane',
+  'power-cut': 'flash-off',
+  evacuation: 'exit',
+  bleeding: 'bandage',
+};
+
+export const NEED_ICONS: Record<Need, IconName> = {
+  water: 'water',
+  food: 'restaurant',
+  health: 'medkit',
+  hygiene: 'sparkles',
+  money: 'cash',
+  pets: 'paw',
+  planning: 'people',
+  warmth: 'bed',
+  light: 'flashlight',
+  communication: 'radio',
+  safety: 'shield-checkmark',
+  knowledge: 'bulb',
+  bag: 'bag-handle',
+  documents: 'document-text',
+  own: 'bookmark',
+};

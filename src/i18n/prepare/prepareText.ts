@@ -1,0 +1,73 @@
+import {
+  type AmountKind,
+  calculateAmount,
+  type NumberRange,
+  type Amount,
+} from '@/domain/prepare/amounts';
+import { type CalendarDate, toLocalDate } from '@/domain/prepare/calendarDate';
+import type { DateKind } from '@/domain/prepare/checklist';
+import { type Household, meetsCondition, MEMBER_KINDS } from '@/domain/prepare/household';
+import type { Plan, PlanField } from '@/domain/prepare/plan';
+import { type Language, LANGUAGE_TAGS } from '@/domain/text/language';
+
+import { formatDate } from '../timeFormat';
+import type { Translator } from '../translator';
+
+type Unit = Amount['unit'] | Amount['memberKind'] | 'days';
+
+function formatQuantity(quantity: number | NumberRange, unit: Unit, translator: Translator) {
+  const { min, max } = typeof quantity === 'number' ? { min: quantity, max: quantity } : quantity;
+  const value = [...new Set([min, max])]
+    .map((bound) => bound.toLocaleString(LANGUAGE_TAGS[translator.language]))
+    .join('–');
+  return translator.t(`prepare.units.${unit}`, { count: max, value });
+}
+
+function getAmountNote(kind: AmountKind, household: Household, { t }: Translator): string | null {
+  if (kind === 'cash') return t('prepare.amountNotes.cash');
+  const usesAdultRate = kind === 'water' && meetsCondition(household, 'childrenOrInfants');
+  return usesAdultRate ? t('prepare.amountNotes.adultRate') : null;
+}
+
+/** `total` is "84–140 litres". `calculation` is "4 people × 7 days × 3–5 litres", or empty. */
+export function describeAmount(kind: AmountKind, household: Household, translator: Translator) {
+  const { total, unit, memberCount, memberKind, dayCount, rate } = calculateAmount(kind, household);
+  const factors = [
+    formatQuantity(memberCount, memberKind, translator),
+    dayCount && formatQuantity(dayCount, 'days', translator),
+    rate && formatQuantity(rate, unit, translator),
+  ].filter(Boolean);
+  const product = factors.length > 1 && factors.join(' × ');
+  return {
+    total: formatQuantity(total, unit, translator),
+    calculation: [product, getAmountNote(kind, household, translator)].filter(Boolean).join('. '),
+  };
+}
+
+/** "2 adults, 2 children, 1 pet · 7 days" */
+export function describeHousehold(household: Household, translator: Translator): string {
+  const members = MEMBER_KINDS.filter((kind) => household[kind] > 0).map((kind) =>
+    formatQuantity(household[kind], kind, translator),
+  );
+  return `${members.join(', ')} · ${formatQuantity(household.days, 'days', translator)}`;
+}
+
+export function formatCalendarDate(date: CalendarDate, language: Language): string {
+  return formatDate(toLocalDate(date), language);
+}
+
+/** "Best before 8 July 2027", marked when `date` is before `today`. */
+export function describeDueDate(
+  { date, dateKind }: { date: CalendarDate; dateKind: DateKind },
+  today: CalendarDate,
+  { t, language }: Translator,
+): string {
+  const dateText = `${t(`prepare.dates.kinds.${dateKind}`)} ${formatCalendarDate(date, language)}`;
+  return date < today ? t('prepare.dates.overdue', { dateText }) : dateText;
+}
+
+export function formatPlanValue(plan: Plan, field: PlanField, language: Language): string {
+  const value = plan[field];
+  if (field !== 'radioFrequency' || !value) return value;
+  return `${language === 'sv' ? value.replace('.', ',') : value} MHz`;
+}

@@ -1,0 +1,71 @@
+import isEqual from 'fast-deep-equal';
+
+import { planReminders, type Reminder } from '@/domain/prepare/dueDates';
+import { truncateText } from '@/domain/text/normalization';
+import { resolveLanguage } from '@/i18n/deviceLanguage';
+import { getTranslator, type Translator } from '@/i18n/translator';
+import { selectDatedItems } from '@/redux/prepareSelectors';
+import type { AppStore } from '@/redux/store';
+
+import type { ScheduledNotification } from '../alerts/alertServices';
+import type { Notifier } from '../alerts/notifier';
+import { createSerialQueue } from '../async/serialQueue';
+import type { Services } from '../services';
+
+const MAX_ITEM_LIST_LENGTH = 200;
+
+interface SchedulerDependencies {
+  services: Services;
+  store: AppStore;
+  notifier: Notifier;
+}
+
+function buildNotification(reminder: Reminder, { t, language }: Translator): ScheduledNotification {
+  const { guideId, dueDate, time, items } = reminder;
+  const itemList = items.map((item) => item.title[language]).join(', ');
+  return {
+    id: `reminder-${guideId}-${dueDate}`,
+    channel: 'quiet',
+    // Not the guide's name: "Power cut" or "Heightened alert" would read as a warning.
+    title: t('prepare.dates.reminderTitle'),
+    body: t('prepare.dates.reminderBody', { items: truncateText(itemList, MAX_ITEM_LIST_LENGTH) }),
+    path: `/prepare/${guideId}`,
+    date: time,
+  };
+}
+
+export function createReminderScheduler({ services, store, notifier }: SchedulerDependencies) {
+  const { notifications } = services;
+  const enqueueTask = createSerialQueue();
+  const isOnboarded = () => store.getState().settings.isOnboarded;
+  /** Null when unknown: at launch, and after a failed call. */
+  let scheduled: ScheduledNotification[] | null = null;
+
+  function buildSchedule(): ScheduledNotification[] {
+    const state = store.getState();
+    const translator = getTranslator(resolveLanguage(state.settings.language));
+    return planReminders(selectDatedItems(state), Date.now()).map((reminder) =>
+      buildNotification(reminder, translator),
+    );
+  }
+
+  async function applySchedule(): Promise<void> {
+    const permission = await notifications.getPermission();
+    const schedule = permission === 'granted' ? buildSchedule() : [];
+    if (isEqual(schedule, scheduled)) return;
+    if (schedule.length > 0) await notifier.configureChannels();
+
+    scheduled = null;
+    // "Clear local data" undoes onboarding and cancels the reminders itself.
+    if (!isOnboarded()) return;
+    await notifications.replaceScheduled(schedule);
+    // A clear during that call cancelled only the reminders that existed at that moment.
+    if (isOnboarded()) scheduled = schedule;
+    else await notifications.replaceScheduled([]);
+  }
+
+  return {
+    /** Never rejects. After a failure, the next call schedules everything again. */
+    syncReminders: () => enqueueTask(applySchedule).catch(() => undefined),
+  };
+}
