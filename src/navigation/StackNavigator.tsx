@@ -14,6 +14,7 @@ import { ActionCardScreen } from '@/screens/prepare/ActionCardScreen';
 import { AdviceScreen } from '@/screens/prepare/AdviceScreen';
 import { GuideScreen } from '@/screens/prepare/GuideScreen';
 import { HouseholdScreen } from '@/screens/prepare/HouseholdScreen';
+import { PhoneNumbersScreen } from '@/screens/prepare/PhoneNumbersScreen';
 import { PlanScreen } from '@/screens/prepare/PlanScreen';
 import { SignalsScreen } from '@/screens/prepare/SignalsScreen';
 import { PrivacyScreen } from '@/screens/settings/PrivacyScreen';
@@ -54,6 +55,7 @@ export function StackNavigator({ isOnboarded }: { isOnboarded: boolean }) {
           <Stack.Screen name="Advice" getComponent={() => AdviceScreen} />
           <Stack.Screen name="ActionCard" getComponent={() => ActionCardScreen} />
           <Stack.Screen name="Signals" getComponent={() => SignalsScreen} />
+          <Stack.Screen name="PhoneNumbers" getComponent={() => PhoneNumbersScreen} />
           <Stack.Screen name="Household" getComponent={() => HouseholdScreen} />
           <Stack.Screen name="Plan" getComponent={() => PlanScreen} />
           <Stack.Screen name="SelfCheck" getComponent={() => SelfCheckScreen} />

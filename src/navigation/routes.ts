@@ -20,6 +20,7 @@ export type RootStackParamList = {
   Advice: { adviceId: string };
   ActionCard: { cardId: string };
   Signals: undefined;
+  PhoneNumbers: undefined;
   Household: undefined;
   Plan: undefined;
   SelfCheck: undefined;
@@ -48,6 +49,7 @@ export const LINKING: LinkingOptions<RootStackParamList> = {
       Advice: 'prepare/advice/:adviceId',
       ActionCard: 'prepare/now/:cardId',
       Signals: 'prepare/signals',
+      PhoneNumbers: 'prepare/numbers',
       Household: 'prepare/household',
       Plan: 'prepare/plan',
       HomeMunicipality: 'settings/home',

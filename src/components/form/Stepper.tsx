@@ -69,7 +69,7 @@ const styles = StyleSheet.create({
   stepper: { gap: SPACE.xs, paddingVertical: SPACE.sm },
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACE.sm },
   label: { flexGrow: 1 },
-  controls: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs },
+  controls: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs, marginLeft: 'auto' },
   button: { borderWidth: 1.5, borderRadius: RADIUS.control },
   value: { minWidth: MIN_TOUCH_SIZE, textAlign: 'center' },
 });

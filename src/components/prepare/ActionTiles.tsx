@@ -36,7 +36,15 @@ export function ActionTiles() {
   const { t } = useTranslator();
   const title = t('prepare.actionCards.title');
   return (
-    <Section title={title}>
+    <Section
+      title={title}
+      action={{
+        icon: 'call',
+        label: t('prepare.numbersShort'),
+        spokenLabel: t('prepare.numbers'),
+        onPress: () => navigation.navigate('PhoneNumbers'),
+      }}
+    >
       <View style={styles.grid}>
         {ACTION_CARD_IDS.map((cardId) => {
           const name = t(`prepare.actionCards.names.${cardId}`);

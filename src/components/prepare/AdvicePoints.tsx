@@ -63,5 +63,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACE.sm,
     borderRadius: RADIUS.round,
   },
-  text: { flex: 1 },
+  text: { flex: 1, minWidth: 0 },
 });

@@ -121,18 +121,20 @@ export function ItemForm({ guideId, item, onAdded, onClose }: ItemFormProps) {
   const ownTitle = t(item ? 'prepare.item.edit' : 'prepare.item.add');
   return (
     <FormSheet
-      title={isOwn ? ownTitle : item.title[language]}
+      title={isOwn ? ownTitle : t('prepare.item.details')}
       isDirty={formState.isDirty}
       onSubmit={saveItem}
       onClose={onClose}
     >
-      {isOwn && (
+      {isOwn ? (
         <ControlledTextField
           control={control}
           name="title"
           label={t('prepare.item.name')}
           autoFocus={!item}
         />
+      ) : (
+        <Typography variant="lead">{item.title[language]}</Typography>
       )}
       <DateField
         ref={dateInputRef}

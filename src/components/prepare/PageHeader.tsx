@@ -10,6 +10,9 @@ import type { IconName } from '../ui/Icon';
 import { IconCircle } from '../ui/IconCircle';
 import { Typography } from '../ui/Typography';
 
+/** Above this, "Strömavbrott" breaks mid-word on a narrow phone. */
+const MAX_TITLE_SCALE = 1.6;
+
 interface PageHeaderProps {
   icon: IconName;
   title: string;
@@ -24,7 +27,9 @@ export function PageHeader({ icon, title, summary, children }: PageHeaderProps) 
     <Card tone="info">
       <View style={styles.titleRow}>
         <IconCircle name={icon} isSolid />
-        <ScreenTitle color={colors.tones.info.text}>{title}</ScreenTitle>
+        <ScreenTitle maxFontSizeMultiplier={MAX_TITLE_SCALE} color={colors.tones.info.text}>
+          {title}
+        </ScreenTitle>
       </View>
       {summary && <Typography>{summary}</Typography>}
       {children}

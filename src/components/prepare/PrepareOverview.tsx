@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 
-import { EMERGENCY_NUMBER, PHONE_NUMBERS } from '@/content/phoneNumbers';
 import { COMPILATION_DATE } from '@/content/sources';
 import { GUIDE_IDS } from '@/domain/prepare/checklist';
 import { useTranslator } from '@/hooks/useTranslator';
@@ -12,11 +11,11 @@ import { ShareListButton } from './ChecklistActions';
 import { DueSoonSection } from './DueSoonSection';
 import { GuideCard } from './GuideCard';
 import { HouseholdRow } from './HouseholdRow';
+import { PhoneNumbers } from './PhoneNumbers';
 import { ReadinessCard } from './ReadinessSection';
 import { Section } from '../layout/Section';
 import { RowCard } from '../ui/Card';
 import { ListRow } from '../ui/ListRow';
-import { PhoneNumberRow } from '../ui/PhoneNumberRow';
 import { Typography } from '../ui/Typography';
 
 /** The Prepare tab when nothing is being searched for. */
@@ -46,16 +45,7 @@ export const PrepareOverview = memo(function PrepareOverview() {
         <ShareListButton />
       </Section>
       <Section title={t('prepare.numbers')}>
-        <RowCard>
-          {PHONE_NUMBERS.map(({ number, purpose }) => (
-            <PhoneNumberRow
-              key={number}
-              number={number}
-              purpose={purpose[language]}
-              tone={number === EMERGENCY_NUMBER ? 'extreme' : 'info'}
-            />
-          ))}
-        </RowCard>
+        <PhoneNumbers />
       </Section>
       <Typography variant="caption" isMuted>
         {t('prepare.about', { date: formatCalendarDate(COMPILATION_DATE, language) })}

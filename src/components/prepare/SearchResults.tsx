@@ -3,7 +3,6 @@ import { memo } from 'react';
 
 import { ADVICE_SECTIONS } from '@/content/advice';
 import { type ChecklistItem, isApplicable } from '@/domain/prepare/checklist';
-import { truncateText } from '@/domain/text/normalization';
 import { useTranslator } from '@/hooks/useTranslator';
 import { useUserData } from '@/hooks/useUserData';
 import { selectHousehold } from '@/redux/prepareSelectors';
@@ -15,7 +14,10 @@ import { ACTION_CARD_ICONS, NEED_ICONS, SIGNALS_ICON } from './prepareIcons';
 import { ListRow } from '../ui/ListRow';
 import { MessageCard } from '../ui/MessageCard';
 
-const EXCERPT_LENGTH = 70;
+/** A whole sentence, since advice that is cut short can lose its condition. */
+function getFirstSentence(text: string): string {
+  return text.replace(/\. .*/, '.');
+}
 
 const AdviceHitRow = memo(function AdviceHitRow({ hit }: { hit: AdviceHit }) {
   const navigation = useNavigation();
@@ -44,7 +46,7 @@ const AdviceHitRow = memo(function AdviceHitRow({ hit }: { hit: AdviceHit }) {
     <ListRow
       icon={icon}
       title={title[language]}
-      subtitle={points[0] && truncateText(points[0][language], EXCERPT_LENGTH)}
+      subtitle={points[0] && getFirstSentence(points[0][language])}
       onPress={() => navigation.navigate('Advice', { adviceId: hit.id })}
     />
   );

@@ -40,6 +40,6 @@ export function AccordionCard({ icon, title, children }: AccordionCardProps) {
 const styles = StyleSheet.create({
   card: { paddingVertical: 0, gap: 0 },
   header: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md, paddingVertical: SPACE.md },
-  title: { flex: 1 },
+  title: { flex: 1, minWidth: 0 },
   content: { gap: SPACE.md, paddingBottom: SPACE.xs },
 });

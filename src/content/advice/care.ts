@@ -109,7 +109,7 @@ export const CARE_SECTIONS = {
       { sv: 'Berätta för någon att du är orolig.', en: 'Tell someone that you are worried.' },
       {
         sv: 'Ät, sov och rör på dig. Det dämpar stressen.',
-        en: 'Eat, sleep and keep moving. All three ease stress.',
+        en: 'Eat, sleep and keep moving. It eases stress.',
       },
       {
         sv: 'Ta inte in mer dåliga nyheter än du orkar. Träffa andra och gör sådant du mår bra av.',

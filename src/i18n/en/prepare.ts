@@ -45,6 +45,7 @@ export const prepare = {
     nextTestTime: 'Monday {{date}} at 15:00 Swedish time',
   },
   numbers: 'Numbers to call',
+  numbersShort: 'Numbers',
   progress: {
     title: 'Your readiness',
     overall: 'All checklists',
@@ -87,6 +88,7 @@ export const prepare = {
     add: 'Add own item',
     edit: 'Edit item',
     editOf: 'Edit: {{title}}',
+    details: 'Note and date',
     detailsOf: 'Note and date: {{title}}',
     name: 'Name',
     nameRequired: 'Enter a name.',

@@ -70,7 +70,7 @@ function renderItem(item: ChecklistItem, { state, today, translator }: PrintoutI
     details?.note,
     item.hasFlameWarning && FLAME_WARNING.short[translator.language],
   ].map((remark) => (remark ? renderText('small', remark) : ''));
-  const titleHtml = renderText('span', `${box} ${describeItem(item, state, translator)}`);
+  const titleHtml = renderText('span', `${box}\u00a0${describeItem(item, state, translator)}`);
   return `<li>${titleHtml}${remarksHtml.join('')}</li>`;
 }
 

@@ -47,6 +47,7 @@ export const prepare: typeof english = {
     nextTestTime: 'Måndag den {{date}} klockan 15.00 svensk tid',
   },
   numbers: 'Nummer att ringa',
+  numbersShort: 'Nummer',
   progress: {
     title: 'Din beredskap',
     overall: 'Alla checklistor',
@@ -89,6 +90,7 @@ export const prepare: typeof english = {
     add: 'Lägg till egen sak',
     edit: 'Ändra sak',
     editOf: 'Ändra: {{title}}',
+    details: 'Anteckning och datum',
     detailsOf: 'Anteckning och datum: {{title}}',
     name: 'Namn',
     nameRequired: 'Skriv ett namn.',
