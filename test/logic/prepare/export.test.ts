@@ -58,8 +58,8 @@ describe('the print-out', () => {
       '113 13',
       '114 14',
       '1177',
-      '☒ Torch',
-      '☐ Drinking water: 21–35',
+      '☒\u00a0Torch',
+      '☐\u00a0Drinking water: 21–35',
     ]) {
       expect(getPrintout()).toContain(text);
     }
