@@ -34,6 +34,7 @@ export function createAppConfig(assetDirectory: string): ExpoConfig {
     },
     ios: {
       bundleIdentifier: APP_ID,
+      infoPlist: { RCTAsyncStorageExcludeFromBackup: true },
       config: { usesNonExemptEncryption: false },
       entitlements: { 'com.apple.developer.usernotifications.time-sensitive': true },
     },
@@ -49,6 +50,7 @@ export function createAppConfig(assetDirectory: string): ExpoConfig {
         'READ_EXTERNAL_STORAGE',
         'WRITE_EXTERNAL_STORAGE',
         'SYSTEM_ALERT_WINDOW',
+        'ACCESS_WIFI_STATE',
       ].map((name) => `android.permission.${name}`),
     },
     plugins: [

@@ -1,8 +1,10 @@
 import { resolveLanguage } from '@/i18n/deviceLanguage';
 import { updateSettings } from '@/redux/slices/settingsSlice';
 import type { BackgroundService } from '@/services/alerts/alertServices';
+import { yieldToEventLoop } from '@/services/async/timeSlicing';
 import type { HttpFetch } from '@/services/http/httpClient';
 import { createRuntime } from '@/services/runtime';
+import type { FileService } from '@/services/storage/fileService';
 
 import type { DevPlatform } from './platform';
 import { createLocalPushService } from './push/localPushService';
@@ -12,23 +14,38 @@ import { createSourceServer } from './sources/sourceServer';
 
 type BackgroundTask = Parameters<BackgroundService['defineTask']>[0];
 
+/** Stores the made-up shelter register under its own name, so that it never passes for real. */
+function isolateFiles(files: FileService): FileService {
+  return {
+    openBundledFile: files.openBundledFile,
+    openStoredFile: (name) => files.openStoredFile(`demo-${name}`),
+    writeStoredFile: (name, bytes) => files.writeStoredFile(`demo-${name}`, bytes),
+    deleteStoredFile: (name) => files.deleteStoredFile(`demo-${name}`),
+  };
+}
+
 /** Builds the app's runtime with stand-ins for the sources and for push. */
 export async function createDevEnvironment(platform: DevPlatform) {
   const { services, launchOptions } = platform;
   const scenario = await startScenario(services.storage, launchOptions.scenario);
   const server = createSourceServer(buildScenarioData(scenario.name, scenario.startTime));
+  if (launchOptions.hasShelters === false) server.setFault('shelterList', 'hang');
   const push = createLocalPushService(services.storage);
 
   let isOnline = true;
   services.subscribeToConnectivity((value) => (isOnline = value));
-  const standInFetch: HttpFetch = (url, request) =>
-    isOnline ? server.fetch(url, request) : Promise.reject(new TypeError('Network request failed'));
+  const standInFetch: HttpFetch = async (url, request) => {
+    // A real reply never arrives within the same task.
+    await yieldToEventLoop();
+    if (!isOnline) throw new TypeError('Network request failed');
+    return server.fetch(url, request);
+  };
 
   let backgroundTask: BackgroundTask | undefined;
   const runtime = createRuntime({
     ...services,
     push,
-    fetch: scenario.name === 'live' ? services.fetch : standInFetch,
+    ...(scenario.name !== 'live' && { fetch: standInFetch, files: isolateFiles(services.files) }),
     config: { ...services.config, trafficApiKey: services.config.trafficApiKey ?? 'placeholder' },
     // A real device token needs a push vendor, and the local service accepts any token.
     notifications: {

@@ -10,6 +10,8 @@ export interface DevPlatform {
     scenario?: ScenarioName;
     /** Skips onboarding with this home municipality, or with none when null. */
     homeCode?: string | null;
+    /** False makes the shelter services hang, which spares a test the download. */
+    hasShelters?: boolean;
   };
   Frame: ComponentType<{ children: ReactNode }>;
   reloadApp(): unknown;

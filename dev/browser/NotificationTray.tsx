@@ -7,7 +7,7 @@ import { DevButton, devStyles } from '../panel/DevButton';
 /** Stands in for the system's notification tray. It takes space, so that it covers nothing. */
 export function NotificationTray() {
   return (
-    <ScrollView style={styles.tray}>
+    <ScrollView testID="notification-tray" style={styles.tray}>
       {useObservable(trayNotifications).map((notification) => (
         <View key={notification.id} style={[devStyles.surface, styles.entry]}>
           <Pressable

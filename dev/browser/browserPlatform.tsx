@@ -13,6 +13,7 @@ import { browserSpeech, createBrowserScreenReader, printInFrame } from './browse
 import { BrowserPage } from './BrowserPage';
 import { browserPosition } from './browserPosition';
 import { consumeLaunchOptions } from './launchOptions';
+import { LeafletMapView } from './LeafletMapView';
 import { NotificationTray } from './NotificationTray';
 import { sharedText, ShareSheet } from './ShareSheet';
 
@@ -34,6 +35,7 @@ const services: Services = {
   background: { defineTask() {}, async setEnabled() {}, isAllowed: async () => true },
   speech: browserSpeech,
   screenReader: createBrowserScreenReader(),
+  MapView: (props) => <LeafletMapView {...props} />,
   BrowserView: BrowserPage,
   DatePicker: BrowserDatePicker,
   subscribeToConnectivity(listener) {

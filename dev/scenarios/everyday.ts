@@ -95,7 +95,7 @@ function buildSituations(now: number) {
       location: 'Vårdsätravägen i Uppsala',
       message: 'Gatan är avstängd medan en vattenledning byts. Följ skyltad omledning.',
       counties: [3],
-      path: [[17.63, 59.8]],
+      path: [[17.55, 59.78]],
     }),
     buildSituation({
       id: 'GUID-lund-accident',

@@ -1,7 +1,7 @@
-import type { SourceId } from '@/domain/events/event';
 import type { HttpFetch, HttpRequest } from '@/services/http/httpClient';
 import hashText from '@emotion/hash';
 
+import { answerShelterAddresses, answerShelterList } from './shelterStandIn';
 import { EMPTY_SOURCE_DATA, type SourceData } from './sourceData';
 import { createTrafficStandIn } from './trafficStandIn';
 
@@ -11,7 +11,7 @@ export interface StandInReply {
   headers?: Record<string, string>;
 }
 
-export type Endpoint = keyof SourceData;
+export type Endpoint = keyof SourceData | 'shelterList' | 'shelterAddresses';
 export type Fault = 'hang' | 'disconnect' | StandInReply;
 
 export const SERVER_ERROR: StandInReply = { status: 500, body: 'Internal Server Error' };
@@ -22,6 +22,8 @@ export function findEndpoint(url: string, { body = '' }: HttpRequest): Endpoint 
     ['https://api.krisinformation.se/v3/vmas', isEnglish ? 'englishVma' : 'vma'],
     ['https://api.krisinformation.se/v3/news', isEnglish ? 'englishNews' : 'news'],
     ['https://opendata-download-warnings.smhi.se/ibww/api/version/1/warning.json', 'weather'],
+    ['https://inspire.mcf.se/skyddsrum/', 'shelterList'],
+    ['https://services6.arcgis.com/', 'shelterAddresses'],
     ['https://polisen.se/api/events', 'police'],
     [
       'https://api.trafikinfo.trafikverket.se/v2/data.json',
@@ -36,7 +38,7 @@ export function createSourceServer(initialData: Partial<SourceData> = {}) {
   const trafficStandIns = {
     traffic: createTrafficStandIn('Situation'),
     roadCondition: createTrafficStandIn('RoadCondition'),
-  } satisfies Partial<Record<SourceId, unknown>>;
+  };
   const faults = new Map<Endpoint, Fault | null>();
   let data = EMPTY_SOURCE_DATA;
 
@@ -55,6 +57,8 @@ export function createSourceServer(initialData: Partial<SourceData> = {}) {
     if (fault === 'disconnect') throw new TypeError('Network request failed');
     if (fault) return fault;
 
+    if (endpoint === 'shelterList') return { status: 200, body: answerShelterList(url) };
+    if (endpoint === 'shelterAddresses') return { status: 200, body: answerShelterAddresses(url) };
     if (endpoint === 'traffic' || endpoint === 'roadCondition') {
       const reply = trafficStandIns[endpoint].answerQuery(request.body ?? '');
       return { status: 200, body: JSON.stringify(reply) };

@@ -2,6 +2,7 @@
 import { chromium } from '@playwright/test';
 
 import { getLaunchOptions } from '../chromium';
+import { runScript } from '../runScript';
 
 const BLUE = '#1B4F8A';
 const YELLOW = '#FFCD3C';
@@ -39,4 +40,4 @@ async function generateIcons(): Promise<void> {
   await browser.close();
 }
 
-void generateIcons();
+runScript(generateIcons);

@@ -2,7 +2,6 @@
 import { readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
-import { parse } from 'csv-parse/sync';
 import scbRows from 'kommunkoder/data.json';
 
 const OUTPUT_DIRECTORY = 'src/domain/places';
@@ -31,10 +30,10 @@ const CORRECTED_CODES: Record<string, string> = {
 
 const roundCoordinate = (text = '') => Number(Number(text).toFixed(4));
 
-const geonamesRows: string[][] = parse(readFileSync(GEONAMES_PATH), {
-  delimiter: '\t',
-  quote: false,
-});
+// The dump is tab-separated with no quoting.
+const geonamesRows = readFileSync(GEONAMES_PATH, 'utf8')
+  .split('\n')
+  .map((line) => line.split('\t'));
 
 const towns = geonamesRows
   .filter((row) => row[8] === 'SE')

@@ -12,6 +12,7 @@ import { useScreenReaderAlerts } from '@/hooks/alerts/useScreenReaderAlerts';
 import { useSourcePolling } from '@/hooks/events/useSourcePolling';
 import { usePositionTracking } from '@/hooks/places/usePosition';
 import { useChecklistReminders } from '@/hooks/prepare/useChecklistReminders';
+import { useShelterRefresh } from '@/hooks/shelters/useShelterRefresh';
 import { useClockTicks } from '@/hooks/useClock';
 import { useSetting } from '@/hooks/useUserData';
 import { useColors } from '@/theme/useColors';
@@ -24,6 +25,7 @@ function ForegroundTasks() {
   useClockTicks();
   useSourcePolling();
   usePositionTracking();
+  useShelterRefresh();
   useAlertDelivery();
   useScreenReaderAlerts();
   useChecklistReminders();

@@ -19,6 +19,7 @@ import { PlanScreen } from '@/screens/prepare/PlanScreen';
 import { SignalsScreen } from '@/screens/prepare/SignalsScreen';
 import { PrivacyScreen } from '@/screens/settings/PrivacyScreen';
 import { SourcesScreen } from '@/screens/settings/SourcesScreen';
+import { ShelterDetailScreen } from '@/screens/shelters/ShelterDetailScreen';
 import { WebPageScreen } from '@/screens/WebPageScreen';
 
 import type { RootStackParamList } from './routes';
@@ -46,6 +47,7 @@ export function StackNavigator({ isOnboarded }: { isOnboarded: boolean }) {
         <>
           <Stack.Screen name="Tabs" getComponent={() => TabNavigator} />
           <Stack.Screen name="EventDetail" getComponent={() => EventDetailScreen} />
+          <Stack.Screen name="ShelterDetail" getComponent={() => ShelterDetailScreen} />
           <Stack.Screen name="WebPage" getComponent={() => WebPageScreen} />
           <Stack.Screen name="HomeMunicipality" getComponent={() => HomeMunicipalityScreen} />
           <Stack.Screen name="FollowedPlaces" getComponent={() => FollowedPlacesScreen} />

@@ -17,6 +17,8 @@ type TabName = keyof TabParamList;
 const TAB_ICONS = {
   Home: 'home',
   Feed: 'newspaper',
+  Map: 'map',
+  Shelters: 'business',
   Prepare: 'checkbox',
   Settings: 'settings',
 } as const satisfies Record<TabName, string>;
@@ -53,7 +55,7 @@ function Tab({ name, isSelected, isCompact, badgeCount, onPress }: TabProps) {
           color={color}
         />
         {badgeCount > 0 && (
-          <View style={[styles.badge, { backgroundColor: colors.tones.extreme.text }]}>
+          <View aria-hidden style={[styles.badge, { backgroundColor: colors.tones.extreme.text }]}>
             <Typography variant="captionStrong" color={colors.inverseText} allowFontScaling={false}>
               {Math.min(badgeCount, MAX_BADGE_COUNT)}
             </Typography>

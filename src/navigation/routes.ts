@@ -3,6 +3,8 @@ import type { LinkingOptions, NavigatorScreenParams } from '@react-navigation/na
 export type TabParamList = {
   Home: undefined;
   Feed: { segment?: string } | undefined;
+  Map: undefined;
+  Shelters: undefined;
   Prepare: undefined;
   Settings: undefined;
 };
@@ -11,6 +13,7 @@ export type RootStackParamList = {
   Onboarding: undefined;
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   EventDetail: { id: string };
+  ShelterDetail: { id: string };
   WebPage: { url: string };
   HomeMunicipality: undefined;
   FollowedPlaces: undefined;
@@ -43,8 +46,18 @@ export const LINKING: LinkingOptions<RootStackParamList> = {
     initialRouteName: 'Tabs',
     screens: {
       Onboarding: 'welcome',
-      Tabs: { screens: { Home: '', Feed: 'feed', Prepare: 'prepare', Settings: 'settings' } },
+      Tabs: {
+        screens: {
+          Home: '',
+          Feed: 'feed',
+          Map: 'map',
+          Shelters: 'shelters',
+          Prepare: 'prepare',
+          Settings: 'settings',
+        },
+      },
       EventDetail: 'event/:id',
+      ShelterDetail: 'shelter/:id',
       Guide: 'prepare/:guideId',
       Advice: 'prepare/advice/:adviceId',
       ActionCard: 'prepare/now/:cardId',

@@ -15,6 +15,7 @@ import { observeAreaContext } from './places/areaContext';
 import { createLocatorLoader } from './places/locatorLoader';
 import { createPositionTracker } from './places/positionTracker';
 import type { Services } from './services';
+import { createShelterStore } from './shelters/shelterStore';
 
 /**
  * Wires the app's long-lived parts, without React. An entry point calls it once when the bundle
@@ -55,6 +56,7 @@ export function createRuntime(services: Services) {
     },
   });
 
+  const shelterStore = createShelterStore(services, getLocator);
   const pushCoordinator = createPushCoordinator(services, store, repository);
 
   const whenReady = Promise.all([userData.whenLoaded, repository.loadHeads()]).then(
@@ -76,6 +78,8 @@ export function createRuntime(services: Services) {
     repository,
     feed: observeRankedFeed(repository, areaContext, clock),
     notifier,
+    getLocator,
+    shelterStore,
     pushState: pushCoordinator.state,
     /** Resolves when the first screen can be drawn from stored data. */
     whenReady,
@@ -89,6 +93,7 @@ export function createRuntime(services: Services) {
       await Promise.all([
         positionTracker.refreshPosition(),
         repository.clearEvents(),
+        shelterStore.clearDownload(),
         notifier.clearAnnouncements(),
         clearLastBackgroundCheck(storage),
         services.background.setEnabled(false),

@@ -5,6 +5,7 @@ import type { Language } from '@/domain/text/language';
 
 import type { BackgroundService, NotificationService, PushService } from './alerts/alertServices';
 import type { HttpFetch } from './http/httpClient';
+import type { MapViewProps } from './map/mapView';
 import type { PositionService } from './places/positionService';
 import type { FileService } from './storage/fileService';
 import type { KeyValueStorage } from './storage/keyValueStorage';
@@ -53,6 +54,8 @@ export interface Services {
   screenReader: ScreenReaderService;
   /** The released app has none and notifies from its own polls. */
   push?: PushService;
+  /** Null when the build has no map key. */
+  MapView: ComponentType<MapViewProps> | null;
   BrowserView: ComponentType<BrowserViewProps>;
   DatePicker: ComponentType<DatePickerProps>;
   subscribeToConnectivity(listener: (isOnline: boolean) => void): () => void;

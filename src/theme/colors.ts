@@ -79,3 +79,10 @@ export const DARK_COLORS: Colors = {
     neutral: { text: '#C9D5E2', background: '#25364A', border: '#45596F' },
   },
 };
+
+/** The same in both schemes, like the sign itself. */
+export const SHELTER_SIGN_COLORS = {
+  ground: '#F7A23B',
+  restrictedGround: '#C3CCD6',
+  symbol: '#10305A',
+};

@@ -1,5 +1,5 @@
-import type { FlashListRef } from '@shopify/flash-list';
 import { type ReactElement, type ReactNode, type Ref, useState } from 'react';
+import type { FlatList } from 'react-native';
 
 import type { FeedItem } from '@/domain/events/ranking';
 import { useRefresh } from '@/hooks/events/useSourcePolling';
@@ -11,16 +11,17 @@ import { VirtualList } from '../layout/VirtualList';
 const ANCHOR_MIN_OFFSET = 200;
 
 interface EventListProps {
-  ref?: Ref<FlashListRef<FeedItem>>;
+  ref?: Ref<FlatList<FeedItem>>;
   items: readonly FeedItem[];
   header: ReactNode;
   emptyMessage: ReactElement;
+  footer?: ReactElement;
 }
 
 const getItemKey = ({ event }: FeedItem) => event.id;
 const renderItem = ({ item }: { item: FeedItem }) => <EventRow item={item} />;
 
-export function EventList({ ref, items, header, emptyMessage }: EventListProps) {
+export function EventList({ ref, items, header, emptyMessage, footer }: EventListProps) {
   const { isRefreshing, refreshSources } = useRefresh();
   const [isAnchored, setIsAnchored] = useState(false);
   return (
@@ -31,7 +32,8 @@ export function EventList({ ref, items, header, emptyMessage }: EventListProps) 
       renderItem={renderItem}
       header={header}
       ListEmptyComponent={emptyMessage}
-      maintainVisibleContentPosition={{ disabled: !isAnchored }}
+      ListFooterComponent={footer}
+      maintainVisibleContentPosition={isAnchored ? { minIndexForVisible: 0 } : undefined}
       onScroll={({ nativeEvent }) => setIsAnchored(nativeEvent.contentOffset.y > ANCHOR_MIN_OFFSET)}
       refreshing={isRefreshing}
       onRefresh={refreshSources}

@@ -1,5 +1,5 @@
 import { COUNTIES, COUNTRY_CODE, findCounty } from '@/domain/places/municipalities';
-import { compareSwedishNames } from '@/domain/text/collation';
+import { sortInSwedishOrder } from '@/domain/text/collation';
 import { usePoliceRegion } from '@/hooks/events/usePoliceRegion';
 import { useMarkAsRead, useUnreadItems } from '@/hooks/events/useUnread';
 import { useTranslator } from '@/hooks/useTranslator';
@@ -10,7 +10,7 @@ import { RowCard } from '../ui/Card';
 
 const REGION_CODES = [
   COUNTRY_CODE,
-  ...[...COUNTIES].sort(compareSwedishNames).map(({ code }) => code),
+  ...sortInSwedishOrder(COUNTIES, ({ name }) => name).map(({ code }) => code),
 ];
 
 export function PoliceRegionField() {

@@ -7,16 +7,25 @@ interface SeverityShapeProps {
   severity: Severity;
   size: number;
   color: string;
+  /** Fills the circle too. A small one is hollow, since it would pass for the octagon. */
+  isFilled?: boolean;
 }
 
 /** Circle, triangle, diamond or octagon, so that severity reads without colour. */
-export function SeverityShape({ severity, size, color }: SeverityShapeProps) {
+export function SeverityShape({ severity, size, color, isFilled }: SeverityShapeProps) {
   const box = { width: size, height: size };
   const square = { ...box, backgroundColor: color };
   switch (severity) {
     case 'info':
-      // Hollow, since a small filled circle is hard to tell from the octagon.
-      return <View style={[box, styles.circle, { borderColor: color, borderWidth: size / 5 }]} />;
+      return (
+        <View
+          style={[
+            isFilled ? square : box,
+            styles.circle,
+            { borderColor: color, borderWidth: size / 5 },
+          ]}
+        />
+      );
     case 'moderate': {
       const sides = { borderLeftWidth: size / 2, borderRightWidth: size / 2 };
       const base = { borderBottomWidth: size * 0.9, borderBottomColor: color };

@@ -11,7 +11,7 @@ export interface ChoiceProps<Value extends string> {
   options: readonly Value[];
   value: Value;
   getOptionLabel(option: Value): string;
-  onChange(value: Value): void;
+  onChange(value: NoInfer<Value>): void;
 }
 
 interface PillGroupProps<Value extends string> extends ChoiceProps<Value> {
@@ -22,6 +22,8 @@ interface PillGroupProps<Value extends string> extends ChoiceProps<Value> {
 export function PillGroup<Value extends string>(props: PillGroupProps<Value>) {
   const { label, options, value, getOptionLabel, onChange, role } = props;
   const colors = useColors();
+  // Three or two to a row, whichever leaves no pill alone.
+  const minWidth = options.length % 3 === 0 ? '30%' : '45%';
   return (
     <View role={role === 'tab' ? 'tablist' : 'radiogroup'} aria-label={label} style={styles.group}>
       {options.map((option) => {
@@ -36,7 +38,7 @@ export function PillGroup<Value extends string>(props: PillGroupProps<Value>) {
             {...(role === 'tab' ? { 'aria-selected': isSelected } : { 'aria-checked': isSelected })}
             label={getOptionLabel(option)}
             onPress={() => onChange(option)}
-            style={[styles.pill, pillColors]}
+            style={[styles.pill, pillColors, { minWidth }]}
           >
             <Typography variant="label" color={isSelected ? colors.inverseText : colors.text}>
               {getOptionLabel(option)}
@@ -52,7 +54,6 @@ const styles = StyleSheet.create({
   group: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm },
   pill: {
     flexGrow: 1,
-    minWidth: '28%',
     maxWidth: '100%',
     alignItems: 'center',
     justifyContent: 'center',

@@ -4,6 +4,7 @@ import { type ReactNode, useEffect } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { useColorScheme } from 'react-native';
 
+import { ReducedMotionContext, useSystemReducedMotion } from '@/hooks/useReducedMotion';
 import { useServices } from '@/hooks/useRuntime';
 import { useSetting } from '@/hooks/useUserData';
 import { resolveLanguage } from '@/i18n/deviceLanguage';
@@ -11,12 +12,13 @@ import { getI18n } from '@/i18n/translator';
 import { DARK_COLORS, LIGHT_COLORS } from '@/theme/colors';
 import { ColorsContext } from '@/theme/useColors';
 
-/** Provides the theme and the language, from the user's settings or else the phone's. */
+/** Provides the theme, language and motion preference, from the user's settings or else the phone's. */
 export function AppearanceProvider({ children }: { children: ReactNode }) {
   const { applySystemTheme } = useServices();
   const [theme] = useSetting('theme');
   const [languageSetting] = useSetting('language');
   const systemScheme = useColorScheme();
+  const isMotionReduced = useSystemReducedMotion();
   const language = resolveLanguage(languageSetting, useLocales());
 
   const isDark = (theme === 'system' ? systemScheme : theme) === 'dark';
@@ -27,7 +29,7 @@ export function AppearanceProvider({ children }: { children: ReactNode }) {
     <I18nextProvider i18n={getI18n(language)}>
       <ColorsContext value={colors}>
         <StatusBar style={isDark ? 'light' : 'dark'} />
-        {children}
+        <ReducedMotionContext value={isMotionReduced}>{children}</ReducedMotionContext>
       </ColorsContext>
     </I18nextProvider>
   );

@@ -27,6 +27,7 @@ export function BackBar({ children }: { children?: ReactNode }) {
 const styles = StyleSheet.create({
   bar: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
     paddingHorizontal: SPACE.md,

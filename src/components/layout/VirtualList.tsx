@@ -1,12 +1,11 @@
-import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import type { ReactNode, Ref } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { FlatList, type FlatListProps, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SPACE } from '@/theme/metrics';
 
-interface VirtualListProps<Item> extends Omit<FlashListProps<Item>, 'ListHeaderComponent'> {
-  ref?: Ref<FlashListRef<Item>>;
+interface VirtualListProps<Item> extends Omit<FlatListProps<Item>, 'ListHeaderComponent'> {
+  ref?: Ref<FlatList<Item>>;
   /** Scrolls with the list, so that large text leaves room for the rows. */
   header: ReactNode;
 }
@@ -19,9 +18,11 @@ function RowGap() {
 export function VirtualList<Item>({ header, ...listProps }: VirtualListProps<Item>) {
   const { bottom } = useSafeAreaInsets();
   return (
-    <FlashList
+    <FlatList
       keyboardShouldPersistTaps="handled"
-      maintainVisibleContentPosition={{ disabled: true }}
+      initialNumToRender={5}
+      maxToRenderPerBatch={5}
+      windowSize={3}
       contentContainerStyle={{ paddingHorizontal: SPACE.lg, paddingBottom: bottom + SPACE.lg }}
       ListHeaderComponent={<View style={styles.header}>{header}</View>}
       ItemSeparatorComponent={RowGap}

@@ -32,6 +32,8 @@ export function MunicipalityPicker({ header, selectedCodes, onSelect }: Municipa
           <SearchField label={t('places.search')} value={query} onChangeText={setQuery} />
         </>
       }
+      initialNumToRender={12}
+      maxToRenderPerBatch={12}
       ItemSeparatorComponent={Divider}
       ListEmptyComponent={<MessageCard icon="search" text={t('places.noMatches', { query })} />}
       renderItem={({ item: { municipality, matchedName } }) => {

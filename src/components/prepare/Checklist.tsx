@@ -1,6 +1,6 @@
-import type { FlashListRef } from '@shopify/flash-list';
-import { type ReactNode, useCallback, useEffect, useEffectEvent, useRef, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { type ReactNode, useCallback, useEffect, useRef } from 'react';
+import { type FlatList, StyleSheet, View } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 
 import type { ChecklistItem } from '@/domain/prepare/checklist';
 import type { ChecklistRow } from '@/hooks/prepare/useChecklistRows';
@@ -12,7 +12,10 @@ import { VirtualList } from '../layout/VirtualList';
 import { Typography } from '../ui/Typography';
 
 /** Keeps a guide's bundled items mounted, so that a screen reader can step through all of them. */
-const DRAW_DISTANCE = 2000;
+const MIN_MOUNTED_ROW_COUNT = 32;
+/** Enough rows below the highlighted one to centre it. */
+const TRAILING_ROW_COUNT = 6;
+const SCROLL_RETRY_DELAY_MS = 50;
 
 interface ChecklistProps {
   rows: readonly ChecklistRow[];
@@ -26,7 +29,6 @@ interface ChecklistProps {
 }
 
 const getRowKey = (row: ChecklistRow) => (typeof row === 'string' ? `need/${row}` : row.id);
-const getRowType = (row: ChecklistRow) => (typeof row === 'string' ? 'heading' : 'item');
 
 export function Checklist({
   rows,
@@ -37,17 +39,19 @@ export function Checklist({
   onEditItem,
 }: ChecklistProps) {
   const { t } = useTranslator();
-  const listRef = useRef<FlashListRef<ChecklistRow>>(null);
-  const [isLoaded, setIsLoaded] = useState(false);
+  const listRef = useRef<FlatList<ChecklistRow>>(null);
+  const highlightedIndex = rows.findIndex((row) => getRowKey(row) === highlightedId);
 
-  const scrollToItem = useEffectEvent((itemId: string) => {
-    const index = rows.findIndex((row) => getRowKey(row) === itemId);
-    if (index >= 0)
-      void listRef.current?.scrollToIndex({ index, viewPosition: 0.5, animated: false });
+  const scrollToHighlight = useLatestCallback(() => {
+    if (highlightedIndex < 0) return;
+    listRef.current?.scrollToIndex({ index: highlightedIndex, viewPosition: 0.5, animated: false });
   });
-  useEffect(() => {
-    if (isLoaded && highlightedId) scrollToItem(highlightedId);
-  }, [isLoaded, highlightedId]);
+  // Delayed, because the list can scroll only to a row that has been laid out.
+  const scheduleScroll = useCallback(
+    () => void setTimeout(scrollToHighlight, SCROLL_RETRY_DELAY_MS),
+    [scrollToHighlight],
+  );
+  useEffect(scheduleScroll, [scheduleScroll, highlightedId]);
 
   const renderRow = useCallback(
     ({ item: row }: { item: ChecklistRow }) =>
@@ -71,10 +75,9 @@ export function Checklist({
       ref={listRef}
       data={rows}
       keyExtractor={getRowKey}
-      getItemType={getRowType}
       renderItem={renderRow}
-      drawDistance={DRAW_DISTANCE}
-      onLoad={() => setIsLoaded(true)}
+      initialNumToRender={Math.max(MIN_MOUNTED_ROW_COUNT, highlightedIndex + TRAILING_ROW_COUNT)}
+      onScrollToIndexFailed={scheduleScroll}
       header={header}
       ListFooterComponent={
         <View style={[styles.footer, rows.length > 0 && styles.footerGap]}>{footer}</View>

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { MAX_CONTACTS } from '@/domain/prepare/limits';
-import { toPhoneUrl } from '@/domain/prepare/plan';
+import { toPhoneUrl } from '@/domain/text/phoneUrl';
 import { useServices } from '@/hooks/useRuntime';
 import { useTranslator } from '@/hooks/useTranslator';
 import { useUserData } from '@/hooks/useUserData';

@@ -16,10 +16,13 @@ interface ChipProps {
 
 export function Chip({ label, tone = 'neutral', isSolid, renderIcon }: ChipProps) {
   const colors = useColors();
-  const { text, background } = colors.tones[tone];
+  const { text, background, border } = colors.tones[tone];
   const color = isSolid ? colors.inverseText : text;
+  const surfaceColors = isSolid
+    ? { backgroundColor: text, borderColor: text }
+    : { backgroundColor: background, borderColor: border };
   return (
-    <View style={[styles.chip, { backgroundColor: isSolid ? text : background }]}>
+    <View style={[styles.chip, surfaceColors]}>
       {renderIcon?.(color)}
       <Typography variant="captionStrong" color={color} style={styles.label}>
         {label}
@@ -40,7 +43,8 @@ const styles = StyleSheet.create({
     gap: SPACE.xs,
     maxWidth: '100%',
     paddingHorizontal: SPACE.sm,
-    paddingVertical: 2,
+    paddingVertical: 1,
+    borderWidth: 1,
     borderRadius: RADIUS.card,
   },
   label: { flexShrink: 1 },

@@ -1,3 +1,4 @@
+import { toPhoneUrl } from '@/domain/text/phoneUrl';
 import { useServices } from '@/hooks/useRuntime';
 import { useTranslator } from '@/hooks/useTranslator';
 import type { Tone } from '@/theme/colors';
@@ -19,7 +20,7 @@ export function PhoneNumberRow({ number, purpose, tone }: PhoneNumberRowProps) {
       tone={tone}
       title={t('common.callNumber', { number })}
       subtitle={purpose}
-      onPress={() => openUrl(`tel:${number.replace(/[^\d+]/g, '')}`)}
+      onPress={() => openUrl(toPhoneUrl(number))}
     />
   );
 }

@@ -29,6 +29,7 @@ export function Typography({
       {...(language && { lang: language, accessibilityLanguage: LANGUAGE_TAGS[language] })}
       {...textProps}
       style={[
+        styles.text,
         styles[variant],
         { color: color ?? (isMuted ? colors.mutedText : colors.text) },
         style,
@@ -37,4 +38,8 @@ export function Typography({
   );
 }
 
-const styles = StyleSheet.create(TEXT_STYLES);
+const styles = StyleSheet.create({
+  ...TEXT_STYLES,
+  // Lets a long word break instead of overflowing its row.
+  text: { minWidth: 0, maxWidth: '100%' },
+});

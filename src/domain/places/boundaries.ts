@@ -1,5 +1,5 @@
-import { feature } from 'topojson-client';
-import type { GeometryCollection, Topology } from 'topojson-specification';
+import { feature, merge } from 'topojson-client';
+import type { GeometryCollection, MultiPolygon, Topology } from 'topojson-specification';
 
 import { type BoundingBox, type Shape, splitIntoShapes } from './geometry';
 
@@ -29,4 +29,11 @@ export function readBoundaries(topology: BoundaryTopology): Boundary[] {
       getShapes: () => (shapes ??= decodeShapes()),
     };
   });
+}
+
+export function mergeBoundaries(topology: BoundaryTopology, codes: readonly string[]): Shape[] {
+  const geometries = topology.objects.municipalities.geometries.filter(({ properties }) =>
+    codes.includes((properties as BoundaryProperties).code),
+  );
+  return splitIntoShapes(merge(topology, geometries as MultiPolygon[]));
 }

@@ -1,4 +1,9 @@
-import type { Boundary } from './boundaries';
+import {
+  type Boundary,
+  type BoundaryTopology,
+  mergeBoundaries,
+  readBoundaries,
+} from './boundaries';
 import {
   type BoundingBox,
   createBoxAround,
@@ -24,9 +29,9 @@ function getCellKeys(box: BoundingBox): number[] {
   return keys;
 }
 
-export function createBoundaryLocator(boundaries: readonly Boundary[]): MunicipalityLocator {
+export function createBoundaryLocator(topology: BoundaryTopology): MunicipalityLocator {
   const boundariesByCell = new Map<number, Boundary[]>();
-  for (const boundary of boundaries) {
+  for (const boundary of readBoundaries(topology)) {
     for (const key of getCellKeys(boundary.box)) {
       boundariesByCell.set(key, [...(boundariesByCell.get(key) ?? []), boundary]);
     }
@@ -75,6 +80,7 @@ export function createBoundaryLocator(boundaries: readonly Boundary[]): Municipa
       );
       return [...containing, ...neighbors].map(({ code }) => code);
     },
+    getAreaShapes: (codes) => mergeBoundaries(topology, codes),
     findInShapes(shapes) {
       return [...new Set(shapes.flatMap(findInShape).map(({ code }) => code))].sort();
     },

@@ -16,10 +16,16 @@ export type Shape =
   | { type: 'LineString'; coordinates: Coordinate[] }
   | { type: 'Polygon'; coordinates: Coordinate[][] };
 
+export const SWEDEN_BOX: BoundingBox = [10.5, 55, 24.5, 69.2];
+
 const METERS_PER_DEGREE = 111_195;
 
 export function toPosition([lon, lat]: Coordinate): Position {
   return { lat, lon };
+}
+
+export function toPointShape({ lon, lat }: Position): Shape {
+  return { type: 'Point', coordinates: [lon, lat] };
 }
 
 export function getDistanceMeters(from: Position, to: Position): number {
@@ -86,11 +92,19 @@ export function createBoxAround({ lat, lon }: Position, radiusMeters: number): B
   return [lon - lonRadius, lat - latRadius, lon + lonRadius, lat + latRadius];
 }
 
+export function getBoxCenter([west, south, east, north]: BoundingBox): Position {
+  return { lon: (west + east) / 2, lat: (south + north) / 2 };
+}
+
 export function doBoxesIntersect(a: BoundingBox, b: BoundingBox): boolean {
   return a[0] <= b[2] && b[0] <= a[2] && a[1] <= b[3] && b[1] <= a[3];
 }
 
-export function containsPosition(shape: Shape, { lat, lon }: Position): boolean {
+export function isInBox({ lon, lat }: Position, box: BoundingBox): boolean {
+  return doBoxesIntersect([lon, lat, lon, lat], box);
+}
+
+function containsPosition(shape: Shape, { lat, lon }: Position): boolean {
   return shape.type === 'Polygon' && booleanPointInPolygon([lon, lat], shape);
 }
 
@@ -111,7 +125,8 @@ export function isWithinDistance(
   );
 }
 
-function getLongitudeScale(lat: number): number {
+/** The length of a degree of longitude at `lat`, relative to a degree of latitude. */
+export function getLongitudeScale(lat: number): number {
   return Math.cos((lat * Math.PI) / 180);
 }
 

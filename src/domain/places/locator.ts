@@ -6,4 +6,6 @@ export interface MunicipalityLocator {
   findAtPosition(position: Position): string[];
   /** Sorted codes of the municipalities that `shapes` overlap. */
   findInShapes(shapes: readonly Shape[]): string[];
+  /** What to draw for these municipalities: their joint outline, or else their seats. */
+  getAreaShapes(municipalityCodes: readonly string[]): Shape[];
 }

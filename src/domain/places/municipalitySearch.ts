@@ -1,7 +1,7 @@
 import { MUNICIPALITIES, type Municipality } from './municipalities';
 import { MUNICIPALITY_ALIASES } from './placeNames';
 import { TOWNS } from './towns';
-import { compareSwedishNames } from '../text/collation';
+import { sortInSwedishOrder } from '../text/collation';
 import { toSearchKey } from '../text/normalization';
 
 export interface MunicipalityMatch {
@@ -10,8 +10,9 @@ export interface MunicipalityMatch {
   matchedName: string | null;
 }
 
-export const MUNICIPALITIES_BY_NAME: readonly Municipality[] = [...MUNICIPALITIES].sort(
-  compareSwedishNames,
+export const MUNICIPALITIES_BY_NAME: readonly Municipality[] = sortInSwedishOrder(
+  MUNICIPALITIES,
+  ({ name }) => name,
 );
 
 function toQueryKey(text: string): string {

@@ -1,8 +1,9 @@
 import { around } from 'geokdbush';
 import KDBush from 'kdbush';
 
-import { type Coordinate, getPaths, type Shape } from './geometry';
+import { type Coordinate, getPaths, type Shape, toPointShape } from './geometry';
 import type { MunicipalityLocator } from './locator';
+import { findMunicipality } from './municipalities';
 import { createPolygonIndex } from './polygonIndex';
 import { TOWNS } from './towns';
 
@@ -10,6 +11,19 @@ import { TOWNS } from './towns';
 const SPARSE_REGION_MIN_LATITUDE = 60.5;
 const MAX_SOUTHERN_DISTANCE_KM = 22;
 const MAX_NORTHERN_DISTANCE_KM = 110;
+
+const SAMPLE_SPACING_DEGREES = 0.05;
+
+/** Vertices a few kilometres apart, which is as fine as the towns themselves. */
+function samplePath(path: readonly Coordinate[]): Coordinate[] {
+  let previous: Coordinate = [Infinity, Infinity];
+  return path.filter((vertex) => {
+    const distance = Math.abs(vertex[0] - previous[0]) + Math.abs(vertex[1] - previous[1]);
+    if (distance < SAMPLE_SPACING_DEGREES) return false;
+    previous = vertex;
+    return true;
+  });
+}
 
 /** The approximation used when the build has no boundaries: the nearest town decides. */
 export function createTownLocator(): MunicipalityLocator {
@@ -35,10 +49,12 @@ export function createTownLocator(): MunicipalityLocator {
 
   return {
     findAtPosition: ({ lon, lat }) => findNearestTown([lon, lat]).map(({ code }) => code),
+    getAreaShapes: (codes) =>
+      codes.flatMap((code) => findMunicipality(code) ?? []).map(toPointShape),
     findInShapes(shapes) {
       const towns = [
         ...shapes.flatMap(findEnclosedTowns),
-        ...shapes.flatMap(getPaths).flat().flatMap(findNearestTown),
+        ...shapes.flatMap(getPaths).flatMap(samplePath).flatMap(findNearestTown),
       ];
       return [...new Set(towns.map(({ code }) => code))].sort();
     },

@@ -45,7 +45,3 @@ export function parsePhoneNumber(text: string): string | null {
   const hasValidLength = digitCount >= PHONE_DIGIT_COUNT.min && digitCount <= PHONE_DIGIT_COUNT.max;
   return hasValidLength && /^\(?\+?[\d ().-]+$/.test(phoneNumber) ? phoneNumber : null;
 }
-
-export function toPhoneUrl(phoneNumber: string): string {
-  return `tel:${phoneNumber.replace(/[^\d+]/g, '')}`;
-}

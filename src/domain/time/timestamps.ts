@@ -7,8 +7,9 @@ export function toTimestamp(epochMs: number): Timestamp {
   return new Date(epochMs).toISOString();
 }
 
+// Other centuries are placeholders, such as 0001 and 9999, and read as no time.
 const DATE_TIME_PATTERN =
-  /^(\d{4})-(\d{1,2})-(\d{1,2})[T ]+(\d{1,2})[:.](\d{2})(?:[:.](\d{2})(?:[.,]\d+)?)? *(?:(Z)|([+-])(\d{2}):?(\d{2})?)?$/i;
+  /^((?:19|20)\d{2})-(\d{1,2})-(\d{1,2})[T ]+(\d{1,2})[:.](\d{2})(?:[:.](\d{2})(?:[.,]\d+)?)? *(?:(Z)|([+-])(\d{2}):?(\d{2})?)?$/i;
 
 /**
  * Parses the date-time spellings that sources send, to whole seconds. `Date.parse` is not used

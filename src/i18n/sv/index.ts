@@ -1,19 +1,23 @@
 import { alerts } from './alerts';
 import { common } from './common';
 import { events } from './events';
+import { map } from './map';
 import { onboarding } from './onboarding';
 import { places } from './places';
 import { prepare } from './prepare';
 import { settings } from './settings';
+import { shelters } from './shelters';
 import { status } from './status';
 
 export const SWEDISH_TEXTS = {
   alerts,
   common,
   events,
+  map,
   onboarding,
   places,
   prepare,
   settings,
+  shelters,
   status,
 };

@@ -2,8 +2,9 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { z } from 'zod/v3';
 
 import { WEATHER_THRESHOLDS } from '@/domain/alerts/preferences';
-import { HAZARDS } from '@/domain/events/event';
+import { EVENT_KINDS, HAZARDS, SEVERITIES } from '@/domain/events/event';
 import { COUNTRY_CODE, findCounty } from '@/domain/places/municipalities';
+import { createListField } from '@/domain/schemas/fieldSchemas';
 import { LANGUAGES } from '@/domain/text/language';
 
 import { createStoredObject, municipalityCodeSchema } from '../storedSchemas';
@@ -20,6 +21,12 @@ export const settingsSchema = createStoredObject({
   notifyVma: z.boolean().catch(true),
   notifyWeatherMinLevel: z.enum(WEATHER_THRESHOLDS).catch('orange'),
   notifyHazards: z.array(z.enum(HAZARDS)).catch([...HAZARDS]),
+  mapFilters: createStoredObject({
+    // Hidden and not shown kinds are stored, so that a kind added later is visible.
+    hiddenKinds: createListField(z.enum(EVENT_KINDS)),
+    minSeverity: z.enum(SEVERITIES).catch('info'),
+    showsShelters: z.boolean().catch(true),
+  }),
   /** A county code, the country code, or null for the user's own county. */
   policeRegion: z
     .string()

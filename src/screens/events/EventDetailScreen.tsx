@@ -9,6 +9,7 @@ import { EventMessage } from '@/components/events/EventMessage';
 import { EventTimeline } from '@/components/events/EventTimeline';
 import { MissingEvent } from '@/components/events/MissingEvent';
 import { StackScreen } from '@/components/layout/ScrollScreen';
+import { EventMiniMap } from '@/components/map/EventMiniMap';
 import { EventAdvice } from '@/components/prepare/EventAdvice';
 import type { FeedItem } from '@/domain/events/ranking';
 import { isWarningSource } from '@/domain/status/warningCoverage';
@@ -40,6 +41,7 @@ function EventDetail({ item }: { item: FeedItem }) {
       <EventAdvice item={item} />
       {showsHelp && <EventHelp event={event} />}
       <EventFacts item={item} />
+      <EventMiniMap item={item} />
       <EventTimeline item={item} />
     </StackScreen>
   );

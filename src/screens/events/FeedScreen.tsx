@@ -1,6 +1,6 @@
 import { CommonActions, useNavigation, useScrollToTop } from '@react-navigation/native';
-import type { FlashListRef } from '@shopify/flash-list';
 import { useDeferredValue, useEffect, useMemo, useRef, useState } from 'react';
+import type { FlatList } from 'react-native';
 
 import { EmptyFeedMessage } from '@/components/events/EmptyFeedMessage';
 import { EventList } from '@/components/events/EventList';
@@ -33,9 +33,9 @@ export function FeedScreen({ route }: { route: { params?: { segment?: string } }
     [segmentItems, query],
   );
 
-  const listRef = useRef<FlashListRef<FeedItem>>(null);
+  const listRef = useRef<FlatList<FeedItem>>(null);
   useScrollToTop(listRef);
-  useEffect(() => listRef.current?.scrollToTop({ animated: false }), [segment]);
+  useEffect(() => listRef.current?.scrollToOffset({ offset: 0, animated: false }), [segment]);
 
   const emptyText = query ? t('events.feed.noMatches', { query }) : t(`events.empty.${segment}`);
   return (

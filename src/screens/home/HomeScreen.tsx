@@ -8,6 +8,7 @@ import { TitleRow } from '@/components/layout/TitleRow';
 import { FollowedPlacesSection } from '@/components/places/FollowedPlacesSection';
 import { PositionNotice } from '@/components/places/PositionNotice';
 import { ReadinessSection } from '@/components/prepare/ReadinessSection';
+import { NearestShelterSection } from '@/components/shelters/NearestShelterSection';
 import { StatusBanner } from '@/components/status/StatusBanner';
 import { VmaElsewhere } from '@/components/status/VmaElsewhere';
 import { IconButton } from '@/components/ui/IconButton';
@@ -23,6 +24,7 @@ function HomeSections() {
       <EventSection subject="weather" />
       <EventSection subject="traffic" />
       <PoliceSection />
+      <NearestShelterSection />
       <ReadinessSection />
     </>
   );

@@ -10,7 +10,7 @@ import { Button } from '@/components/ui/Button';
 import { ACTION_CARD_IDS } from '@/content/actionCardIds';
 import { ACTION_CARDS } from '@/content/actionCards';
 import { EMERGENCY_NUMBER } from '@/content/phoneNumbers';
-import { toPhoneUrl } from '@/domain/prepare/plan';
+import { toPhoneUrl } from '@/domain/text/phoneUrl';
 import { useServices } from '@/hooks/useRuntime';
 import { useTranslator } from '@/hooks/useTranslator';
 

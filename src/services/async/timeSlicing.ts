@@ -7,7 +7,7 @@ export function yieldToEventLoop(): Promise<void> {
 /** `Array.map` that yields regularly, so a large reply cannot delay a VMA or a tap. */
 export async function mapInTimeSlices<T, R>(
   items: readonly T[],
-  transform: (item: T) => R,
+  transform: (item: T, index: number) => R,
 ): Promise<R[]> {
   const results: R[] = [];
   let sliceStart = performance.now();
@@ -16,7 +16,7 @@ export async function mapInTimeSlices<T, R>(
       await yieldToEventLoop();
       sliceStart = performance.now();
     }
-    results.push(transform(item));
+    results.push(transform(item, results.length));
   }
   return results;
 }

@@ -1,4 +1,5 @@
 import Constants from 'expo-constants';
+import { Platform } from 'react-native';
 import { z } from 'zod/v3';
 
 import type { AppConfig } from '../services';
@@ -8,4 +9,9 @@ const extraSchema = z.object({ trafficApiKey: z.string().trim().min(1).nullable(
 export function readAppConfig(): AppConfig {
   const { version = '', extra = {} } = Constants.expoConfig ?? {};
   return { version, ...extraSchema.parse(extra) };
+}
+
+/** Without a key, Google's SDK crashes the app when a map is created. */
+export function hasMapKey(): boolean {
+  return Constants.expoConfig?.extra?.hasMapKey?.[Platform.OS] === true;
 }

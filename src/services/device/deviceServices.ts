@@ -3,14 +3,16 @@ import NetInfo from '@react-native-community/netinfo';
 import { openSettings, openURL } from 'expo-linking';
 import { printAsync } from 'expo-print';
 import { setBackgroundColorAsync } from 'expo-system-ui';
+import { createElement } from 'react';
 import { AccessibilityInfo, Appearance, Share } from 'react-native';
 
 import type { Services } from '../services';
-import { readAppConfig } from './appConfig';
+import { hasMapKey, readAppConfig } from './appConfig';
 import { deviceBackground } from './deviceBackground';
 import { DeviceBrowserView } from './DeviceBrowserView';
 import { DeviceDatePicker } from './DeviceDatePicker';
 import { deviceFiles } from './deviceFiles';
+import { DeviceMapView } from './DeviceMapView';
 import { deviceNotifications } from './deviceNotifications';
 import { devicePosition } from './devicePosition';
 import { deviceSpeech } from './deviceSpeech';
@@ -33,8 +35,10 @@ export function createDeviceServices(): Services {
       announceText: (text) => AccessibilityInfo.announceForAccessibility(text),
       focusView: (view) => AccessibilityInfo.sendAccessibilityEvent(view, 'focus'),
     },
-    BrowserView: DeviceBrowserView,
-    DatePicker: DeviceDatePicker,
+    // Wrapped, so that each view's native library is evaluated when it is first drawn.
+    MapView: hasMapKey() ? (props) => createElement(DeviceMapView, props) : null,
+    BrowserView: (props) => createElement(DeviceBrowserView, props),
+    DatePicker: (props) => createElement(DeviceDatePicker, props),
     subscribeToConnectivity(listener) {
       // The reachability check calls a third party; the app's own requests tell the same thing.
       NetInfo.configure({ reachabilityShouldRun: () => false });

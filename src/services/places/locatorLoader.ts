@@ -1,4 +1,4 @@
-import { type BoundaryTopology, readBoundaries } from '@/domain/places/boundaries';
+import type { BoundaryTopology } from '@/domain/places/boundaries';
 import { createBoundaryLocator } from '@/domain/places/boundaryLocator';
 import type { MunicipalityLocator } from '@/domain/places/locator';
 import { createTownLocator } from '@/domain/places/townLocator';
@@ -10,7 +10,7 @@ type BundledFiles = Pick<FileService, 'openBundledFile'>;
 async function loadLocator(files: BundledFiles): Promise<MunicipalityLocator> {
   const file = await files.openBundledFile(BOUNDARIES_FILE_NAME);
   if (!file) return createTownLocator();
-  return createBoundaryLocator(readBoundaries(JSON.parse(await file.text()) as BoundaryTopology));
+  return createBoundaryLocator(JSON.parse(await file.text()) as BoundaryTopology);
 }
 
 /** Loads the locator on first use. A failed load is tried again by the next caller. */

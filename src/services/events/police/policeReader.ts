@@ -3,6 +3,7 @@ import { z } from 'zod/v3';
 import type { IncomingEvent } from '@/domain/events/event';
 import { createIncomingEvent } from '@/domain/events/incomingEvent';
 import { PUBLISHERS } from '@/domain/events/publishers';
+import { toPointShape } from '@/domain/places/geometry';
 import { expandAreaCodes, findMunicipality } from '@/domain/places/municipalities';
 import { resolvePlaceName } from '@/domain/places/placeNames';
 import { idField, lineField, textField, timeField } from '@/domain/schemas/fieldSchemas';
@@ -50,7 +51,7 @@ export function readPoliceItem(rawItem: unknown): IncomingEvent {
     issuedAt: item.datetime,
     expiresAt: toTimestamp(Date.parse(item.datetime) + MAX_EVENT_AGE_MS),
     areas: expandAreaCodes(areaCodes),
-    shapes: seat ? [{ type: 'Point', coordinates: [seat.lon, seat.lat] }] : [],
+    shapes: seat ? [toPointShape(seat)] : [],
     isApproximate: seat !== undefined,
     url: parseWebUrl(item.url, PUBLISHERS.police.homepageUrl),
   });

@@ -62,6 +62,9 @@ export function readSituation(
 ): IncomingEvent | null {
   const situation = situationSchema.parse(rawItem);
   if (situation.Deleted) return null;
+  // Every field is optional in the service's schema, the situation's own id included.
+  const id = situation.Id ?? situation.Deviation?.[0]?.Id;
+  if (!id) throw new Error('Situation has neither Id nor Deviation.Id');
 
   const allDeviations = (situation.Deviation ?? []).map(categorizeDeviation);
   const deviations = allDeviations.filter(isRelevant);
@@ -70,7 +73,7 @@ export function readSituation(
   const finalPause = laterPhases.at(-1)?.classification === null ? laterPhases.pop() : undefined;
 
   const wktTexts = deviations.flatMap(({ Geometry }) => [
-    Geometry?.Point?.WGS84,
+    Geometry?.Point?.WGS84 ?? Geometry?.WGS84,
     Geometry?.Line?.WGS84,
   ]);
   const shapes = [...new Set(wktTexts)].flatMap(readWktShapes);
@@ -82,7 +85,7 @@ export function readSituation(
 
   return createIncomingEvent({
     ...firstPhase.classification,
-    id: `traffic-${situation.Id}`,
+    id: `traffic-${id}`,
     source: 'traffic',
     issuedAt:
       sortTimes(deviations.map((entry) => entry.CreationTime ?? entry.StartTime))[0] ?? null,

@@ -7,6 +7,7 @@ import { countyCodesField } from './trafficAreas';
 const wktField = z.object({ WGS84: textField }).optional().catch(undefined);
 
 const deviationSchema = z.object({
+  Id: idField.optional().catch(undefined),
   MessageType: lineField,
   MessageTypeValue: lineField,
   MessageCode: lineField,
@@ -25,11 +26,14 @@ const deviationSchema = z.object({
   CreationTime: timeField,
   VersionTime: timeField,
   Suspended: flagField,
-  Geometry: z.object({ Point: wktField, Line: wktField }).optional().catch(undefined),
+  Geometry: z
+    .object({ Point: wktField, Line: wktField, WGS84: textField })
+    .optional()
+    .catch(undefined),
 });
 
 export const situationSchema = z.object({
-  Id: idField,
+  Id: idField.optional(),
   Deleted: flagField,
   Deviation: z.array(deviationSchema).optional(),
 });

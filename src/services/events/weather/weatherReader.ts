@@ -116,7 +116,9 @@ export function readWarningArea(rawItem: unknown, locator: MunicipalityLocator):
     issuedAt: area.created,
     updatedAt: area.published,
     startsAt: area.approximateStart,
-    expiresAt: area.approximateEnd,
+    // An end before the start is a fault, and must not make the warning look expired.
+    expiresAt:
+      (area.approximateEnd ?? '') > (area.approximateStart ?? '') ? area.approximateEnd : null,
     areas,
     shapes: simplifyShapes(area.area, SHAPE_TOLERANCE_DEGREES),
     url: WARNINGS_PAGE_URL,

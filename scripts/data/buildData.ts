@@ -1,0 +1,44 @@
+// `npm run data [-- --from DIR] [--out DIR]`: writes the boundaries and the shelter snapshot.
+import { parseArgs } from 'node:util';
+
+import { createBoundaryLocator } from '@/domain/places/boundaryLocator';
+import type { MunicipalityLocator } from '@/domain/places/locator';
+import { downloadRegister } from '@/services/shelters/downloadRegister';
+import { BOUNDARIES_FILE_NAME, SHELTERS_FILE_NAME } from '@/services/storage/fileService';
+
+import { runScript } from '../runScript';
+import { buildBoundaries, downloadBoundaryArchive } from './buildBoundaries';
+import { type DataDirectory, openDataDirectory } from './dataFiles';
+import { packLocalShelters, readLocalBoundaryArchive } from './localData';
+
+async function downloadShelters(
+  locator: MunicipalityLocator,
+  output: DataDirectory,
+): Promise<ArrayBuffer> {
+  const previousRegister = await output.readRegister().catch(() => null);
+  const { pack, addressError } = await downloadRegister({ fetch, locator, previousRegister });
+  if (addressError) {
+    const fallback = previousRegister ? 'the previous addresses' : 'property names';
+    console.warn(
+      `Street addresses failed, so the snapshot has ${fallback}: ${addressError.message}`,
+    );
+  }
+  return pack;
+}
+
+runScript(async () => {
+  const { values } = parseArgs({ options: { from: { type: 'string' }, out: { type: 'string' } } });
+  const inputDirectory = values.from;
+  const output = openDataDirectory(values.out);
+
+  const archive = inputDirectory
+    ? readLocalBoundaryArchive(inputDirectory)
+    : downloadBoundaryArchive();
+  const topology = await buildBoundaries(await archive);
+  await output.writeBundledFile(BOUNDARIES_FILE_NAME, JSON.stringify(topology));
+
+  const pack = inputDirectory
+    ? packLocalShelters(inputDirectory)
+    : downloadShelters(createBoundaryLocator(topology), output);
+  await output.writeBundledFile(SHELTERS_FILE_NAME, new Uint8Array(await pack));
+});

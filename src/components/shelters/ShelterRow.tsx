@@ -1,0 +1,72 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
+
+import { getDistanceMeters } from '@/domain/places/geometry';
+import { getMunicipalityName } from '@/domain/places/municipalities';
+import type { Shelter } from '@/domain/shelters/shelter';
+import { joinSentences } from '@/domain/text/normalization';
+import { useShelterOrigin } from '@/hooks/shelters/useShelters';
+import { useTranslator } from '@/hooks/useTranslator';
+import { describeCapacity, formatDistance, getShelterName } from '@/i18n/shelterText';
+import { SPACE } from '@/theme/metrics';
+import { useColors } from '@/theme/useColors';
+
+import { ShelterSign } from './ShelterSign';
+import { useCardStyle } from '../ui/Card';
+import { Chip } from '../ui/Chip';
+import { Touchable } from '../ui/Touchable';
+import { Typography } from '../ui/Typography';
+
+export function ShelterRow({ shelter }: { shelter: Shelter }) {
+  const navigation = useNavigation();
+  const translator = useTranslator();
+  const { t, language } = translator;
+  const colors = useColors();
+  const { origin } = useShelterOrigin();
+  const name = getShelterName(shelter, translator);
+  const details = [
+    getMunicipalityName(shelter.municipalityCode),
+    describeCapacity(shelter, translator),
+  ];
+  const distance = origin && formatDistance(getDistanceMeters(origin, shelter), language);
+
+  return (
+    <Touchable
+      testID="shelter-row"
+      label={joinSentences([
+        name,
+        shelter.isRestricted && t('shelters.restricted'),
+        ...details,
+        distance,
+      ])}
+      onPress={() => navigation.navigate('ShelterDetail', { id: shelter.id })}
+      style={[useCardStyle(), styles.row]}
+    >
+      <ShelterSign size={32} isRestricted={shelter.isRestricted} />
+      <View style={styles.content}>
+        <View style={styles.texts}>
+          <Typography variant="subheading" color={colors.primary} language="sv">
+            {name}
+          </Typography>
+          <Typography variant="caption" isMuted>
+            {details.filter(Boolean).join(' · ')}
+          </Typography>
+          {shelter.isRestricted && <Chip label={t('shelters.restricted')} tone="severe" />}
+        </View>
+        {distance && <Typography variant="label">{distance}</Typography>}
+      </View>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md },
+  content: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: SPACE.sm,
+  },
+  texts: { flexGrow: 1, flexShrink: 1, flexBasis: 140, alignItems: 'flex-start', gap: 2 },
+});

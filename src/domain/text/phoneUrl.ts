@@ -1,0 +1,3 @@
+export function toPhoneUrl(phoneNumber: string): string {
+  return `tel:${phoneNumber.replace(/[^\d+]/g, '')}`;
+}

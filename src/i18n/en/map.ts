@@ -1,0 +1,18 @@
+export const map = {
+  eventArea: 'Map of the area',
+  myLocation: 'My location',
+  you: 'You are here',
+  noPosition: 'Your location is not available. Check that location is on and allowed for Varsko.',
+  filters: 'Filters',
+  activeFilters: 'Filters ({{filterCount}})',
+  minSeverity: 'Minimum severity',
+  allSeverities: 'All',
+  layers: 'Show on the map',
+  eventCluster: '{{pointCount}} events, at most {{severity}}',
+  shelterCluster: '{{pointCount}} shelters',
+  selected: 'Selected on the map',
+  samePoint: '{{pointCount}} at this spot',
+  unavailable: 'The map is not set up in this build, so its items are shown as a list.',
+  failed: 'The map could not be loaded, so its items are shown as a list.',
+  noItems: 'No ongoing events match the filters',
+};

@@ -1,0 +1,33 @@
+export const shelters = {
+  shelter: 'Shelter',
+  unnamed: 'Shelter {{id}}',
+  nearest: 'Nearest shelter',
+  advice: 'Shelters are made ready at heightened alert. During a VMA, do what the message says.',
+  viewsLabel: 'Show as',
+  views: { list: 'List', map: 'Map' },
+  capacity_one: '{{count}} place',
+  capacity_other: '{{count}} places',
+  unknownCapacity: 'Capacity unknown',
+  restricted: 'Temporarily restricted',
+  restrictedNotice:
+    'The register marks this shelter as temporarily restricted. Do not count on it.',
+  fromCenter: 'Your position is not known, so distances are from the centre of {{municipality}}.',
+  alphabetical:
+    'Listed by municipality. Allow location or choose a home municipality to see the nearest.',
+  noOrigin: 'Allow location or choose a home municipality to see the nearest shelter.',
+  dataDate: 'Source: Myndigheten för civilt försvar. Data from {{date}}.',
+  loading: 'Loading shelters…',
+  downloading: 'Downloading the shelter register. After that it works offline.',
+  downloadFailed: 'The shelter register could not be downloaded. Check your connection.',
+  directions: 'Directions',
+  facts: {
+    municipality: 'Municipality',
+    capacity: 'Capacity',
+    distance: 'Distance',
+    id: 'Shelter ID',
+    coordinates: 'Coordinates',
+  },
+  notFound: 'Shelter not found',
+  notFoundText: 'The register has no shelter with this number. It may have been taken out of use.',
+  goToList: 'Go to shelters',
+};

@@ -1,0 +1,77 @@
+import { useMemo, useState } from 'react';
+
+import { EmptyFeedMessage } from '@/components/events/EmptyFeedMessage';
+import { EventList } from '@/components/events/EventList';
+import { ScreenTitle } from '@/components/layout/ScreenTitle';
+import { TitleRow } from '@/components/layout/TitleRow';
+import { InteractiveMap } from '@/components/map/InteractiveMap';
+import { MapFilterSheet } from '@/components/map/MapFilterSheet';
+import { MapHeader } from '@/components/map/MapHeader';
+import { NearestShelterSection } from '@/components/shelters/NearestShelterSection';
+import { SourceErrors } from '@/components/status/SourceErrors';
+import { Button } from '@/components/ui/Button';
+import { Notice } from '@/components/ui/Notice';
+import { SOURCE_IDS } from '@/domain/events/event';
+import { countActiveFilters, createEventLayer } from '@/domain/map/eventLayer';
+import { useMapItems } from '@/hooks/map/useMapItems';
+import { useMapView } from '@/hooks/map/useMapView';
+import { useShelterState } from '@/hooks/shelters/useShelters';
+import { useTranslator } from '@/hooks/useTranslator';
+import { useSetting } from '@/hooks/useUserData';
+
+const RADIUS_METERS = { home: 22_000, position: 6000 };
+
+export function MapScreen() {
+  const { t } = useTranslator();
+  const { MapView, onLoadError, notice } = useMapView();
+  const { register } = useShelterState();
+  const [filters] = useSetting('mapFilters');
+  const [isFilterSheetOpen, setIsFilterSheetOpen] = useState(false);
+  const items = useMapItems();
+  const eventLayer = useMemo(
+    () => (MapView ? createEventLayer(items) : undefined),
+    [MapView, items],
+  );
+
+  const filterCount = countActiveFilters(filters);
+  const header = (
+    <>
+      <TitleRow>
+        <ScreenTitle>{t('common.tabs.Map')}</ScreenTitle>
+        <Button
+          appearance={filterCount > 0 ? 'filled' : 'outlined'}
+          icon="layers-outline"
+          label={filterCount > 0 ? t('map.activeFilters', { filterCount }) : t('map.filters')}
+          onPress={() => setIsFilterSheetOpen(true)}
+        />
+      </TitleRow>
+      <SourceErrors sourceIds={SOURCE_IDS} />
+      {!MapView && <Notice tone="neutral" {...notice} />}
+    </>
+  );
+
+  return (
+    <>
+      {MapView ? (
+        <>
+          <MapHeader>{header}</MapHeader>
+          <InteractiveMap
+            MapView={MapView}
+            eventLayer={eventLayer}
+            register={filters.showsShelters ? register : null}
+            radiusMeters={RADIUS_METERS}
+            onLoadError={onLoadError}
+          />
+        </>
+      ) : (
+        <EventList
+          items={items}
+          header={header}
+          emptyMessage={<EmptyFeedMessage sourceIds={SOURCE_IDS} emptyText={t('map.noItems')} />}
+          footer={filters.showsShelters ? <NearestShelterSection /> : undefined}
+        />
+      )}
+      {isFilterSheetOpen && <MapFilterSheet onClose={() => setIsFilterSheetOpen(false)} />}
+    </>
+  );
+}
