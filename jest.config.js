@@ -4,8 +4,8 @@ const TRANSFORMED_PACKAGES = [
   '@?react-native',
   '@react-navigation',
   '@reduxjs',
-  '@shopify',
   '@standard-schema',
+  'd3-',
   'flatqueue',
   'geokdbush',
   'immer',
@@ -24,14 +24,18 @@ function createProject(displayName, directory, options) {
   return {
     displayName,
     roots: [`<rootDir>/test/${directory}`],
-    testRegex: '\\.test\\.tsx?$',
+    testMatch: ['**/*.test.{ts,tsx}'],
     moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
+    transform: { '\\.mjs$': 'babel-jest' },
     transformIgnorePatterns: [`/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`],
     ...options,
   };
 }
 
-const nodeOptions = { setupFilesAfterEnv: ['<rootDir>/test/support/logicSetup.ts'] };
+const nodeOptions = {
+  transform: { '\\.m?[jt]sx?$': 'babel-jest' },
+  setupFilesAfterEnv: ['<rootDir>/test/support/logicSetup.ts'],
+};
 
 module.exports = {
   testTimeout: 60_000,

@@ -1,9 +1,11 @@
 import { SOURCE_IDS } from '@/domain/events/event';
 import { getAreaStatus } from '@/domain/status/areaStatus';
 import { getWarningCoverage } from '@/domain/status/warningCoverage';
+import { MINUTE_MS } from '@/domain/time/durations';
 import { updateSettings } from '@/redux/slices/settingsSlice';
 import { createRuntime } from '@/services/runtime';
 
+import { advanceClock } from './clock';
 import { CODES } from './items';
 import { createMemoryStorage } from './memoryStorage';
 import { createSourceServer } from '../../dev/sources/sourceServer';
@@ -106,4 +108,12 @@ const realSetImmediate = setImmediate;
 
 export function waitForPendingTasks() {
   return new Promise((resolve) => realSetImmediate(resolve));
+}
+
+/** Polls once a minute, answering each poll with the next of `replies`. Needs the fake clock. */
+export async function pollInSequence(app, sourceId, replies) {
+  for (const items of replies) {
+    advanceClock(MINUTE_MS);
+    await app.pollSource(sourceId, items);
+  }
 }

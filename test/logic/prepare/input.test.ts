@@ -9,7 +9,8 @@ import {
 } from '@/components/prepare/formSchemas';
 import { toCalendarDate } from '@/domain/prepare/calendarDate';
 import { parseDateInput } from '@/domain/prepare/dateInput';
-import { parsePhoneNumber, parseRadioFrequency, toPhoneUrl } from '@/domain/prepare/plan';
+import { parsePhoneNumber, parseRadioFrequency } from '@/domain/prepare/plan';
+import { toPhoneUrl } from '@/domain/text/phoneUrl';
 import { getTranslator } from '@/i18n/translator';
 
 const { t } = getTranslator('en');

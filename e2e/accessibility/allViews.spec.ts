@@ -1,0 +1,121 @@
+import AxeBuilder from '@axe-core/playwright';
+
+import { ENGLISH_TEXTS } from '@/i18n/en';
+import { SWEDISH_TEXTS } from '@/i18n/sv';
+
+import { doubleTextSize, findLayoutFaults } from './layoutChecks';
+import { expect, test } from '../support/fixtures';
+
+const WCAG_TAGS = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
+const RESTRICTED_SHELTER_ID = '900099-9';
+
+/** By group: every screen, sheet and banner state. `press` lists buttons to press on arrival. */
+function listViews({
+  common,
+  events,
+  map,
+  onboarding,
+  places,
+  prepare,
+  settings,
+  shelters,
+  status,
+}) {
+  const { skip } = onboarding;
+  const start = onboarding.welcome.action;
+  return {
+    'banner states': [
+      { path: '/', scenario: 'vma' },
+      { path: '/', scenario: 'storm' },
+      { path: '/', scenario: 'vma-test' },
+      { path: '/', text: status.calm },
+      { path: '/', home: 'none', text: status.noArea },
+      { path: '/', scenario: 'live', text: status.listenToRadio },
+    ],
+    onboarding: [[], [start], [start, skip], [start, skip, skip]].map((press) => ({
+      path: '/',
+      home: null,
+      press,
+    })),
+    events: [
+      { path: '/feed', scenario: 'vma' },
+      { path: '/feed?segment=police' },
+      { path: '/event/vma-5301', scenario: 'vma', text: events.detail.share },
+      { path: '/event/weather-420-4200', scenario: 'storm', text: events.detail.share },
+      { path: '/event/unknown' },
+    ],
+    'shelters and map': [
+      { path: '/shelters', text: 'Myndigheten' },
+      { path: `/shelter/${RESTRICTED_SHELTER_ID}` },
+      { path: '/map', scenario: 'storm' },
+      { path: '/map', press: [map.filters] },
+    ],
+    prepare: [
+      ...[
+        '',
+        '/crisis',
+        '/power-cut?view=advice',
+        '/advice/power-cut-first-steps',
+        '/now/bleeding',
+      ].map((path) => ({ path: `/prepare${path}` })),
+      { path: '/prepare/power-cut', press: [prepare.item.add] },
+    ],
+    household: [
+      ...['signals', 'numbers', 'household', 'plan'].map((path) => ({ path: `/prepare/${path}` })),
+      { path: '/prepare/plan', press: [prepare.contacts.add, common.save] },
+    ],
+    settings: [
+      ...['', '/home', '/places', '/self-check', '/sources', '/privacy'].map((path) => ({
+        path: `/settings${path}`,
+      })),
+      { path: '/settings', press: [settings.clear.action] },
+      { path: '/settings/places', press: [places.followed.add, /^Ale,/] },
+    ],
+  };
+}
+
+for (const [locale, colorScheme, texts] of [
+  ['sv-SE', 'light', SWEDISH_TEXTS],
+  ['en-GB', 'dark', ENGLISH_TEXTS],
+]) {
+  test.describe(`${locale}, ${colorScheme}, 320 wide`, () => {
+    test.use({
+      locale,
+      colorScheme,
+      viewport: { width: 320, height: 700 },
+      contextOptions: { reducedMotion: 'reduce' },
+    });
+
+    for (const [group, views] of Object.entries(listViews(texts))) {
+      test(`${group}: no axe violation, and no layout fault at 100 % or 200 % text`, async ({
+        app,
+        page,
+      }) => {
+        for (const { path, scenario = 'quiet', home, press = [], text } of views) {
+          const viewName = `${path} ${scenario} ${press}`;
+          await app.openPath(path, { scenario, home, hasShelters: group === 'shelters and map' });
+          for (const name of press) await app.pressButton(name);
+          if (text) await expect(app.getText(text).first()).toBeVisible({ timeout: 45_000 });
+
+          const { violations } = await new AxeBuilder({ page })
+            .setLegacyMode()
+            .withTags(WCAG_TAGS)
+            .analyze();
+          const summaries = violations.map(
+            ({ id, nodes }) => `${id}: ${nodes[0].target} ${nodes[0].failureSummary}`,
+          );
+          expect.soft(summaries, viewName).toEqual([]);
+          expect.soft(await page.evaluate(findLayoutFaults), viewName).toEqual([]);
+          await page.evaluate(doubleTextSize);
+          await expect
+            .configure({ soft: true })
+            .poll(() => page.evaluate(findLayoutFaults), {
+              message: `${viewName} at 200 %`,
+              timeout: 4000,
+            })
+            .toEqual([]);
+        }
+      });
+    }
+  });
+}

@@ -1,0 +1,79 @@
+// These functions run in the page.
+
+/** Imitates the system's 200 % text size. Icons, badges and map markers do not scale on a phone. */
+export function doubleTextSize() {
+  const elements = [
+    ...document.querySelectorAll('[dir]:not(html), input, textarea, select'),
+  ].filter(
+    (element) =>
+      !element.closest(
+        '.leaflet-container, [aria-hidden=true], [data-testid=scenario-panel], [data-testid=notification-tray]',
+      ),
+  );
+  const sizes = elements.map((element) => {
+    const { fontSize, lineHeight } = getComputedStyle(element);
+    return {
+      fontSize: `${2 * parseFloat(fontSize)}px`,
+      lineHeight: `${2 * parseFloat(lineHeight)}px`,
+    };
+  });
+  elements.forEach((element, index) => Object.assign(element.style, sizes[index]));
+}
+
+/** Lists text that leaves its container or overlaps other text, and targets under 44 points. */
+export function findLayoutFaults() {
+  const TOLERANCE_PX = 1.5;
+  const root = document.querySelector('[aria-modal=true]') ?? document.body;
+  const isChecked = (element) =>
+    element.checkVisibility() &&
+    !element.closest(
+      '.leaflet-container, [aria-hidden=true], [data-testid=scenario-panel], [data-testid=notification-tray]',
+    );
+  const texts = [...root.querySelectorAll('[dir]')].filter(
+    (element) => element.textContent && isChecked(element),
+  );
+  const faults = [];
+
+  const findScroller = (element) =>
+    !element || getComputedStyle(element).overflowY === 'auto'
+      ? element
+      : findScroller(element.parentElement);
+
+  for (const [index, text] of texts.entries()) {
+    const box = text.getBoundingClientRect();
+    const parentBox = text.parentElement.getBoundingClientRect();
+    const overflowPx = Math.max(
+      text.scrollWidth - text.clientWidth,
+      box.right - Math.min(parentBox.right, innerWidth),
+      Math.max(parentBox.left, 0) - box.left,
+      box.bottom - parentBox.bottom,
+    );
+    if (overflowPx > TOLERANCE_PX) faults.push(`clipped: ${text.textContent}`);
+
+    for (const other of texts.slice(index + 1)) {
+      const otherBox = other.getBoundingClientRect();
+      const overlapPx = Math.min(
+        box.right - otherBox.left,
+        otherBox.right - box.left,
+        box.bottom - otherBox.top,
+        otherBox.bottom - box.top,
+      );
+      if (
+        overlapPx > TOLERANCE_PX &&
+        !text.contains(other) &&
+        findScroller(text) === findScroller(other)
+      ) {
+        faults.push(`overlap: ${text.textContent} / ${other.textContent}`);
+      }
+    }
+  }
+
+  for (const target of root.querySelectorAll(
+    '[role=button], [role=tab], [role=radio], [role=checkbox], [role=link]',
+  )) {
+    const { width, height } = target.getBoundingClientRect();
+    if (isChecked(target) && Math.min(width, height) < 44 - TOLERANCE_PX)
+      faults.push(`small: ${target.ariaLabel}`);
+  }
+  return faults;
+}

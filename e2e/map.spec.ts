@@ -1,0 +1,76 @@
+import { expect, test } from './support/fixtures';
+import { createPoliceItem } from '../test/support/items';
+
+const getMarker = (page, name) =>
+  page.getByRole('region', { name: 'Map' }).getByRole('button', { name });
+
+test('acceptance 6: minimum severity "severe" hides roadworks and police but not closures', async ({
+  app,
+  page,
+}) => {
+  await app.openPath('/map');
+  await expect(getMarker(page, /^Roadworks/)).toBeVisible();
+  await expect(getMarker(page, /^Police event, Info.*Uppsala/)).toBeVisible();
+  await app.pressButton('Filters');
+  await page.getByRole('radio', { name: 'Severe' }).click();
+  await app.pressButton('Done');
+
+  await expect(getMarker(page, /^Roadworks|^Police event/)).toHaveCount(0);
+  await expect(getMarker(page, /^Road closed/)).toBeVisible();
+  await page.reload();
+  await expect(page.getByRole('button', { name: 'Filters (1)' })).toBeVisible();
+});
+
+test('acceptance 7: tapping a road-condition line opens a card that leads to its detail', async ({
+  app,
+  page,
+}) => {
+  await app.openPath('/map', { scenario: 'storm' });
+  const { x, y } = await page
+    .getByRole('img', { name: /E 4 Uppsala - Tierp/ })
+    .evaluate((path) =>
+      DOMPoint.fromPoint(path.getPointAtLength(60)).matrixTransform(path.getScreenCTM()).toJSON(),
+    );
+  await page.mouse.click(x, y);
+
+  await expect(app.eventRows).toHaveText([/Severe.*Mycket besvärligt: E 4 Uppsala - Tierp/]);
+  await app.eventRows.click();
+  await expect(app.eventDetail).toContainText('Halka, Hård vind');
+});
+
+test('events on the very same point open as a list', async ({ app, page, sources }) => {
+  sources.updateData({ police: [createPoliceItem(), createPoliceItem({ id: 2, type: 'Brand' })] });
+  await app.openPath('/map', { scenario: 'live' });
+  await getMarker(page, /^2 events/).click();
+  await expect(app.eventRows).toHaveCount(2);
+});
+
+test.describe('with the phone in Malmö and home in Uppsala', () => {
+  test.use({ permissions: ['geolocation'], geolocation: { latitude: 55.59, longitude: 13.02 } });
+
+  test('the map opens on home and goes to the position only on request', async ({ app, page }) => {
+    await app.openPath('/map');
+    await expect(getMarker(page, 'You are here')).toBeAttached();
+    await expect(getMarker(page, /Stöld, Uppsala/)).toBeInViewport();
+    await app.pressButton('My location');
+    await expect(getMarker(page, /Brand, Malmö/)).toBeInViewport();
+  });
+});
+
+test.describe('with shelters', () => {
+  test.use({ hasShelters: true });
+
+  test('shelters follow their own switch and not the severity filter', async ({ app, page }) => {
+    const shelterClusters = getMarker(page, /^\d+ shelters/);
+    await app.openPath('/map', { scenario: 'quiet' });
+    await app.pressButton('Filters');
+    await page.getByRole('radio', { name: 'Extreme' }).click();
+    await app.pressButton('Done');
+    await expect(shelterClusters.first()).toBeAttached({ timeout: 45_000 });
+
+    await app.pressButton('Filters');
+    await page.getByRole('switch', { name: 'Shelters' }).uncheck();
+    await app.pressButton('Done');
+    await expect(shelterClusters).toHaveCount(0);
+  });
+});

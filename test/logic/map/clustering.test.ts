@@ -1,0 +1,119 @@
+import fc from 'fast-check';
+
+import { addMargin } from '@/domain/map/camera';
+import { getExpansionBox } from '@/domain/map/clustering';
+import { createEventLayer, filterMapItems } from '@/domain/map/eventLayer';
+import { createBoxAround, SWEDEN_BOX } from '@/domain/places/geometry';
+import { openRegister } from '@/domain/shelters/register';
+import { packShelters } from '@/services/shelters/packShelters';
+
+import { getStandInShelters } from '../../../dev/sources/shelterStandIn';
+import { installFakeClock } from '../../support/clock';
+import {
+  createPoliceItem,
+  createSituation,
+  createVma,
+  createWarning,
+  MALMO_POSITION,
+  UPPSALA_POSITION,
+} from '../../support/items';
+import { launchAndPoll } from '../../support/testApp';
+
+installFakeClock();
+
+const NO_FILTERS = { hiddenKinds: [], minSeverity: 'info', showsShelters: true };
+const toViewport = (box, widthPx = 390) => ({ box, widthPx });
+
+describe('shelters', () => {
+  const shelters = getStandInShelters().slice(0, 8000);
+  let register;
+  beforeAll(async () => {
+    register = openRegister(await packShelters(shelters, 0));
+  });
+
+  test('the clusters of the whole country count every shelter once', () => {
+    const clusters = register.getClusters(toViewport(SWEDEN_BOX));
+    expect(clusters.reduce((sum, { pointCount }) => sum + pointCount, 0)).toBe(shelters.length);
+  });
+
+  test('property: a layer covers the middle of the view with fewer than 150 markers', () => {
+    const radii = fc.constantFrom(50, 900, 12_000, 150_000, 900_000);
+    fc.assert(
+      fc.property(
+        fc.nat(7999),
+        radii,
+        fc.integer({ min: 320, max: 1400 }),
+        (index, radiusMeters, widthPx) => {
+          const box = createBoxAround(shelters[index], radiusMeters);
+          const clusters = register.getClusters(toViewport(box, widthPx));
+          const coveredIndexes = new Set(clusters.flatMap((cluster) => cluster.getIndexes()));
+
+          expect(clusters.length).toBeLessThan(150);
+          expect(
+            register.points
+              .findInBox(createBoxAround(shelters[index], radiusMeters / 4))
+              .filter((entry) => !coveredIndexes.has(entry)),
+          ).toEqual([]);
+        },
+      ),
+    );
+  });
+
+  test('property: tapping clusters reaches any shelter within a dozen taps', () => {
+    fc.assert(
+      fc.property(fc.nat(7999), (index) => {
+        let box = SWEDEN_BOX;
+        for (let tapCount = 0; box && tapCount < 12; tapCount++) {
+          const cluster = register
+            .getClusters(toViewport(addMargin(box, 10)))
+            .find((entry) => entry.getIndexes().includes(index));
+          box = getExpansionBox(register.points, cluster);
+        }
+        expect(box).toBeNull();
+      }),
+    );
+  });
+});
+
+describe('events', () => {
+  async function createLayer(data, filters = {}) {
+    return createEventLayer(
+      filterMapItems((await launchAndPoll(data)).getItems(), { ...NO_FILTERS, ...filters }),
+    );
+  }
+
+  test('a cluster is represented by its most severe event', async () => {
+    const layer = await createLayer({
+      traffic: [createSituation(['roadwork']), createSituation(['closure'], { id: '2' })],
+    });
+    const [cluster] = layer.getClusters(toViewport(SWEDEN_BOX));
+    expect([cluster.pointCount, layer.markerItems[cluster.firstIndex].event.kind]).toEqual([
+      2,
+      'closure',
+    ]);
+  });
+
+  test('a VMA without a shape has a marker', async () => {
+    expect((await createLayer({ vma: [createVma()] })).markerItems).toHaveLength(1);
+  });
+
+  test('a police event with only a county has no marker', async () => {
+    expect(
+      (await createLayer({ police: [createPoliceItem({ municipality: undefined })] })).markerItems,
+    ).toEqual([]);
+  });
+
+  test('a hidden kind is left out', async () => {
+    expect(
+      (await createLayer({ vma: [createVma()] }, { hiddenKinds: ['vma'] })).markerItems,
+    ).toEqual([]);
+  });
+
+  test('only shapes in view are drawn', async () => {
+    const layer = await createLayer({ weather: [createWarning()] });
+    const counts = [UPPSALA_POSITION, MALMO_POSITION].map(
+      (position) => layer.getShapeItems(toViewport(createBoxAround(position, 5000))).length,
+    );
+    expect(counts).toEqual([1, 0]);
+  });
+});

@@ -1,0 +1,97 @@
+import { ALL_MUNICIPALITY_CODES } from '@/domain/places/municipalities';
+import { DAY_MS, HOUR_MS } from '@/domain/time/durations';
+
+import { advanceClock, installFakeClock } from '../../support/clock';
+import { createRoadCondition, createSituation, START_TIME } from '../../support/items';
+import { launchAndPoll } from '../../support/testApp';
+
+installFakeClock();
+
+const launchWithSituation = (...args) => launchAndPoll({ traffic: [createSituation(...args)] });
+
+test.each([
+  [['accident'], 'accident', 'moderate', false],
+  [['roadwork'], 'roadwork', 'info', true],
+  [['roadwork', 'speedLimit'], 'roadwork', 'info', true],
+  [['accident', 'closure'], 'closure', 'severe', false],
+  [['roadwork', 'closure'], 'closure', 'severe', true],
+  [['roadwork', 'accident', 'closure'], 'closure', 'severe', false],
+  [['fallenTrees'], 'disruption', 'moderate', false],
+  [['notice'], 'disruption', 'moderate', false],
+  [['ferryCancelled'], 'disruption', 'moderate', false],
+])('deviations %j make one %s of severity %s', async (types, kind, severity, isRoutine) => {
+  const app = await launchWithSituation(types);
+  expect(app.getEvents('traffic')).toMatchObject([{ kind, severity, isRoutine }]);
+});
+
+test("an obstruction is headed by Trafikverket's own label", async () => {
+  const app = await launchWithSituation(['fallenTrees']);
+  expect(app.getEvents('traffic')[0].headline).toBe('Nedfallna träd: E4');
+});
+
+test.each([{ type: 'ferryOnTime' }, { type: 'closure', isSuspended: true }])(
+  '%j is left out',
+  async (deviation) => {
+    expect((await launchWithSituation([deviation])).getEvents('traffic')).toEqual([]);
+  },
+);
+
+test('an eleven-week street closure does not take the banner', async () => {
+  const endTime = START_TIME + 77 * DAY_MS;
+  const app = await launchWithSituation([
+    { type: 'roadwork', endTime },
+    { type: 'closure', endTime },
+  ]);
+
+  expect(app.getItems('traffic')).toMatchObject([{ isLocal: true }]);
+  expect(app.getBanner().type).toBe('calm');
+});
+
+test('a situation appears when its time comes, without a new reply', async () => {
+  const app = await launchWithSituation([{ type: 'roadwork', startTime: START_TIME + HOUR_MS }]);
+  expect(app.getEvents('traffic')).toHaveLength(0);
+  advanceClock(HOUR_MS);
+  expect(app.getEvents('traffic')).toHaveLength(1);
+});
+
+test('the classification follows the deviations in force', async () => {
+  const closure = {
+    type: 'closure',
+    startTime: START_TIME + HOUR_MS,
+    endTime: START_TIME + 2 * HOUR_MS,
+  };
+  const app = await launchWithSituation(['roadwork', closure]);
+  const kinds = [0, HOUR_MS, HOUR_MS].map((stepMs) => {
+    advanceClock(stepMs);
+    return app.getEvents('traffic')[0].kind;
+  });
+  expect(kinds).toEqual(['roadwork', 'closure', 'roadwork']);
+});
+
+test('county 0 is all of Sweden', async () => {
+  const app = await launchWithSituation(['notice'], { counties: [0] });
+  expect(app.getEvents('traffic')[0].areas).toEqual(ALL_MUNICIPALITY_CODES);
+});
+
+test('county 2 is Stockholm', async () => {
+  const app = await launchWithSituation(['accident'], { counties: [2], path: [] });
+  expect(app.getEvents('traffic')[0].countyCode).toBe('01');
+});
+
+describe('road conditions', () => {
+  test.each([
+    [2, 'moderate', true],
+    [3, 'severe', false],
+    [4, 'info', true],
+  ])('code %d is a listed line of severity %s', async (code, severity, isRoutine) => {
+    const app = await launchAndPoll({ roadCondition: [createRoadCondition({ code })] });
+    expect(app.getEvents('roadCondition')).toMatchObject([
+      { severity, isRoutine, shapes: [{ type: 'LineString' }] },
+    ]);
+  });
+
+  test('a normal road is on the map only', async () => {
+    const app = await launchAndPoll({ roadCondition: [createRoadCondition({ code: 1 })] });
+    expect(app.getFeed().bySource.roadCondition).toMatchObject({ items: [], mapOnlyItems: [{}] });
+  });
+});

@@ -1,0 +1,58 @@
+import { DAY_MS, MINUTE_MS } from '@/domain/time/durations';
+
+import { SERVER_ERROR } from '../../../dev/sources/sourceServer';
+import { advanceClock, installFakeClock } from '../../support/clock';
+import { createVma, START_TIME } from '../../support/items';
+import { launchAndPoll, launchTestApp } from '../../support/testApp';
+
+installFakeClock();
+
+const createEnglishVma = (options) =>
+  createVma({ headline: 'Toxic smoke', body: 'Go indoors.', ...options });
+const getEnglish = (app) => app.getEvents('vma').map(({ english }) => english?.body ?? null);
+
+test('English text is attached to the Swedish VMA', async () => {
+  const app = await launchAndPoll({ vma: [createVma()], englishVma: [createEnglishVma()] });
+  expect(getEnglish(app)).toEqual(['Go indoors.']);
+});
+
+test('an English item with its own id is matched by time and area', async () => {
+  const app = await launchAndPoll({
+    vma: [createVma()],
+    englishVma: [createEnglishVma({ id: '99' })],
+  });
+  expect(getEnglish(app)).toEqual(['Go indoors.']);
+});
+
+test('an unrelated English item with the same id is not attached', async () => {
+  const englishVma = [createEnglishVma({ time: START_TIME - 9 * DAY_MS })];
+  expect(getEnglish(await launchAndPoll({ vma: [createVma()], englishVma }))).toEqual([null]);
+});
+
+test('Swedish text in the English list does not count as a translation', async () => {
+  expect(
+    getEnglish(await launchAndPoll({ vma: [createVma()], englishVma: [createVma()] })),
+  ).toEqual([null]);
+});
+
+test('a failing English list leaves the Swedish VMA shown and its source healthy', async () => {
+  const app = await launchTestApp({ data: { vma: [createVma()] } });
+  app.server.setFault('englishVma', SERVER_ERROR);
+  await app.pollSource('vma');
+
+  expect(getEnglish(app)).toEqual([null]);
+  expect(app.getStatus('vma').lastError).toBeNull();
+});
+
+test('the translation of an earlier wording is dropped', async () => {
+  const app = await launchAndPoll({ vma: [createVma()], englishVma: [createEnglishVma()] });
+  advanceClock(MINUTE_MS);
+  await app.pollSource('vma', [createVma({ body: 'Lämna området genast.' })]);
+
+  expect(getEnglish(app)).toEqual([null]);
+});
+
+test('with Swedish chosen the English list is not requested', async () => {
+  const app = await launchAndPoll({ vma: [createVma()] }, { settings: { language: 'sv' } });
+  expect(app.requests.filter(({ url }) => url.includes('language=en'))).toEqual([]);
+});

@@ -1,0 +1,94 @@
+import { SOURCE_IDS } from '@/domain/events/event';
+import { DAY_MS, MINUTE_MS, SECOND_MS } from '@/domain/time/durations';
+
+import { buildScenarioData } from '../../../dev/scenarios/scenarios';
+import { SERVER_ERROR } from '../../../dev/sources/sourceServer';
+import { advanceClock, installFakeClock } from '../../support/clock';
+import { BAD_REPLIES } from '../../support/faults';
+import { createVma, createWarning, START_TIME } from '../../support/items';
+import { launchAndPoll, launchTestApp } from '../../support/testApp';
+
+installFakeClock();
+
+test('the banner is calm when VMA and weather are fresh and empty', async () => {
+  expect((await launchAndPoll({})).getBanner().type).toBe('calm');
+});
+
+test('the banner is not calm before the first reply', async () => {
+  expect((await launchTestApp()).getBanner().type).toBe('cannotCheck');
+});
+
+describe.each(['vma', 'weather'])('when %s answers with', (sourceId) => {
+  test.each(BAD_REPLIES)('%s, the banner is not calm', async (_name, fault, expectedError) => {
+    const app = await launchTestApp();
+    app.server.setFault(sourceId, fault);
+    await app.pollAllSources();
+
+    expect(app.getStatus(sourceId).lastError).toBe(expectedError);
+    expect(app.getBanner().type).toBe('cannotCheck');
+  });
+});
+
+test.each([
+  ['vma', 'weather', 3],
+  ['weather', 'vma', 15],
+])('calm ends when the last good %s reply is too old', async (_staleId, freshId, maxAgeMinutes) => {
+  const app = await launchAndPoll({});
+  advanceClock(maxAgeMinutes * MINUTE_MS - SECOND_MS);
+  await app.pollSource(freshId);
+  expect(app.getBanner().type).toBe('calm');
+  advanceClock(SECOND_MS);
+  expect(app.getBanner().type).toBe('cannotCheck');
+});
+
+test('an unreadable VMA item raises the banner', async () => {
+  expect((await launchAndPoll({ vma: [42] })).getBanner()).toMatchObject({
+    item: { event: { kind: 'vma' } },
+  });
+});
+
+test('the banner counts the other alerts', async () => {
+  const app = await launchAndPoll({
+    vma: [createVma(), createVma({ id: '2' })],
+    weather: [createWarning()],
+  });
+  expect(app.getBanner().otherCount).toBe(2);
+});
+
+test('a restart while the portal is down still shows the last VMA', async () => {
+  const app = await launchAndPoll({ vma: [createVma()] });
+  app.server.setFault('vma', SERVER_ERROR);
+  advanceClock(5 * DAY_MS);
+  await app.restartApp();
+  await app.pollAllSources();
+  expect(app.getBanner().item.event.id).toBe('vma-1');
+});
+
+test('the stored VMA is on the banner before any request', async () => {
+  const app = await launchAndPoll({ vma: [createVma()] });
+  app.requests.length = 0;
+  await app.restartApp();
+  expect([app.getBanner().type, app.requests]).toEqual(['alert', []]);
+});
+
+describe('with no area', () => {
+  const options = { settings: { homeMunicipality: null } };
+
+  test('the banner asks for one', async () => {
+    expect((await launchAndPoll({ weather: [createWarning()] }, options)).getBanner().type).toBe(
+      'noArea',
+    );
+  });
+
+  test('any VMA in the country takes the banner', async () => {
+    const app = await launchAndPoll({ vma: [createVma({ areas: ['Kiruna'] })] }, options);
+    expect(app.getBanner().type).toBe('alert');
+  });
+});
+
+test.each(SOURCE_IDS)('a failing %s source leaves the others untouched', async (failingId) => {
+  const app = await launchTestApp({ data: buildScenarioData('vma', START_TIME) });
+  app.server.setFault(failingId, SERVER_ERROR);
+  await app.pollAllSources();
+  expect(SOURCE_IDS.filter((id) => app.getStatus(id).fetchedAt === null)).toEqual([failingId]);
+});

@@ -1,0 +1,45 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { render, screen } from '@testing-library/react-native';
+import { registerRootComponent } from 'expo';
+import { BackgroundTaskResult } from 'expo-background-task';
+import { scheduleNotificationAsync } from 'expo-notifications';
+import { defineTask } from 'expo-task-manager';
+import { Platform } from 'react-native';
+
+import { createVma } from '../support/items';
+import { resetPhone } from '../support/phoneApp';
+
+let RootComponent;
+let runBackgroundTask;
+
+beforeAll(async () => {
+  await resetPhone({ vma: [createVma()] });
+  require('../../index');
+  [RootComponent] = registerRootComponent.mock.lastCall;
+  [, runBackgroundTask] = defineTask.mock.lastCall;
+});
+
+test('the background task alone, with no screen mounted, fetches, stores and notifies', async () => {
+  const whenFinished = runBackgroundTask();
+  await jest.advanceTimersByTimeAsync(100);
+
+  expect(await whenFinished).toBe(BackgroundTaskResult.Success);
+  expect(await AsyncStorage.getItem('varsko/events/vma/head')).toContain('Giftig rök');
+  expect(scheduleNotificationAsync.mock.calls).toMatchObject([
+    [
+      {
+        identifier: 'vma-1',
+        content: { title: 'VMA: Uppsala', sound: true, data: { path: '/event/vma-1' } },
+        trigger: Platform.OS === 'android' ? { channelId: 'vma' } : null,
+      },
+    ],
+  ]);
+});
+
+test('the root component shows the VMA on the banner', async () => {
+  render(<RootComponent />);
+  expect(await screen.findByRole('button', { name: /^VMA\. Giftig rök/ })).toHaveProp(
+    'testID',
+    'status-banner',
+  );
+});

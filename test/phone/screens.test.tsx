@@ -1,0 +1,142 @@
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { registerTaskAsync } from 'expo-background-task';
+import { openSettings, openURL } from 'expo-linking';
+import { getLastNotificationResponse, getPermissionsAsync } from 'expo-notifications';
+import { speak } from 'expo-speech';
+import { AccessibilityInfo, Platform, RefreshControl, Share } from 'react-native';
+
+import { deviceFiles } from '@/services/device/deviceFiles';
+import { packShelters } from '@/services/shelters/packShelters';
+
+import { getStandInShelters } from '../../dev/sources/shelterStandIn';
+import { SERVER_ERROR } from '../../dev/sources/sourceServer';
+import { createVma } from '../support/items';
+import { pressButton, renderApp, resetPhone } from '../support/phoneApp';
+
+let server;
+beforeEach(async () => {
+  server = await resetPhone({ vma: [createVma()] });
+});
+
+test('a notification tap that launched the app opens Event detail', async () => {
+  getLastNotificationResponse.mockReturnValueOnce({
+    notification: { request: { content: { data: { path: '/event/vma-1' } } } },
+  });
+  renderApp();
+  expect(await screen.findByTestId('event-detail')).toHaveTextContent(/Gå in och stäng/);
+});
+
+test('the background check is registered at the shortest interval', async () => {
+  renderApp();
+  await waitFor(() =>
+    expect(registerTaskAsync).toHaveBeenCalledWith('varsko-warning-check', { minimumInterval: 15 }),
+  );
+});
+
+test('pull to refresh polls at once', async () => {
+  server.updateData({ vma: [] });
+  renderApp();
+  await screen.findByText('No active warnings for your area');
+  server.updateData({ vma: [createVma()] });
+  await act(() => screen.UNSAFE_getByType(RefreshControl).props.onRefresh());
+  expect(screen.getByTestId('status-banner')).toHaveTextContent(/Giftig rök/);
+});
+
+test('a poll that changes nothing renders no row again', async () => {
+  renderApp();
+  await screen.findByText('No weather warnings in Sweden right now');
+  const rowProps = screen.getByTestId('event-row').props;
+  server.updateData({ vma: [{ ...createVma(), imageLink: 'changes the ETag' }] });
+  await act(() => screen.UNSAFE_getByType(RefreshControl).props.onRefresh());
+  expect(screen.getByTestId('event-row').props === rowProps).toBe(true);
+});
+
+describe('the screen reader announces', () => {
+  const waitForAnnouncement = (text) =>
+    waitFor(() =>
+      expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+        expect.stringContaining(text),
+      ),
+    );
+
+  test('a new VMA', async () => {
+    renderApp();
+    await waitForAnnouncement('VMA. Giftig rök i Uppsala.');
+  });
+
+  test('lost contact', async () => {
+    server.setFault('vma', SERVER_ERROR);
+    renderApp();
+    await waitForAnnouncement("Can't check for warnings");
+  });
+});
+
+describe('Event detail', () => {
+  test('reads Swedish text aloud with a Swedish voice', async () => {
+    renderApp('event/vma-1');
+    await pressButton('Read aloud');
+    expect(speak).toHaveBeenCalledWith(
+      expect.stringContaining('Gå in'),
+      expect.objectContaining({ language: 'sv-SE' }),
+    );
+  });
+
+  test("shares through the system's sheet", async () => {
+    const share = jest.spyOn(Share, 'share').mockResolvedValue({});
+    renderApp('event/vma-1');
+    await pressButton('Share');
+    expect(share).toHaveBeenCalledWith({
+      message: expect.stringContaining('Source: Krisinformation.se'),
+    });
+  });
+
+  test('dials 113 13', async () => {
+    renderApp('event/vma-1');
+    await pressButton(/^Call 113 13/);
+    expect(openURL).toHaveBeenCalledWith('tel:11313');
+  });
+
+  test('opens the source in a browser that follows only web links', async () => {
+    renderApp('event/vma-1');
+    await pressButton('Open at source', 'link');
+    const { source, onShouldStartLoadWithRequest } = screen.UNSAFE_getByType('WebView').props;
+
+    expect(source.uri).toBe('https://www.krisinformation.se/aktuellt/nyheter/');
+    expect(onShouldStartLoadWithRequest({ url: 'intent://open' })).toBe(false);
+  });
+});
+
+test('with notifications denied, Settings links to system settings', async () => {
+  getPermissionsAsync.mockResolvedValue({ granted: false, canAskAgain: false });
+  renderApp('settings');
+  await screen.findByText(/Notifications are turned off/);
+  await pressButton('Open system settings');
+  expect(openSettings).toHaveBeenCalled();
+});
+
+test("Directions opens walking directions in the platform's maps app", async () => {
+  const shelter = { ...getStandInShelters()[0], lat: 59.85, lon: 17.64 };
+  const pack = await packShelters([shelter], Date.now());
+  const files = { ...deviceFiles, openStoredFile: async () => ({ arrayBuffer: async () => pack }) };
+  renderApp(`shelter/${shelter.id}`, { files });
+  await pressButton('Directions');
+
+  expect(openURL).toHaveBeenCalledWith(
+    Platform.select({
+      ios: 'https://maps.apple.com/?daddr=59.85,17.64&dirflg=w',
+      android: 'https://www.google.com/maps/dir/?api=1&destination=59.85,17.64&travelmode=walking',
+    }),
+  );
+});
+
+test('a screen that throws shows the recovery view with 112 and 113 13', async () => {
+  const consoleError = jest.spyOn(console, 'error').mockImplementation(() => {});
+  function BrokenMapView() {
+    throw new Error('render failure');
+  }
+  renderApp('map', { MapView: BrokenMapView });
+
+  expect(await screen.findByRole('button', { name: /^Call 112/ })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: /^Call 113 13/ })).toBeOnTheScreen();
+  consoleError.mockRestore();
+});

@@ -1,0 +1,92 @@
+// Native modules are mocked, so these tests check the app's calls and props, not native behaviour.
+import 'react-native-gesture-handler/jestSetup';
+
+jest.mock('expo', () => ({ ...jest.requireActual('expo'), registerRootComponent: jest.fn() }));
+jest.mock('@react-native-async-storage/async-storage', () =>
+  require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+jest.mock('@react-native-community/netinfo', () =>
+  require('@react-native-community/netinfo/jest/netinfo-mock'),
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('@react-native-community/datetimepicker', () => ({
+  __esModule: true,
+  default: 'DateTimePicker',
+  DateTimePickerAndroid: { open: jest.fn(), dismiss: jest.fn() },
+}));
+jest.mock('expo-print', () => ({ printAsync: jest.fn(async () => {}) }));
+jest.mock('react-native-webview', () => ({ WebView: 'WebView' }));
+
+// `require.context` exists only under Metro.
+jest.mock('@/services/storage/bundledAssets', () => ({ findBundledAsset: () => null }));
+
+jest.mock('expo-constants', () => ({
+  __esModule: true,
+  default: {
+    expoConfig: {
+      version: '1.2.3',
+      extra: { trafficApiKey: 'test-key', hasMapKey: { ios: true, android: true } },
+    },
+  },
+}));
+
+jest.mock('expo-localization', () => {
+  const locales = [{ languageCode: 'en' }];
+  return { getLocales: () => locales, useLocales: () => locales };
+});
+
+jest.mock('expo-linking', () => ({ openURL: jest.fn(), openSettings: jest.fn() }));
+jest.mock('expo-speech', () => ({ speak: jest.fn(), stop: jest.fn(), maxSpeechInputLength: 4000 }));
+jest.mock('expo-task-manager', () => ({ defineTask: jest.fn() }));
+
+jest.mock('expo-background-task', () => ({
+  BackgroundTaskResult: { Success: 1, Failed: 2 },
+  BackgroundTaskStatus: { Restricted: 1, Available: 2 },
+  getStatusAsync: jest.fn(async () => 2),
+  registerTaskAsync: jest.fn(async () => {}),
+  unregisterTaskAsync: jest.fn(async () => {}),
+}));
+
+jest.mock('expo-location', () => ({
+  Accuracy: { High: 4 },
+  getForegroundPermissionsAsync: jest.fn(),
+  requestForegroundPermissionsAsync: jest.fn(async () => ({ granted: true })),
+  hasServicesEnabledAsync: jest.fn(async () => true),
+  getCurrentPositionAsync: jest.fn(),
+}));
+
+jest.mock('expo-notifications', () => ({
+  AndroidImportance: { NONE: 2, LOW: 4, HIGH: 6, MAX: 7 },
+  AndroidNotificationVisibility: { PUBLIC: 1 },
+  SchedulableTriggerInputTypes: { DATE: 'date' },
+  addNotificationResponseReceivedListener: jest.fn(() => ({ remove() {} })),
+  cancelAllScheduledNotificationsAsync: jest.fn(async () => {}),
+  clearLastNotificationResponse: jest.fn(),
+  getLastNotificationResponse: jest.fn(),
+  getNotificationChannelsAsync: jest.fn(async () => []),
+  getPermissionsAsync: jest.fn(),
+  scheduleNotificationAsync: jest.fn(async () => {}),
+  setNotificationChannelAsync: jest.fn(async () => {}),
+  setNotificationHandler: jest.fn(),
+}));
+
+jest.mock('react-native-maps', () => {
+  const { Component, createElement } = require('react');
+  class MapView extends Component {
+    render() {
+      return createElement('MapView', this.props);
+    }
+  }
+  MapView.prototype.animateToRegion = jest.fn();
+  return {
+    __esModule: true,
+    default: MapView,
+    Marker: 'Marker',
+    Polygon: 'Polygon',
+    Polyline: 'Polyline',
+    PROVIDER_GOOGLE: 'google',
+  };
+});
