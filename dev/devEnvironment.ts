@@ -1,4 +1,3 @@
-import { resolveLanguage } from '@/i18n/deviceLanguage';
 import { updateSettings } from '@/redux/slices/settingsSlice';
 import type { BackgroundService } from '@/services/alerts/alertServices';
 import { yieldToEventLoop } from '@/services/async/timeSlicing';
@@ -61,8 +60,7 @@ export async function createDevEnvironment(platform: DevPlatform) {
   if (launchOptions.homeCode !== undefined) {
     store.dispatch(updateSettings({ isOnboarded: true, homeMunicipality: launchOptions.homeCode }));
   }
-  const applyLanguage = () =>
-    platform.applyLanguage?.(resolveLanguage(store.getState().settings.language));
+  const applyLanguage = () => platform.applyLanguage?.(runtime.getLanguage());
   store.subscribe(applyLanguage);
   applyLanguage();
 

@@ -1,6 +1,8 @@
 import { readAppConfig } from '@/services/device/appConfig';
 import type { Services } from '@/services/services';
+import { FONT_ASSETS } from '@/theme/textStyles';
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { loadAsync } from 'expo-font';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { enableScreens } from 'react-native-screens';
@@ -38,6 +40,9 @@ const services: Services = {
   MapView: (props) => <LeafletMapView {...props} />,
   BrowserView: BrowserPage,
   DatePicker: BrowserDatePicker,
+  getLanguageTag: () => navigator.language,
+  // A browser redraws text when a font arrives, so it need not wait.
+  loadFonts: async () => void loadAsync(FONT_ASSETS).catch(console.warn),
   subscribeToConnectivity(listener) {
     const controller = new AbortController();
     const reportState = () => listener(navigator.onLine);

@@ -1,6 +1,6 @@
 import { sortByCachePriority } from '@/domain/events/cachePriority';
 import { isWarningSource, WARNING_SOURCE_IDS } from '@/domain/status/warningCoverage';
-import { resolveLanguage } from '@/i18n/deviceLanguage';
+import { resolveLanguage } from '@/domain/text/language';
 import { getTranslator } from '@/i18n/translator';
 import { createUserData } from '@/redux/store';
 
@@ -25,7 +25,8 @@ export function createRuntime(services: Services) {
   const { storage, config } = services;
   const userData = createUserData(storage);
   const { store } = userData;
-  const getLanguage = () => resolveLanguage(store.getState().settings.language);
+  const getLanguage = () =>
+    resolveLanguage(store.getState().settings.language, services.getLanguageTag());
 
   const clock = createObservable(Date.now());
   const getLocator = createLocatorLoader(services.files);
@@ -72,6 +73,7 @@ export function createRuntime(services: Services) {
     services,
     store,
     userData,
+    getLanguage,
     clock,
     positionTracker,
     areaContext,

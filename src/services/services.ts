@@ -58,6 +58,10 @@ export interface Services {
   MapView: ComponentType<MapViewProps> | null;
   BrowserView: ComponentType<BrowserViewProps>;
   DatePicker: ComponentType<DatePickerProps>;
+  /** The phone's first language, as a BCP 47 tag. */
+  getLanguageTag(): string;
+  /** Resolves when text can be drawn. */
+  loadFonts(): Promise<void>;
   subscribeToConnectivity(listener: (isOnline: boolean) => void): () => void;
   shareText(text: string): Promise<void>;
   printHtml(html: string): Promise<void>;

@@ -33,11 +33,7 @@ jest.mock('expo-constants', () => ({
   },
 }));
 
-jest.mock('expo-localization', () => {
-  const locales = [{ languageCode: 'en' }];
-  return { getLocales: () => locales, useLocales: () => locales };
-});
-
+jest.mock('expo-localization', () => ({ getLocales: () => [{ languageTag: 'en-GB' }] }));
 jest.mock('expo-linking', () => ({ openURL: jest.fn(), openSettings: jest.fn() }));
 jest.mock('expo-speech', () => ({ speak: jest.fn(), stop: jest.fn(), maxSpeechInputLength: 4000 }));
 jest.mock('expo-task-manager', () => ({ defineTask: jest.fn() }));

@@ -18,6 +18,7 @@ function createTestServices(server, requests, notifications) {
       requests.push({ url, ...request });
       return server.fetch(url, request);
     },
+    getLanguageTag: () => 'en-GB',
     storage: createMemoryStorage(),
     files: {
       openBundledFile: async () => null,

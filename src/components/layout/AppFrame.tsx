@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useDeferredValue } from 'react';
 import { KeyboardAvoidingView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -12,6 +12,7 @@ import { ToastHost } from '../ui/ToastHost';
 export function AppFrame({ children }: { children: ReactNode }) {
   const { top, left, right } = useSafeAreaInsets();
   const insets = { paddingTop: top, paddingLeft: left, paddingRight: right };
+  const isFirstFrameDrawn = useDeferredValue(true, false);
   return (
     <KeyboardAvoidingView
       behavior="padding"
@@ -19,7 +20,7 @@ export function AppFrame({ children }: { children: ReactNode }) {
     >
       <StorageProblemStrip />
       <ErrorBoundary>{children}</ErrorBoundary>
-      <ToastHost />
+      {isFirstFrameDrawn && <ToastHost />}
     </KeyboardAvoidingView>
   );
 }

@@ -1,25 +1,27 @@
-import { useLocales } from 'expo-localization';
 import { StatusBar } from 'expo-status-bar';
-import { type ReactNode, useEffect } from 'react';
+import { type ReactNode, useCallback, useEffect, useState } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { useColorScheme } from 'react-native';
 
+import { resolveLanguage } from '@/domain/text/language';
+import { useForegroundEffect } from '@/hooks/useForegroundEffect';
 import { ReducedMotionContext, useSystemReducedMotion } from '@/hooks/useReducedMotion';
 import { useServices } from '@/hooks/useRuntime';
 import { useSetting } from '@/hooks/useUserData';
-import { resolveLanguage } from '@/i18n/deviceLanguage';
 import { getI18n } from '@/i18n/translator';
 import { DARK_COLORS, LIGHT_COLORS } from '@/theme/colors';
 import { ColorsContext } from '@/theme/useColors';
 
 /** Provides the theme, language and motion preference, from the user's settings or else the phone's. */
 export function AppearanceProvider({ children }: { children: ReactNode }) {
-  const { applySystemTheme } = useServices();
+  const { applySystemTheme, getLanguageTag } = useServices();
   const [theme] = useSetting('theme');
   const [languageSetting] = useSetting('language');
   const systemScheme = useColorScheme();
   const isMotionReduced = useSystemReducedMotion();
-  const language = resolveLanguage(languageSetting, useLocales());
+  const [languageTag, setLanguageTag] = useState(getLanguageTag);
+  useForegroundEffect(useCallback(() => setLanguageTag(getLanguageTag()), [getLanguageTag]));
+  const language = resolveLanguage(languageSetting, languageTag);
 
   const isDark = (theme === 'system' ? systemScheme : theme) === 'dark';
   const colors = isDark ? DARK_COLORS : LIGHT_COLORS;

@@ -1,6 +1,6 @@
 import type { EventContent } from './event';
-import { isWithinDistance } from '../places/geometry';
 import { getMunicipalityName } from '../places/municipalities';
+import { isWithinDistance } from '../places/proximity';
 import { type FollowedPlace, getPlaceName, type UserArea } from '../places/userArea';
 
 const LOCAL_RADIUS_METERS = 25_000;

@@ -10,12 +10,12 @@ import {
   doBoxesIntersect,
   getBoundingBox,
   getPaths,
-  isWithinDistance,
   type Shape,
 } from './geometry';
 import type { MunicipalityLocator } from './locator';
 import { findMunicipality } from './municipalities';
 import { createPolygonIndex, type PolygonIndex } from './polygonIndex';
+import { isWithinDistance } from './proximity';
 
 /** The boundaries are generalised by up to this distance. */
 const BOUNDARY_ACCURACY_METERS = 200;
@@ -58,11 +58,7 @@ export function createBoundaryLocator(topology: BoundaryTopology): MunicipalityL
       if (seat && shapeIndex?.containsCoordinate([seat.lon, seat.lat])) return true;
       const index = getIndex(boundary);
       return getPaths(shape).some(
-        (path) =>
-          (path[0] && index.containsCoordinate(path[0])) ||
-          path.some((start, vertexIndex) =>
-            index.crossesSegment(start, path[vertexIndex + 1] ?? start),
-          ),
+        (path) => (path[0] && index.containsCoordinate(path[0])) || index.crossesPath(path),
       );
     });
   }

@@ -6,7 +6,12 @@ import {
   type Shape,
 } from './geometry';
 
-type Edge = [start: Coordinate, end: Coordinate];
+interface Edge {
+  start: Coordinate;
+  end: Coordinate;
+  west: number;
+  east: number;
+}
 
 /**
  * Edges bucketed into latitude bands. A storm places thousands of events in municipalities, and
@@ -15,8 +20,8 @@ type Edge = [start: Coordinate, end: Coordinate];
 export interface PolygonIndex {
   box: BoundingBox;
   containsCoordinate(coordinate: Coordinate): boolean;
-  /** True when the segment crosses an edge. Touching or running along one does not count. */
-  crossesSegment(start: Coordinate, end: Coordinate): boolean;
+  /** True when the path crosses an edge. Touching or running along one does not count. */
+  crossesPath(path: readonly Coordinate[]): boolean;
 }
 
 const EDGES_PER_BAND = 4;
@@ -41,9 +46,29 @@ export function createPolygonIndex(polygons: readonly Shape[]): PolygonIndex {
     ring.forEach((start, index) => {
       const end = ring[index + 1];
       if (!end) return;
-      const edge: Edge = [start, end];
+      const edge = {
+        start,
+        end,
+        west: Math.min(start[0], end[0]),
+        east: Math.max(start[0], end[0]),
+      };
       for (const band of getBandsBetween(start, end)) band.push(edge);
     });
+  }
+
+  function crossesSegment(start: Coordinate, end: Coordinate): boolean {
+    if ((start[1] < box[1] && end[1] < box[1]) || (start[1] > box[3] && end[1] > box[3]))
+      return false;
+    const west = Math.min(start[0], end[0]);
+    const east = Math.max(start[0], end[0]);
+    if (east < box[0] || west > box[2]) return false;
+
+    const crossesEdge = (edge: Edge) =>
+      edge.west <= east &&
+      edge.east >= west &&
+      getOrientation(start, end, edge.start) * getOrientation(start, end, edge.end) < 0 &&
+      getOrientation(edge.start, edge.end, start) * getOrientation(edge.start, edge.end, end) < 0;
+    return getBandsBetween(start, end).some((band) => band.some(crossesEdge));
   }
 
   return {
@@ -52,21 +77,14 @@ export function createPolygonIndex(polygons: readonly Shape[]): PolygonIndex {
       // Even-odd ray casting, which handles holes and multiple parts alike.
       let isInside = false;
       for (const edge of bands[getBandIndex(point[1])] ?? []) {
-        const isUpward = edge[1][1] > point[1];
-        if (edge[0][1] > point[1] === isUpward) continue;
-        if (getOrientation(edge[0], edge[1], point) > 0 === isUpward) isInside = !isInside;
+        const isUpward = edge.end[1] > point[1];
+        if (edge.start[1] > point[1] === isUpward) continue;
+        if (getOrientation(edge.start, edge.end, point) > 0 === isUpward) isInside = !isInside;
       }
       return isInside;
     },
-    crossesSegment(start, end) {
-      return getBandsBetween(start, end).some((band) =>
-        band.some(
-          (edge) =>
-            getOrientation(start, end, edge[0]) * getOrientation(start, end, edge[1]) < 0 &&
-            getOrientation(edge[0], edge[1], start) * getOrientation(edge[0], edge[1], end) < 0,
-        ),
-      );
-    },
+    crossesPath: (path) =>
+      path.some((start, index) => crossesSegment(start, path[index + 1] ?? start)),
   };
 }
 

@@ -1,10 +1,14 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import NetInfo from '@react-native-community/netinfo';
+import { loadAsync } from 'expo-font';
 import { openSettings, openURL } from 'expo-linking';
+import { getLocales } from 'expo-localization';
 import { printAsync } from 'expo-print';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { createElement } from 'react';
 import { AccessibilityInfo, Appearance, Share } from 'react-native';
+
+import { FONT_ASSETS } from '@/theme/textStyles';
 
 import type { Services } from '../services';
 import { hasMapKey, readAppConfig } from './appConfig';
@@ -39,6 +43,9 @@ export function createDeviceServices(): Services {
     MapView: hasMapKey() ? (props) => createElement(DeviceMapView, props) : null,
     BrowserView: (props) => createElement(DeviceBrowserView, props),
     DatePicker: (props) => createElement(DeviceDatePicker, props),
+    getLanguageTag: () => getLocales()[0].languageTag,
+    // Immediate in a native build, which embeds the fonts. Expo Go loads them here.
+    loadFonts: () => loadAsync(FONT_ASSETS),
     subscribeToConnectivity(listener) {
       // The reachability check calls a third party; the app's own requests tell the same thing.
       NetInfo.configure({ reachabilityShouldRun: () => false });

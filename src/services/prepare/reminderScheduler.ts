@@ -2,23 +2,14 @@ import isEqual from 'fast-deep-equal';
 
 import { planReminders, type Reminder } from '@/domain/prepare/dueDates';
 import { truncateText } from '@/domain/text/normalization';
-import { resolveLanguage } from '@/i18n/deviceLanguage';
 import { getTranslator, type Translator } from '@/i18n/translator';
 import { selectDatedItems } from '@/redux/prepareSelectors';
-import type { AppStore } from '@/redux/store';
 
 import type { ScheduledNotification } from '../alerts/alertServices';
-import type { Notifier } from '../alerts/notifier';
 import { createSerialQueue } from '../async/serialQueue';
-import type { Services } from '../services';
+import type { Runtime } from '../runtime';
 
 const MAX_ITEM_LIST_LENGTH = 200;
-
-interface SchedulerDependencies {
-  services: Services;
-  store: AppStore;
-  notifier: Notifier;
-}
 
 function buildNotification(reminder: Reminder, { t, language }: Translator): ScheduledNotification {
   const { guideId, dueDate, time, items } = reminder;
@@ -34,7 +25,7 @@ function buildNotification(reminder: Reminder, { t, language }: Translator): Sch
   };
 }
 
-export function createReminderScheduler({ services, store, notifier }: SchedulerDependencies) {
+export function createReminderScheduler({ services, store, notifier, getLanguage }: Runtime) {
   const { notifications } = services;
   const enqueueTask = createSerialQueue();
   const isOnboarded = () => store.getState().settings.isOnboarded;
@@ -43,7 +34,7 @@ export function createReminderScheduler({ services, store, notifier }: Scheduler
 
   function buildSchedule(): ScheduledNotification[] {
     const state = store.getState();
-    const translator = getTranslator(resolveLanguage(state.settings.language));
+    const translator = getTranslator(getLanguage());
     return planReminders(selectDatedItems(state), Date.now()).map((reminder) =>
       buildNotification(reminder, translator),
     );

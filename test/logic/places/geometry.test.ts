@@ -3,8 +3,9 @@ import fc from 'fast-check';
 import { topology } from 'topojson-server';
 
 import { createBoundaryLocator } from '@/domain/places/boundaryLocator';
-import { getBoundingBox, isWithinDistance } from '@/domain/places/geometry';
+import { getBoundingBox } from '@/domain/places/geometry';
 import { createPolygonIndex } from '@/domain/places/polygonIndex';
+import { isWithinDistance } from '@/domain/places/proximity';
 
 import { CODES, createRectangle } from '../../support/items';
 
