@@ -5,10 +5,18 @@ import { Provider as StoreProvider } from 'react-redux';
 
 import { AppearanceProvider } from '@/components/layout/AppearanceProvider';
 import { AppFrame } from '@/components/layout/AppFrame';
+import { useIsFirstFrameDrawn } from '@/hooks/useIsFirstFrameDrawn';
 import { useQueryEnvironment } from '@/hooks/useQueryEnvironment';
 import { RuntimeContext } from '@/hooks/useRuntime';
+import { useSetting } from '@/hooks/useUserData';
 import { NavigationRoot } from '@/navigation/NavigationRoot';
+import { LaunchScreen } from '@/screens/home/LaunchScreen';
 import type { Runtime } from '@/services/runtime';
+
+function AppContent() {
+  const [isOnboarded] = useSetting('isOnboarded');
+  return useIsFirstFrameDrawn() || !isOnboarded ? <NavigationRoot /> : <LaunchScreen />;
+}
 
 export function App({ runtime }: { runtime: Runtime }) {
   const queryClient = useQueryEnvironment(runtime.services);
@@ -33,7 +41,7 @@ export function App({ runtime }: { runtime: Runtime }) {
           <SafeAreaProvider initialMetrics={initialWindowMetrics}>
             <AppearanceProvider>
               <AppFrame>
-                <NavigationRoot />
+                <AppContent />
               </AppFrame>
             </AppearanceProvider>
           </SafeAreaProvider>

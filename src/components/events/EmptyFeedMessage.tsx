@@ -2,25 +2,19 @@ import type { SourceId } from '@/domain/events/event';
 import { useSourceHealth } from '@/hooks/status/useSourceStatus';
 import { useTranslator } from '@/hooks/useTranslator';
 
-import type { IconName } from '../ui/Icon';
 import { MessageCard } from '../ui/MessageCard';
 
 interface EmptyFeedMessageProps {
   sourceIds: readonly SourceId[];
   /** Shown only when all of `sourceIds` are fresh, since only then is "nothing" known to be true. */
   emptyText: string;
-  icon?: IconName;
 }
 
-export function EmptyFeedMessage({
-  sourceIds,
-  emptyText,
-  icon = 'checkmark-circle-outline',
-}: EmptyFeedMessageProps) {
+export function EmptyFeedMessage({ sourceIds, emptyText }: EmptyFeedMessageProps) {
   const { t } = useTranslator();
   switch (useSourceHealth(sourceIds)) {
     case 'fresh':
-      return <MessageCard icon={icon} text={emptyText} />;
+      return <MessageCard icon="checkmark-circle-outline" text={emptyText} />;
     case 'checking':
       return <MessageCard icon="sync" text={t('status.checking')} />;
     case 'unavailable':

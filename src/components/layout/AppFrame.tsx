@@ -1,7 +1,8 @@
-import { type ReactNode, useDeferredValue } from 'react';
+import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useIsFirstFrameDrawn } from '@/hooks/useIsFirstFrameDrawn';
 import { useColors } from '@/theme/useColors';
 
 import { ErrorBoundary } from './ErrorBoundary';
@@ -12,7 +13,7 @@ import { ToastHost } from '../ui/ToastHost';
 export function AppFrame({ children }: { children: ReactNode }) {
   const { top, left, right } = useSafeAreaInsets();
   const insets = { paddingTop: top, paddingLeft: left, paddingRight: right };
-  const isFirstFrameDrawn = useDeferredValue(true, false);
+  const isFirstFrameDrawn = useIsFirstFrameDrawn();
   return (
     <KeyboardAvoidingView
       behavior="padding"

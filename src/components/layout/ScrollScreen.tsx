@@ -2,7 +2,7 @@ import type { ReactNode, Ref } from 'react';
 import { ScrollView, type ScrollViewProps, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { SPACE } from '@/theme/metrics';
+import { PAGE_CONTENT_STYLE, SPACE } from '@/theme/metrics';
 
 import { BackBar } from './BackBar';
 
@@ -49,6 +49,6 @@ export function StackScreen({ barActions, footer, testID, ...contentProps }: Sta
 
 const styles = StyleSheet.create({
   screen: { flex: 1 },
-  content: { gap: SPACE.lg, padding: SPACE.lg, paddingTop: SPACE.sm },
+  content: PAGE_CONTENT_STYLE,
   footer: { gap: SPACE.xs, paddingHorizontal: SPACE.lg, paddingTop: SPACE.md },
 });

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 
 import { getPublisher } from '@/domain/events/publishers';
@@ -29,6 +28,7 @@ interface AlertBannerProps {
   item: FeedItem;
   otherCount: number;
   coverage: WarningCoverage;
+  onOpenEvent?(eventId: string): void;
 }
 
 /** Says so when the alert may be outdated or a worse one may be missing. */
@@ -51,9 +51,8 @@ function useStalenessNote({ event }: FeedItem, coverage: WarningCoverage): strin
   return note || null;
 }
 
-export function AlertBanner({ item, otherCount, coverage }: AlertBannerProps) {
+export function AlertBanner({ item, otherCount, coverage, onOpenEvent }: AlertBannerProps) {
   const { event } = item;
-  const navigation = useNavigation();
   const translator = useTranslator();
   const { t } = translator;
   const now = useNow();
@@ -77,7 +76,7 @@ export function AlertBanner({ item, otherCount, coverage }: AlertBannerProps) {
       subtitle={<Typography variant="caption">{origin}</Typography>}
       action={{
         label: joinSentences([title, headline, scope, opening, origin, otherAlerts, stalenessNote]),
-        onPress: () => navigation.navigate('EventDetail', { id: event.id }),
+        onPress: () => onOpenEvent?.(event.id),
       }}
     >
       <Typography variant="subheading" language={language}>

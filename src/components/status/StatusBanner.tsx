@@ -1,5 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
-
 import { getPublisher } from '@/domain/events/publishers';
 import { getMunicipalityName } from '@/domain/places/municipalities';
 import { getAreaStatus } from '@/domain/status/areaStatus';
@@ -17,6 +15,11 @@ import { AlertBanner } from './AlertBanner';
 import { BannerFrame } from './BannerFrame';
 import { ActionHint } from '../ui/ActionHint';
 import { Typography } from '../ui/Typography';
+
+interface StatusBannerProps {
+  onOpenEvent?(eventId: string): void;
+  onChooseArea?(): void;
+}
 
 function CannotCheckBanner({ coverage }: { coverage: WarningCoverage }) {
   const translator = useTranslator();
@@ -38,12 +41,11 @@ function CannotCheckBanner({ coverage }: { coverage: WarningCoverage }) {
   );
 }
 
-function NoAreaBanner() {
-  const navigation = useNavigation();
+function NoAreaBanner({ onChooseArea }: Pick<StatusBannerProps, 'onChooseArea'>) {
   const { t } = useTranslator();
   const action = {
     label: joinSentences([t('status.noArea'), t('status.noAreaText'), t('status.noAreaAction')]),
-    onPress: () => navigation.navigate('HomeMunicipality'),
+    onPress: () => onChooseArea?.(),
   };
   return (
     <BannerFrame tone="info" icon="location" title={t('status.noArea')} action={action}>
@@ -67,18 +69,25 @@ function CalmBanner({ coverage }: { coverage: WarningCoverage }) {
   );
 }
 
-export function StatusBanner() {
+export function StatusBanner({ onOpenEvent, onChooseArea }: StatusBannerProps) {
   const coverage = useWarningCoverage();
   const alerts = useAlerts().filter((item) => item.affectsUser);
   const status = getAreaStatus(alerts, coverage, useUserArea().localCodes.length > 0);
 
   switch (status.type) {
     case 'alert':
-      return <AlertBanner item={status.item} otherCount={status.otherCount} coverage={coverage} />;
+      return (
+        <AlertBanner
+          item={status.item}
+          otherCount={status.otherCount}
+          coverage={coverage}
+          onOpenEvent={onOpenEvent}
+        />
+      );
     case 'cannotCheck':
       return <CannotCheckBanner coverage={coverage} />;
     case 'noArea':
-      return <NoAreaBanner />;
+      return <NoAreaBanner onChooseArea={onChooseArea} />;
     case 'calm':
       return <CalmBanner coverage={coverage} />;
   }

@@ -59,7 +59,7 @@ export const events = {
     search: 'Search events',
     markAllRead: 'Mark all read',
     policeRegion: 'County',
-    noMatches: 'Nothing here matches “{{query}}”. Try another word or place.',
+    noMatches: 'None of the fetched events match “{{query}}”. Try another word or place.',
   },
   empty: {
     all: 'Nothing is reported in Sweden right now',

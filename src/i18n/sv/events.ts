@@ -61,7 +61,8 @@ export const events: typeof english = {
     search: 'Sök händelser',
     markAllRead: 'Markera alla som lästa',
     policeRegion: 'Län',
-    noMatches: 'Inget här matchar ”{{query}}”. Prova ett annat ord eller en annan plats.',
+    noMatches:
+      'Ingen av de hämtade händelserna matchar ”{{query}}”. Prova ett annat ord eller en annan plats.',
   },
   empty: {
     all: 'Inget är rapporterat i Sverige just nu',

@@ -10,6 +10,7 @@ import { SearchField } from '@/components/form/SearchField';
 import { ScreenTitle } from '@/components/layout/ScreenTitle';
 import { TitleRow } from '@/components/layout/TitleRow';
 import { SourceErrors } from '@/components/status/SourceErrors';
+import { MessageCard } from '@/components/ui/MessageCard';
 import { searchFeed } from '@/domain/events/feedSearch';
 import type { FeedItem } from '@/domain/events/ranking';
 import { FEED_SEGMENTS, parseFeedSegment, SEGMENT_SOURCE_IDS } from '@/domain/events/segments';
@@ -37,18 +38,16 @@ export function FeedScreen({ route }: { route: { params?: { segment?: string } }
   useScrollToTop(listRef);
   useEffect(() => listRef.current?.scrollToOffset({ offset: 0, animated: false }), [segment]);
 
-  const emptyText = query ? t('events.feed.noMatches', { query }) : t(`events.empty.${segment}`);
+  const emptyMessage = query ? (
+    <MessageCard icon="search" text={t('events.feed.noMatches', { query })} />
+  ) : (
+    <EmptyFeedMessage sourceIds={sourceIds} emptyText={t(`events.empty.${segment}`)} />
+  );
   return (
     <EventList
       ref={listRef}
       items={items}
-      emptyMessage={
-        <EmptyFeedMessage
-          sourceIds={sourceIds}
-          emptyText={emptyText}
-          icon={query ? 'search' : undefined}
-        />
-      }
+      emptyMessage={emptyMessage}
       header={
         <>
           <TitleRow>

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useDeferredValue } from 'react';
 import { RefreshControl } from 'react-native';
 
@@ -31,6 +32,7 @@ function HomeSections() {
 }
 
 export function HomeScreen() {
+  const navigation = useNavigation();
   const { t } = useTranslator();
   const colors = useColors();
   const { isRefreshing, refreshSources } = useRefresh();
@@ -52,7 +54,10 @@ export function HomeScreen() {
           onPress={refreshSources}
         />
       </TitleRow>
-      <StatusBanner />
+      <StatusBanner
+        onOpenEvent={(id) => navigation.navigate('EventDetail', { id })}
+        onChooseArea={() => navigation.navigate('HomeMunicipality')}
+      />
       <VmaElsewhere />
       <PositionNotice />
       {showsSections && <HomeSections />}

@@ -179,7 +179,8 @@ export function createSourceController(options: SourceControllerOptions) {
     /** Calls `onStored` again, after any pending write. */
     async replayStored(): Promise<void> {
       await loadAll();
-      await storeState();
+      const snapshot = events;
+      await enqueueWrite(() => options.onStored(snapshot));
     },
 
     async clearEvents(): Promise<void> {
