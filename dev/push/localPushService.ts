@@ -18,7 +18,7 @@ const registrationSchema = z.object({
   lastSyncedAt: z.string(),
 });
 
-export interface PushMessage {
+interface PushMessage {
   topic: string;
   eventId: string;
   headline: string;
@@ -65,5 +65,3 @@ export function createLocalPushService(storage: KeyValueStorage) {
     },
   };
 }
-
-export type LocalPushService = ReturnType<typeof createLocalPushService>;

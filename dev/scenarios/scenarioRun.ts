@@ -17,7 +17,7 @@ const storedSchema = z.object({
   nextName: z.enum(SCENARIO_NAMES).optional(),
 });
 
-export type ScenarioRun = z.output<typeof storedSchema>;
+type ScenarioRun = z.output<typeof storedSchema>;
 
 /** Runs before the app reads its cache, which is cleared when the scenario changes. */
 export async function startScenario(

@@ -1,6 +1,6 @@
 import { formatSwedishIsoTime } from './swedishTime';
 
-export interface CrisisItemOptions {
+interface CrisisItemOptions {
   id: string;
   time: number;
   updatedTime?: number;

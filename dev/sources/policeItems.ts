@@ -3,7 +3,7 @@ import { sv } from 'date-fns/locale/sv';
 
 import { formatSwedishIsoTime } from './swedishTime';
 
-export interface PoliceItemOptions {
+interface PoliceItemOptions {
   id: number;
   time: number;
   type: string;

@@ -5,18 +5,18 @@ import { answerShelterAddresses, answerShelterList } from './shelterStandIn';
 import { EMPTY_SOURCE_DATA, type SourceData } from './sourceData';
 import { createTrafficStandIn } from './trafficStandIn';
 
-export interface StandInReply {
+interface StandInReply {
   status: number;
   body: string;
   headers?: Record<string, string>;
 }
 
-export type Endpoint = keyof SourceData | 'shelterList' | 'shelterAddresses';
-export type Fault = 'hang' | 'disconnect' | StandInReply;
+type Endpoint = keyof SourceData | 'shelterList' | 'shelterAddresses';
+type Fault = 'hang' | 'disconnect' | StandInReply;
 
 export const SERVER_ERROR: StandInReply = { status: 500, body: 'Internal Server Error' };
 
-export function findEndpoint(url: string, { body = '' }: HttpRequest): Endpoint | undefined {
+function findEndpoint(url: string, { body = '' }: HttpRequest): Endpoint | undefined {
   const isEnglish = url.includes('language=en');
   const routes: [prefix: string, endpoint: Endpoint][] = [
     ['https://api.krisinformation.se/v3/vmas', isEnglish ? 'englishVma' : 'vma'],

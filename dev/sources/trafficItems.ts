@@ -17,7 +17,7 @@ const DEVIATION_CODES = {
 
 export type DeviationType = keyof typeof DEVIATION_CODES;
 
-export interface DeviationOptions {
+interface DeviationOptions {
   type: DeviationType;
   startTime?: number;
   endTime?: number;
@@ -32,7 +32,7 @@ interface RoadOptions {
   path: readonly Coordinate[];
 }
 
-export interface SituationOptions extends RoadOptions {
+interface SituationOptions extends RoadOptions {
   road: string;
   message: string;
   deviations: readonly DeviationOptions[];
@@ -77,7 +77,7 @@ const CONDITION_TEXTS = {
   4: 'Is- och snövägbana',
 } as const;
 
-export interface RoadConditionOptions extends RoadOptions {
+interface RoadConditionOptions extends RoadOptions {
   code: keyof typeof CONDITION_TEXTS;
   surface: string;
   warnings?: readonly string[];

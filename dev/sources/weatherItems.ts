@@ -9,7 +9,7 @@ const LEVEL_NAMES = {
   RED: ['Röd', 'Red'],
 } as const;
 
-export interface WarningOptions {
+interface WarningOptions {
   id: number;
   time: number;
   startTime?: number;

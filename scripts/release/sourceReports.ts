@@ -8,7 +8,7 @@ import { downloadRegister } from '@/services/shelters/downloadRegister';
 
 const SAMPLE_COUNT = 3;
 
-export interface SourceReport {
+interface SourceReport {
   name: string;
   lines: string[];
   error?: SourceError | null;

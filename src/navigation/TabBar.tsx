@@ -23,19 +23,28 @@ const TAB_ICONS = {
   Settings: 'settings',
 } as const satisfies Record<TabName, string>;
 
-/** Below this width, six Swedish labels fit one row only in smaller type. */
-const COMPACT_WIDTH = 375;
+// The widths that six Swedish labels need in one row, at the default text size.
+const MIN_REGULAR_WIDTH = 375;
+const MIN_COMPACT_WIDTH = 320;
 const MAX_BADGE_COUNT = 99;
+
+type TabLayout = 'regular' | 'compact' | 'twoRows';
+
+function useTabLayout(): TabLayout {
+  const { width, fontScale } = useWindowDimensions();
+  if (width / fontScale >= MIN_REGULAR_WIDTH) return 'regular';
+  return width / fontScale >= MIN_COMPACT_WIDTH ? 'compact' : 'twoRows';
+}
 
 interface TabProps {
   name: TabName;
   isSelected: boolean;
-  isCompact: boolean;
+  layout: TabLayout;
   badgeCount: number;
   onPress(): void;
 }
 
-function Tab({ name, isSelected, isCompact, badgeCount, onPress }: TabProps) {
+function Tab({ name, isSelected, layout, badgeCount, onPress }: TabProps) {
   const { t } = useTranslator();
   const colors = useColors();
   const color = isSelected ? colors.action : colors.mutedText;
@@ -46,7 +55,7 @@ function Tab({ name, isSelected, isCompact, badgeCount, onPress }: TabProps) {
       aria-selected={isSelected}
       label={badgeCount > 0 ? t('common.tabWithUnread', { tab: label, count: badgeCount }) : label}
       onPress={onPress}
-      style={styles.tab}
+      style={[styles.tab, layout === 'twoRows' && styles.wideTab]}
     >
       <View>
         <Icon
@@ -62,7 +71,11 @@ function Tab({ name, isSelected, isCompact, badgeCount, onPress }: TabProps) {
           </View>
         )}
       </View>
-      <Typography variant="captionStrong" color={color} style={isCompact && styles.compactLabel}>
+      <Typography
+        variant="captionStrong"
+        color={color}
+        style={layout !== 'regular' && styles.compactLabel}
+      >
         {label}
       </Typography>
     </Touchable>
@@ -72,12 +85,12 @@ function Tab({ name, isSelected, isCompact, badgeCount, onPress }: TabProps) {
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const colors = useColors();
   const unreadCount = useUnreadItems().length;
-  const isCompact = useWindowDimensions().width < COMPACT_WIDTH;
+  const layout = useTabLayout();
   if (useIsKeyboardOpen()) return null;
 
   const surface = { backgroundColor: colors.card, boxShadow: colors.shadow };
   const margins = {
-    marginHorizontal: isCompact ? SPACE.xs : SPACE.sm,
+    marginHorizontal: layout === 'compact' ? SPACE.xs : SPACE.sm,
     marginBottom: Math.max(insets.bottom, SPACE.sm),
   };
   return (
@@ -87,7 +100,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
           key={route.key}
           name={route.name as TabName}
           isSelected={index === state.index}
-          isCompact={isCompact}
+          layout={layout}
           badgeCount={route.name === 'Feed' ? unreadCount : 0}
           onPress={() => {
             navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
@@ -100,7 +113,6 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
 }
 
 const styles = StyleSheet.create({
-  // In large text the tabs wrap to a second row instead of clipping their labels.
   bar: {
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -109,6 +121,7 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.sheet,
   },
   tab: { flexGrow: 1, alignItems: 'center', gap: 2, paddingVertical: SPACE.sm },
+  wideTab: { minWidth: '33%' },
   compactLabel: { fontSize: 11 },
   badge: {
     position: 'absolute',

@@ -21,7 +21,7 @@ export const selectAllItems = createSelector(
   (ownItems) => [...BUNDLED_ITEMS, ...ownItems.map(toChecklistItem)],
 );
 
-export const selectApplicableItems = createSelector(
+const selectApplicableItems = createSelector(
   [selectAllItems, selectHousehold],
   (items, household) => items.filter((item) => isApplicable(item, household)),
 );

@@ -14,7 +14,7 @@ const DAMAGED_COPY_KEY = 'varsko/user-damaged';
  * `readFailed` and `newerVersion` block all writes, since a write would destroy data that may be
  * intact. After `damaged`, the unparsable text is kept under another key.
  */
-export type StorageProblem = 'writeFailed' | 'readFailed' | 'newerVersion' | 'damaged';
+type StorageProblem = 'writeFailed' | 'readFailed' | 'newerVersion' | 'damaged';
 
 const documentSchema = z
   .object({ version: z.number().int().positive().catch(FORMAT_VERSION) })

@@ -7,9 +7,11 @@ export interface PermissionService {
 }
 
 export function toPermissionState(response: {
+  status: string;
   granted: boolean;
   canAskAgain: boolean;
 }): PermissionState {
-  if (response.granted) return 'granted';
+  // Android reports this pair when the permission is held but notifications are switched off.
+  if (response.granted) return response.status === 'denied' ? 'denied' : 'granted';
   return response.canAskAgain ? 'undetermined' : 'denied';
 }

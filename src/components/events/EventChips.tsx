@@ -9,7 +9,7 @@ import type { Tone } from '@/theme/colors';
 import { SeverityShape } from './SeverityShape';
 import { Chip } from '../ui/Chip';
 
-export interface EventMark {
+interface EventMark {
   label: string;
   tone: Tone;
   isSolid?: boolean;

@@ -2,7 +2,7 @@ import type { Event, EventKind, Hazard } from '@/domain/events/event';
 
 import type { IconName } from '../ui/Icon';
 
-export const KIND_ICONS: Record<EventKind, IconName> = {
+const KIND_ICONS: Record<EventKind, IconName> = {
   vma: 'megaphone',
   news: 'newspaper',
   weatherWarning: 'thunderstorm',
@@ -14,7 +14,7 @@ export const KIND_ICONS: Record<EventKind, IconName> = {
   policeEvent: 'shield',
 };
 
-export const HAZARD_ICONS: Record<Hazard, IconName> = {
+const HAZARD_ICONS: Record<Hazard, IconName> = {
   wind: 'flag',
   rain: 'rainy',
   snow: 'snow',

@@ -14,9 +14,10 @@ interface SearchFieldProps {
   label: string;
   value: string;
   onChangeText(text: string): void;
+  onFocus?(): void;
 }
 
-export function SearchField({ label, value, onChangeText }: SearchFieldProps) {
+export function SearchField({ label, value, onChangeText, onFocus }: SearchFieldProps) {
   const colors = useColors();
   const { t } = useTranslator();
   return (
@@ -27,6 +28,7 @@ export function SearchField({ label, value, onChangeText }: SearchFieldProps) {
         placeholderTextColor={colors.mutedText}
         value={value}
         onChangeText={onChangeText}
+        onFocus={onFocus}
         maxLength={MAX_QUERY_LENGTH}
         autoCapitalize="none"
         autoCorrect={false}

@@ -20,14 +20,14 @@ import { createEventMarker, createOverlays, createShelterMarker } from './mapFea
 export type SelectedEntry = { eventId: string } | { shelter: Shelter };
 
 /** A press either zooms in or selects what is at that point. */
-export type PressResult = { zoomBox: BoundingBox } | { entries: SelectedEntry[] };
+type PressResult = { zoomBox: BoundingBox } | { entries: SelectedEntry[] };
 
 interface Pressable {
   getPressResult(): PressResult;
 }
 
-export type SceneMarker = MapMarker & Pressable;
-export type SceneOverlay = MapOverlay & Pressable;
+type SceneMarker = MapMarker & Pressable;
+type SceneOverlay = MapOverlay & Pressable;
 
 function resolveClusterPress(
   points: PointSet,

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { Tone } from '@/theme/colors';
 import { SPACE } from '@/theme/metrics';
@@ -11,6 +11,9 @@ import type { IconName } from '../ui/Icon';
 import { IconCircle } from '../ui/IconCircle';
 import { Touchable } from '../ui/Touchable';
 import { Typography } from '../ui/Typography';
+
+/** With less room than this, scaled by the text size, the title moves below the icon. */
+const MIN_TITLE_WIDTH = 150;
 
 interface BannerFrameProps {
   tone: Tone;
@@ -25,12 +28,13 @@ interface BannerFrameProps {
 
 export function BannerFrame({ tone, icon, title, subtitle, action, children }: BannerFrameProps) {
   const colors = useColors();
+  const { fontScale } = useWindowDimensions();
   const frameProps = { testID: 'status-banner', style: useCardStyle(tone) };
   const content = (
     <>
       <View style={styles.header}>
         <IconCircle name={icon} size={56} tone={tone} isSolid />
-        <View style={styles.titles}>
+        <View style={[styles.titles, { flexBasis: MIN_TITLE_WIDTH * fontScale }]}>
           <Typography variant="heading" color={colors.tones[tone].text}>
             {title}
           </Typography>
@@ -52,6 +56,6 @@ export function BannerFrame({ tone, icon, title, subtitle, action, children }: B
 }
 
 const styles = StyleSheet.create({
-  header: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md },
-  titles: { flex: 1 },
+  header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACE.md },
+  titles: { flexGrow: 1, flexShrink: 1 },
 });

@@ -5,7 +5,7 @@ import { SPACE } from '@/theme/metrics';
 import { RowCard } from './Card';
 import { Typography } from './Typography';
 
-export interface Fact {
+interface Fact {
   label: string;
   /** A fact without a value is left out. */
   value: string | null;

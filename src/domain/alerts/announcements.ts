@@ -23,7 +23,7 @@ export interface Announcement {
   type: 'issued' | 'updated' | 'ended';
 }
 
-export interface AnnouncementDecision {
+interface AnnouncementDecision {
   /** Null when the record changes without the user being told. */
   announcement: Announcement | null;
   record: AnnouncementRecord;

@@ -17,7 +17,7 @@ export function getPushTopics(
   return [...vmaTopics, ...weatherTopics].sort();
 }
 
-export type PushTopic =
+type PushTopic =
   | { source: 'vma'; areaCode: string }
   | { source: 'weather'; areaCode: string; level: WeatherLevel; hazard: Hazard };
 

@@ -15,7 +15,7 @@ function limitLength(text: string, maxLength: number): string {
   return text.length > maxLength ? `${text.slice(0, maxLength)}…` : text;
 }
 
-export function limitTextLength({ headline, body, areaLabel }: EventText): EventText {
+function limitTextLength({ headline, body, areaLabel }: EventText): EventText {
   return {
     headline: limitLength(headline, MAX_LINE_LENGTH),
     body: limitLength(body, MAX_BODY_LENGTH),

@@ -1,6 +1,6 @@
 import type { SourceId } from './event';
 
-export interface Publisher {
+interface Publisher {
   name: string;
   homepageUrl: string;
 }

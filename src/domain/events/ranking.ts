@@ -53,7 +53,7 @@ export function isAlert(item: FeedItem): boolean {
   return !item.isEnded && !item.isRoutine && (item.affectsUser || item.followedPlaces.length > 0);
 }
 
-export function createFeedItem(event: Event, area: UserArea, now: number): FeedItem {
+function createFeedItem(event: Event, area: UserArea, now: number): FeedItem {
   const state = getEventState(event, now);
   const match = matchArea(event, area);
   const sortKey = getFeedGroup(state, match) * GROUP_WEIGHT - Date.parse(event.updatedAt);

@@ -1,7 +1,7 @@
 import { SOURCE_IDS, type SourceId } from './event';
 
 export const FEED_SEGMENTS = ['all', 'vma', 'news', 'weather', 'traffic', 'police'] as const;
-export type FeedSegment = (typeof FEED_SEGMENTS)[number];
+type FeedSegment = (typeof FEED_SEGMENTS)[number];
 
 export const SEGMENT_SOURCE_IDS: Record<FeedSegment, readonly SourceId[]> = {
   all: SOURCE_IDS,

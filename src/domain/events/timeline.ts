@@ -2,7 +2,7 @@ import { getEndTime } from './lifecycle';
 import type { FeedItem } from './ranking';
 import { type Timestamp, toTimestamp } from '../time/timestamps';
 
-export interface TimelineEntry {
+interface TimelineEntry {
   type: 'issued' | 'earlierWording' | 'updated' | 'ended';
   time: Timestamp;
   /** The Swedish text of an earlier wording. */

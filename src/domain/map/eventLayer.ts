@@ -25,7 +25,7 @@ import { findMunicipality } from '../places/municipalities';
 /** Past this count the least severe shapes are left out until the user zooms in. */
 const MAX_SHAPE_ITEM_COUNT = 200;
 
-export interface MapFilters {
+interface MapFilters {
   hiddenKinds: readonly EventKind[];
   minSeverity: Severity;
   /** Shelters follow only this switch, since they have no severity. */

@@ -7,7 +7,7 @@ export interface Municipality extends Position {
   name: string;
 }
 
-export interface County {
+interface County {
   code: string;
   /** The official form, such as "Stockholms län". */
   name: string;

@@ -4,7 +4,7 @@ import { TOWNS } from './towns';
 import { sortInSwedishOrder } from '../text/collation';
 import { toSearchKey } from '../text/normalization';
 
-export interface MunicipalityMatch {
+interface MunicipalityMatch {
   municipality: Municipality;
   /** The town or alias that matched, when the municipality's own name did not. */
   matchedName: string | null;

@@ -1,7 +1,7 @@
 import type { Position } from './geometry';
 import townTable from './townTable.json';
 
-export interface Town extends Position {
+interface Town extends Position {
   name: string;
   /** The municipality's code. */
   code: string;

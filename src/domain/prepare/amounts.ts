@@ -16,8 +16,8 @@ export interface NumberRange {
   max: number;
 }
 
-export const DAILY_WATER_LITRES: NumberRange = { min: 3, max: 5 };
-export const CASH_PER_ADULT_SEK = 1000;
+const DAILY_WATER_LITRES: NumberRange = { min: 3, max: 5 };
+const CASH_PER_ADULT_SEK = 1000;
 
 /** The factors of an amount: `memberCount` × `dayCount` × `rate`. An absent factor is 1. */
 interface AmountFactors {

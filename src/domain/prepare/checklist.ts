@@ -72,7 +72,7 @@ export interface ChecklistState {
 }
 
 /** `recheck` is a tick for a smaller amount than the household needs now. */
-export type ItemStatus = 'missing' | 'recheck' | 'done';
+type ItemStatus = 'missing' | 'recheck' | 'done';
 
 export interface Progress {
   doneCount: number;

@@ -15,7 +15,7 @@ const DUE_SOON_DAYS = 30;
 const REMINDER_LEAD_DAYS = 7;
 const REMINDER_HOUR = 10;
 /** iOS keeps at most 64 scheduled notifications. */
-export const MAX_REMINDERS = 60;
+const MAX_REMINDERS = 60;
 
 export interface DatedItem {
   item: ChecklistItem;

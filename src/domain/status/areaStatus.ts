@@ -2,7 +2,7 @@ import type { WarningCoverage } from './warningCoverage';
 import type { FeedItem } from '../events/ranking';
 
 /** What the banner, or a followed place's status line, says. In order of precedence. */
-export type AreaStatus =
+type AreaStatus =
   | { type: 'alert'; item: FeedItem; otherCount: number }
   | { type: 'cannotCheck' }
   | { type: 'noArea' }

@@ -35,7 +35,7 @@ const MAX_BACKOFF_MS = 5 * MINUTE_MS;
 /** The displayed clock lags behind the system clock, so a reply can seem slightly in the future. */
 const CLOCK_TOLERANCE_MS = MINUTE_MS;
 
-export function getPollIntervalMs(sourceId: SourceId): number {
+function getPollIntervalMs(sourceId: SourceId): number {
   return sourceId === 'vma' || sourceId === 'news' ? MINUTE_MS : 5 * MINUTE_MS;
 }
 

@@ -23,7 +23,7 @@ export interface WarningCoverage {
   checkedAt: Timestamp | null;
 }
 
-export function getOldestFetchTime(statuses: readonly SourceStatus[]): Timestamp | null {
+function getOldestFetchTime(statuses: readonly SourceStatus[]): Timestamp | null {
   const times = statuses.map(({ fetchedAt }) => fetchedAt);
   return times.includes(null) ? null : (times.sort()[0] ?? null);
 }

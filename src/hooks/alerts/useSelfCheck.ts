@@ -18,7 +18,7 @@ import { usePermissionProblem } from './useNotificationPermission';
 /** A longer gap suggests that the system is holding the app back. */
 const MAX_HEALTHY_CHECK_AGE_MS = 3 * HOUR_MS;
 
-export interface SelfCheckStep {
+interface SelfCheckStep {
   title: string;
   text: string;
   isPassed: boolean;

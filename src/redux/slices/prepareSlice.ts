@@ -74,8 +74,6 @@ export const prepareSchema = createStoredObject({
   ),
 });
 
-export type PrepareState = z.output<typeof prepareSchema>;
-
 /** Everything that undoing a deletion puts back. */
 interface OwnItemSnapshot {
   item: OwnItem;

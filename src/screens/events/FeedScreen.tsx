@@ -11,12 +11,13 @@ import { ScreenTitle } from '@/components/layout/ScreenTitle';
 import { TitleRow } from '@/components/layout/TitleRow';
 import { SourceErrors } from '@/components/status/SourceErrors';
 import { MessageCard } from '@/components/ui/MessageCard';
-import { searchFeed } from '@/domain/events/feedSearch';
+import { getSearchText, searchFeed } from '@/domain/events/feedSearch';
 import type { FeedItem } from '@/domain/events/ranking';
 import { FEED_SEGMENTS, parseFeedSegment, SEGMENT_SOURCE_IDS } from '@/domain/events/segments';
 import { useFeedItems } from '@/hooks/events/useFeed';
 import { usePoliceRegion } from '@/hooks/events/usePoliceRegion';
 import { useTranslator } from '@/hooks/useTranslator';
+import { mapInTimeSlices } from '@/services/async/timeSlicing';
 
 export function FeedScreen({ route }: { route: { params?: { segment?: string } } }) {
   const navigation = useNavigation();
@@ -58,6 +59,7 @@ export function FeedScreen({ route }: { route: { params?: { segment?: string } }
             label={t('events.feed.search')}
             value={searchText}
             onChangeText={setSearchText}
+            onFocus={() => void mapInTimeSlices(segmentItems, ({ event }) => getSearchText(event))}
           />
           <PillGroup
             role="tab"

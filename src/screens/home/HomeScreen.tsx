@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { useDeferredValue } from 'react';
 import { RefreshControl } from 'react-native';
 
 import { EventSection, PoliceSection } from '@/components/events/EventSection';
@@ -14,6 +13,7 @@ import { StatusBanner } from '@/components/status/StatusBanner';
 import { VmaElsewhere } from '@/components/status/VmaElsewhere';
 import { IconButton } from '@/components/ui/IconButton';
 import { useRefresh } from '@/hooks/events/useSourcePolling';
+import { useIsFirstFrameDrawn } from '@/hooks/useIsFirstFrameDrawn';
 import { useTranslator } from '@/hooks/useTranslator';
 import { useColors } from '@/theme/useColors';
 
@@ -37,7 +37,7 @@ export function HomeScreen() {
   const colors = useColors();
   const { isRefreshing, refreshSources } = useRefresh();
   // The banner is drawn on its own first, so that it does not wait for a dozen rows.
-  const showsSections = useDeferredValue(true, false);
+  const showsSections = useIsFirstFrameDrawn();
 
   return (
     <ScrollContent

@@ -87,5 +87,3 @@ export function createNotifier({ services, store, getArea, getTranslator }: Noti
     clearAnnouncements: () => enqueueTask(log.clearRecords),
   };
 }
-
-export type Notifier = ReturnType<typeof createNotifier>;

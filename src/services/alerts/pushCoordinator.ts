@@ -8,7 +8,7 @@ import type { EventRepository } from '../events/eventRepository';
 import type { Services } from '../services';
 import { readPushMessage } from './pushMessage';
 
-export type PushState = 'unavailable' | 'pending' | 'registered' | 'unregistered' | 'failed';
+type PushState = 'unavailable' | 'pending' | 'registered' | 'unregistered' | 'failed';
 
 /** Reads only what the user chose. `lastKnownCodes` derives from position and is never sent. */
 function getSubscription({ settings, places }: RootState) {

@@ -3,7 +3,7 @@ export interface Observable<T> {
   subscribe(listener: () => void): () => void;
 }
 
-export interface MutableObservable<T> extends Observable<T> {
+interface MutableObservable<T> extends Observable<T> {
   set(value: T): void;
 }
 

@@ -1,3 +1,4 @@
+import { isDevice } from 'expo-device';
 import {
   addNotificationResponseReceivedListener,
   addPushTokenListener,
@@ -124,7 +125,10 @@ export const deviceNotifications: NotificationService = {
     return () => subscription.remove();
   },
 
-  getPushToken: async () => String((await getDevicePushTokenAsync()).data),
+  async getPushToken() {
+    if (!isDevice) throw new Error('A push token requires a physical device');
+    return String((await getDevicePushTokenAsync()).data);
+  },
 
   subscribeToPushToken(listener) {
     const subscription = addPushTokenListener(({ data }) => listener(String(data)));

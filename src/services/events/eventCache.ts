@@ -22,12 +22,12 @@ const BUDGET_BYTES: Record<SourceId, number> = {
 /** The head holds the events that the first screen needs, so launch does not parse a storm. */
 const HEAD_EVENT_COUNT = 4;
 
-export interface CacheMeta {
+interface CacheMeta {
   fetchedAt: Timestamp | null;
   sync: SyncState;
 }
 
-export interface CachedPart {
+interface CachedPart {
   events: Event[];
   /** False when events were lost, which invalidates the stored `CacheMeta`. */
   isIntact: boolean;
