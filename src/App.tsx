@@ -1,10 +1,11 @@
 import { QueryClientProvider } from '@tanstack/react-query';
-import { useEffect, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider as StoreProvider } from 'react-redux';
 
 import { AppearanceProvider } from '@/components/layout/AppearanceProvider';
 import { AppFrame } from '@/components/layout/AppFrame';
+import { isInForeground, useForegroundEffect } from '@/hooks/useForegroundEffect';
 import { useIsFirstFrameDrawn } from '@/hooks/useIsFirstFrameDrawn';
 import { useQueryEnvironment } from '@/hooks/useQueryEnvironment';
 import { RuntimeContext } from '@/hooks/useRuntime';
@@ -15,7 +16,15 @@ import type { Runtime } from '@/services/runtime';
 
 function AppContent() {
   const [isOnboarded] = useSetting('isOnboarded');
-  return useIsFirstFrameDrawn() || !isOnboarded ? <NavigationRoot /> : <LaunchScreen />;
+  const isFirstFrameDrawn = useIsFirstFrameDrawn();
+  // iOS mounts the app for a background check too, which must not start the foreground's work.
+  const [hasBeenOpened, setHasBeenOpened] = useState(isInForeground);
+  useForegroundEffect(useCallback(() => setHasBeenOpened(true), []));
+  return (isFirstFrameDrawn && hasBeenOpened) || !isOnboarded ? (
+    <NavigationRoot />
+  ) : (
+    <LaunchScreen />
+  );
 }
 
 export function App({ runtime }: { runtime: Runtime }) {

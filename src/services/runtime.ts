@@ -52,8 +52,8 @@ export function createRuntime(services: Services) {
     isEnglishSelected: () => getLanguage() === 'en',
     sortForCache: (events) =>
       sortByCachePriority(events, areaContext.get().rankEvents(events, Date.now())),
-    async onStored(sourceId, events) {
-      if (isWarningSource(sourceId)) await notifier.announceEvents(events);
+    async onStored(sourceId, events, status) {
+      if (isWarningSource(sourceId)) await notifier.announceEvents(sourceId, events, status);
     },
   });
 

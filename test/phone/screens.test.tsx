@@ -3,7 +3,7 @@ import { registerTaskAsync } from 'expo-background-task';
 import { openSettings, openURL } from 'expo-linking';
 import { getLastNotificationResponse, getPermissionsAsync } from 'expo-notifications';
 import { speak } from 'expo-speech';
-import { AccessibilityInfo, Platform, RefreshControl, Share } from 'react-native';
+import { AccessibilityInfo, AppState, Platform, RefreshControl, Share } from 'react-native';
 
 import { deviceFiles } from '@/services/device/deviceFiles';
 import { packShelters } from '@/services/shelters/packShelters';
@@ -31,6 +31,16 @@ test('the background check is registered at the shortest interval', async () => 
   await waitFor(() =>
     expect(registerTaskAsync).toHaveBeenCalledWith('varsko-warning-check', { minimumInterval: 15 }),
   );
+});
+
+test('a launch in the background starts no foreground polling', async () => {
+  const { currentState } = AppState;
+  AppState.currentState = 'background';
+  renderApp();
+  await screen.findByTestId('status-banner');
+  await act(() => jest.advanceTimersByTimeAsync(1000));
+  AppState.currentState = currentState;
+  expect(fetch).not.toHaveBeenCalled();
 });
 
 test('pull to refresh polls at once', async () => {

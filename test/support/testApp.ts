@@ -66,9 +66,10 @@ export async function launchTestApp({ data = {}, settings = {}, services: overri
     },
     dispatchAction: (action) => app.runtime.store.dispatch(action),
     /** Polls one source, after replacing its items if `items` is given. */
-    pollSource(sourceId, items) {
+    async pollSource(sourceId, items) {
       if (items) server.updateData({ [sourceId]: items });
-      return app.runtime.repository.pollSource(sourceId);
+      await app.runtime.repository.pollSource(sourceId);
+      await waitForPendingTasks();
     },
     pollAllSources: () => Promise.all(SOURCE_IDS.map((sourceId) => app.pollSource(sourceId))),
     moveDevice(position) {

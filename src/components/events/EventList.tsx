@@ -1,4 +1,4 @@
-import { type ReactElement, type ReactNode, type Ref, useState } from 'react';
+import type { ReactElement, ReactNode, Ref } from 'react';
 import type { FlatList } from 'react-native';
 
 import type { FeedItem } from '@/domain/events/ranking';
@@ -7,8 +7,8 @@ import { useRefresh } from '@/hooks/events/useSourcePolling';
 import { EventRow } from './EventRow';
 import { VirtualList } from '../layout/VirtualList';
 
-/** Within this distance of the top, new rows appear in view instead of above it. */
-const ANCHOR_MIN_OFFSET = 200;
+/** The rows in view stay put, except near the top, where new rows should come into view. */
+const SCROLL_ANCHORING = { minIndexForVisible: 0, autoscrollToTopThreshold: 200 };
 
 interface EventListProps {
   ref?: Ref<FlatList<FeedItem>>;
@@ -23,7 +23,6 @@ const renderItem = ({ item }: { item: FeedItem }) => <EventRow item={item} />;
 
 export function EventList({ ref, items, header, emptyMessage, footer }: EventListProps) {
   const { isRefreshing, refreshSources } = useRefresh();
-  const [isAnchored, setIsAnchored] = useState(false);
   return (
     <VirtualList
       ref={ref}
@@ -33,8 +32,7 @@ export function EventList({ ref, items, header, emptyMessage, footer }: EventLis
       header={header}
       ListEmptyComponent={emptyMessage}
       ListFooterComponent={footer}
-      maintainVisibleContentPosition={isAnchored ? { minIndexForVisible: 0 } : undefined}
-      onScroll={({ nativeEvent }) => setIsAnchored(nativeEvent.contentOffset.y > ANCHOR_MIN_OFFSET)}
+      maintainVisibleContentPosition={SCROLL_ANCHORING}
       refreshing={isRefreshing}
       onRefresh={refreshSources}
     />

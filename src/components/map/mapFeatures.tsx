@@ -93,7 +93,8 @@ export function createOverlays(
   return shapes
     .filter((shape) => shape.type !== 'Point')
     .map((shape, index) => ({
-      key: `${item.event.id} ${index}`,
+      // iOS redraws a polygon only when its vertex count changes, so an update gets a new key.
+      key: `${item.event.id} ${item.event.updatedAt} ${index}`,
       shape,
       label: describeEvent(item, translator),
       zIndex: (shape.type === 'Polygon' ? Z_INDEXES.polygon : Z_INDEXES.line) + severityRank,

@@ -1,4 +1,5 @@
 import hashText from '@emotion/hash';
+import isEqual from 'fast-deep-equal';
 
 import { type AlertPreferences, isSubscribedTo } from './preferences';
 import { type Event, getSeverityRank, type Severity } from '../events/event';
@@ -7,6 +8,7 @@ import { matchArea } from '../events/matching';
 import { getWordingKey } from '../events/merge';
 import { compactAreaCodes, expandAreaCodes } from '../places/municipalities';
 import type { UserArea } from '../places/userArea';
+import type { SourceStatus } from '../status/sourceHealth';
 
 /** The last seen state of an event that the user has been told about. */
 export interface AnnouncementRecord {
@@ -20,7 +22,8 @@ export interface AnnouncementRecord {
 
 export interface Announcement {
   event: Event;
-  type: 'issued' | 'updated' | 'ended';
+  /** `partlyEnded`: another warning of the same kind still covers one of the user's places. */
+  type: 'issued' | 'updated' | 'ended' | 'partlyEnded';
 }
 
 interface AnnouncementDecision {
@@ -38,28 +41,73 @@ export function getWatchedArea({ localCodes, followedPlaces }: UserArea): UserAr
   };
 }
 
-export function isQuietAnnouncement({ event, type }: Announcement): boolean {
-  return type === 'ended' || event.isTest;
+interface AnnouncementContext {
+  area: UserArea;
+  preferences: AlertPreferences;
+  status: SourceStatus;
+  now: number;
 }
 
-/** Null when there is nothing to tell or to record. */
-export function decideAnnouncement(
+/** What to tell and to record, given all of one source's events and records. */
+export function planAnnouncements(
+  events: readonly Event[],
+  records: readonly AnnouncementRecord[],
+  context: AnnouncementContext,
+): AnnouncementDecision[] {
+  const { status, now } = context;
+  const recordsById = new Map(records.map((record) => [record.eventId, record]));
+  const eventsById = new Map(events.map((event) => [event.id, event]));
+  // An event that the latest reply lacked has probably ended, so it must not start ringing.
+  const listedEvents = events.filter((event) => !hasEnded(event, now) && event.absenceCount === 0);
+
+  const endings = records
+    .filter((record) => !record.isEnded)
+    .flatMap(
+      (record) => decideEnding(record, eventsById.get(record.eventId), listedEvents, context) ?? [],
+    );
+  const changes = listedEvents
+    .flatMap((event) => decideChange(event, recordsById.get(event.id), context) ?? [])
+    .filter(({ record }) => !isEqual(record, recordsById.get(record.eventId)));
+  // With a wrong clock, a current warning looks expired.
+  return status.lastError === 'clockSkew' ? changes : [...endings, ...changes];
+}
+
+function decideEnding(
+  previous: AnnouncementRecord,
+  event: Event | undefined,
+  listedEvents: readonly Event[],
+  { area, preferences, status, now }: AnnouncementContext,
+): AnnouncementDecision | null {
+  const record = { ...previous, isEnded: true };
+  // After a good reply, an event that is gone ended too long ago to mention.
+  if (!event) return status.fetchedAt && !status.lastError ? { announcement: null, record } : null;
+  if (!hasEnded(event, now)) return null;
+
+  const isEnabled =
+    event.kind === 'vma' ? preferences.notifyVma : preferences.notifyWeatherMinLevel !== 'off';
+  const isStillWarned = listedEvents.some(
+    (other) =>
+      !other.isTest &&
+      !other.isRoutine &&
+      isWatched(other, area) &&
+      other.areas.some((code) => event.areas.includes(code)),
+  );
+  return {
+    announcement: isEnabled ? { event, type: isStillWarned ? 'partlyEnded' : 'ended' } : null,
+    record,
+  };
+}
+
+function decideChange(
   event: Event,
   previous: AnnouncementRecord | undefined,
-  { area, preferences, now }: { area: UserArea; preferences: AlertPreferences; now: number },
+  { area, preferences }: AnnouncementContext,
 ): AnnouncementDecision | null {
-  if (hasEnded(event, now)) {
-    if (!previous || previous.isEnded) return null;
-    const isEnabled =
-      event.kind === 'vma' ? preferences.notifyVma : preferences.notifyWeatherMinLevel !== 'off';
-    return {
-      announcement: isEnabled ? { event, type: 'ended' } : null,
-      record: { ...previous, isEnded: true },
-    };
+  if (!isWatched(event, area)) {
+    // Recorded, so that the event rings if it comes back to a watched place.
+    const extent = { severity: event.severity, areaCodes: compactAreaCodes(event.areas) };
+    return previous ? { announcement: null, record: { ...previous, ...extent } } : null;
   }
-
-  const { affectsUser, followedPlaces } = matchArea(event, area);
-  if (!affectsUser && followedPlaces.length === 0) return null;
 
   const record = createRecord(event);
   const isSubscribed = isSubscribedTo(event, preferences);
@@ -68,6 +116,11 @@ export function decideAnnouncement(
   }
   const isUpdate = isSubscribed && isSignificantChange(event, previous, record, area);
   return { announcement: isUpdate ? { event, type: 'updated' } : null, record };
+}
+
+function isWatched(event: Event, area: UserArea): boolean {
+  const { affectsUser, followedPlaces } = matchArea(event, area);
+  return affectsUser || followedPlaces.length > 0;
 }
 
 function createRecord(event: Event): AnnouncementRecord {

@@ -3,7 +3,9 @@ import isEqual from 'fast-deep-equal';
 import type { Event, EventText, IncomingEvent } from './event';
 import { getWordingKey } from './merge';
 import type { Language } from '../text/language';
-import { DAY_MS } from '../time/durations';
+import { DAY_MS, MINUTE_MS } from '../time/durations';
+
+const MAX_TRANSLATION_LAG_MS = MINUTE_MS;
 
 export interface LocalizedEventText extends EventText {
   language: Language;
@@ -55,8 +57,15 @@ function findTranslation(
 function isUsableTranslation(item: IncomingEvent, event: Event): boolean {
   const omitsText = (event.body !== '' && item.body === '') || getWordingKey(item) === '';
   const isSwedishCopy = getWordingKey(item) === getWordingKey(event);
-  const translatesEarlierWording =
-    event.earlierWordings.some(({ englishBody }) => englishBody === item.body) &&
-    (item.updatedAt ?? '') < event.updatedAt;
-  return !omitsText && !isSwedishCopy && !translatesEarlierWording;
+  return !omitsText && !isSwedishCopy && !isOutdated(item, event);
+}
+
+/** An English text that lags behind the Swedish could give instructions that no longer apply. */
+function isOutdated(item: IncomingEvent, event: Event): boolean {
+  const lagMs =
+    Date.parse(event.updatedAt) - Date.parse(item.updatedAt ?? item.issuedAt ?? event.issuedAt);
+  const earlierBodies = event.earlierWordings.flatMap(({ englishBody }) => englishBody ?? []);
+  // The portal can edit without changing the time, so a change seen here outweighs the times.
+  if (earlierBodies.length > 0) return lagMs > 0 && earlierBodies.includes(item.body);
+  return lagMs > MAX_TRANSLATION_LAG_MS;
 }

@@ -21,6 +21,7 @@ import {
   toPosition,
 } from '../places/geometry';
 import { findMunicipality } from '../places/municipalities';
+import { isWarningSource } from '../status/warningCoverage';
 
 /** Past this count the least severe shapes are left out until the user zooms in. */
 const MAX_SHAPE_ITEM_COUNT = 200;
@@ -80,18 +81,29 @@ function getPlacement(event: Event) {
   return placement;
 }
 
+/** A wide warning without a shape is marked at home, so that it is in the view the map opens on. */
+function getHomePlacement({ source, shapes, areas }: Event, homeCode: string | null) {
+  const isMarkedAtHome =
+    homeCode && shapes.length === 0 && isWarningSource(source) && areas.includes(homeCode);
+  return isMarkedAtHome ? { position: findMunicipality(homeCode) } : undefined;
+}
+
 export interface EventLayer {
   points: PointSet;
   /** The items behind `points`, by index. The lowest index of a cluster is its most severe. */
   markerItems: readonly FeedItem[];
   getClusters(viewport: Viewport): Cluster[];
-  /** The items whose polygons or lines are drawn in `viewport`. */
+  /** The items whose polygons or lines are drawn in `viewport`, the most severe last. */
   getShapeItems(viewport: Viewport): FeedItem[];
 }
 
 /** `items` are the result of `filterMapItems`. */
-export function createEventLayer(items: readonly FeedItem[]): EventLayer {
-  const placedItems = items.map((item) => ({ item, ...getPlacement(item.event) }));
+export function createEventLayer(items: readonly FeedItem[], homeCode: string | null): EventLayer {
+  const placedItems = items.map((item) => ({
+    item,
+    ...getPlacement(item.event),
+    ...getHomePlacement(item.event, homeCode),
+  }));
   const markers = placedItems.flatMap(({ item, position }) => (position ? { item, position } : []));
   const shapeItems = placedItems.filter(
     ({ item: { event } }) =>
@@ -115,6 +127,7 @@ export function createEventLayer(items: readonly FeedItem[]): EventLayer {
       shapeItems
         .filter(({ box }) => doBoxesIntersect(box, viewport.box))
         .slice(0, MAX_SHAPE_ITEM_COUNT)
-        .map(({ item }) => item),
+        .map(({ item }) => item)
+        .reverse(),
   };
 }

@@ -23,7 +23,7 @@ interface SelfCheckStep {
   text: string;
   isPassed: boolean;
   /** The remedy, offered only when the step has not passed. */
-  action: { label: string; onPress(): unknown };
+  action?: { label: string; onPress(): unknown };
 }
 
 function useSystemState() {
@@ -56,6 +56,8 @@ export function useSelfCheckSteps(): SelfCheckStep[] {
   const areaNames = [...localCodes.map(getMunicipalityName), ...followedPlaces.map(getPlaceName)];
   const isCheckRecent =
     lastCheckTime !== null && now - Date.parse(lastCheckTime) < MAX_HEALTHY_CHECK_AGE_MS;
+  // The system does not report a block set by the user, so only a check that ran is proof.
+  const allowedKey = isCheckRecent ? 'backgroundAllowed' : 'backgroundUnconfirmed';
   const checkTime = lastCheckTime
     ? formatTime(lastCheckTime, now, language)
     : t('alerts.selfCheck.noCheck');
@@ -92,17 +94,14 @@ export function useSelfCheckSteps(): SelfCheckStep[] {
     },
     {
       title: t('alerts.selfCheck.background'),
-      isPassed: isBackgroundAllowed,
-      text: t(
-        `alerts.selfCheck.${isBackgroundAllowed ? 'backgroundAllowed' : 'backgroundBlocked'}`,
-      ),
+      isPassed: isBackgroundAllowed && isCheckRecent,
+      text: t(`alerts.selfCheck.${isBackgroundAllowed ? allowedKey : 'backgroundBlocked'}`),
       action: settingsAction,
     },
     {
       title: t('alerts.selfCheck.lastCheck'),
       isPassed: isCheckRecent,
       text: isCheckRecent ? checkTime : `${checkTime}\n${t('alerts.selfCheck.lastCheckRemedy')}`,
-      action: settingsAction,
     },
   ];
 }

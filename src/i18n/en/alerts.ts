@@ -3,6 +3,7 @@ export const alerts = {
     issued: '{{label}}: {{places}}',
     updated: 'Updated – {{label}}: {{places}}',
     ended: 'No longer in force – {{label}}: {{places}}',
+    partlyEnded: 'One warning has ended, but another still applies: {{places}}',
   },
   channels: { vma: 'VMA', weather: 'Weather warnings', quiet: 'Quiet messages' },
   limits:
@@ -49,7 +50,9 @@ export const alerts = {
     noAreas:
       'None of your own. You get every VMA in Sweden, but no weather warnings for where you are.',
     background: 'Background checks',
-    backgroundAllowed: 'Allowed.',
+    backgroundAllowed: 'Allowed and running.',
+    backgroundUnconfirmed:
+      'Not confirmed. Check in system settings that Varsko may run in the background.',
     backgroundBlocked: 'Not allowed, so Varsko can warn you only while it is open.',
     lastCheck: 'Last background check',
     noCheck: 'None yet.',

@@ -5,6 +5,7 @@ export const alerts: typeof english = {
     issued: '{{label}}: {{places}}',
     updated: 'Uppdatering – {{label}}: {{places}}',
     ended: 'Gäller inte längre – {{label}}: {{places}}',
+    partlyEnded: 'En varning har upphört, men en annan gäller fortfarande: {{places}}',
   },
   channels: { vma: 'VMA', weather: 'Vädervarningar', quiet: 'Tysta meddelanden' },
   limits:
@@ -51,7 +52,9 @@ export const alerts: typeof english = {
     noAreas:
       'Inget eget område. Du får alla VMA i Sverige, men inga vädervarningar för platsen där du är.',
     background: 'Kontroller i bakgrunden',
-    backgroundAllowed: 'Tillåtna.',
+    backgroundAllowed: 'Tillåtna och igång.',
+    backgroundUnconfirmed:
+      'Inte bekräftat. Se i telefonens inställningar att Varsko får köras i bakgrunden.',
     backgroundBlocked: 'Inte tillåtna, så Varsko kan bara varna dig när appen är öppen.',
     lastCheck: 'Senaste kontroll i bakgrunden',
     noCheck: 'Ingen än.',

@@ -26,11 +26,12 @@ export function MapScreen() {
   const { MapView, onLoadError, notice } = useMapView();
   const { register } = useShelterState();
   const [filters] = useSetting('mapFilters');
+  const [homeCode] = useSetting('homeMunicipality');
   const [isFilterSheetOpen, setIsFilterSheetOpen] = useState(false);
   const items = useMapItems();
   const eventLayer = useMemo(
-    () => (MapView ? createEventLayer(items) : undefined),
-    [MapView, items],
+    () => (MapView ? createEventLayer(items, homeCode) : undefined),
+    [MapView, items, homeCode],
   );
 
   const filterCount = countActiveFilters(filters);

@@ -1,4 +1,4 @@
-import { type Announcement, isQuietAnnouncement } from '@/domain/alerts/announcements';
+import type { Announcement } from '@/domain/alerts/announcements';
 import { getAffectedPlaceNames } from '@/domain/events/matching';
 import { getPublisher } from '@/domain/events/publishers';
 import type { UserArea } from '@/domain/places/userArea';
@@ -11,11 +11,10 @@ import type { AppNotification } from './alertServices';
 const MAX_BODY_LENGTH = 2000;
 
 export function buildEventNotification(
-  announcement: Announcement,
+  { event, type }: Announcement,
   area: UserArea,
   translator: Translator,
 ): AppNotification {
-  const { event, type } = announcement;
   const { t } = translator;
   const { headline, body, areaLabel } = getDisplayText(event, translator);
   const places = getAffectedPlaceNames(event, area).join(', ') || areaLabel;
@@ -23,14 +22,15 @@ export function buildEventNotification(
   const text = `${headline}\n${body}`;
   const excerpt = text.length > MAX_BODY_LENGTH ? `${text.slice(0, MAX_BODY_LENGTH)}…` : text;
   const credit = t('events.sourceCredit', { publisher: getPublisher(event.source).name });
+  const isEnding = type === 'ended' || type === 'partlyEnded';
   const loudChannel = event.kind === 'vma' ? 'vma' : 'weather';
 
   return {
     id: event.id,
-    channel: isQuietAnnouncement(announcement) ? 'quiet' : loudChannel,
+    channel: isEnding || event.isTest ? 'quiet' : loudChannel,
     title: event.isTest ? `${t('events.marks.test')}: ${title}` : title,
     // Instructions that no longer apply are not repeated.
-    body: `${type === 'ended' ? headline : excerpt}\n${credit}`,
+    body: `${isEnding ? headline : excerpt}\n${credit}`,
     path: `/event/${encodeURIComponent(event.id)}`,
   };
 }

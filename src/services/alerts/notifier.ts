@@ -1,8 +1,7 @@
-import isEqual from 'fast-deep-equal';
-
-import { decideAnnouncement, getWatchedArea } from '@/domain/alerts/announcements';
-import type { Event } from '@/domain/events/event';
+import { getWatchedArea, planAnnouncements } from '@/domain/alerts/announcements';
+import { type Event, findSourceId, type SourceId } from '@/domain/events/event';
 import type { UserArea } from '@/domain/places/userArea';
+import type { SourceStatus } from '@/domain/status/sourceHealth';
 import type { Language } from '@/domain/text/language';
 import type { Translator } from '@/i18n/translator';
 import type { AppStore } from '@/redux/store';
@@ -42,23 +41,30 @@ export function createNotifier({ services, store, getArea, getTranslator }: Noti
     await services.notifications.showNotification(notification);
   }
 
-  async function announceEach(events: readonly Event[]): Promise<void> {
+  async function announceChanges(
+    sourceId: SourceId,
+    events: readonly Event[],
+    status: SourceStatus,
+  ): Promise<void> {
     const preferences = store.getState().settings;
-    if (events.length === 0 || !preferences.isOnboarded) return;
+    const area = getWatchedArea(getArea());
+    const records = [...(await log.loadRecords()).values()].filter(
+      ({ eventId }) => findSourceId(eventId) === sourceId,
+    );
+    const decisions = planAnnouncements(events, records, {
+      area,
+      preferences,
+      status,
+      now: Date.now(),
+    });
+    if (decisions.length === 0 || !preferences.isOnboarded) return;
     if ((await services.notifications.getPermission()) !== 'granted') return;
 
-    const records = await log.loadRecords();
-    const context = { area: getWatchedArea(getArea()), preferences, now: Date.now() };
-    for (const event of events) {
-      const decision = decideAnnouncement(event, records.get(event.id), context);
-      if (!decision || isEqual(decision.record, records.get(event.id))) continue;
+    for (const { announcement, record } of decisions) {
       try {
-        if (decision.announcement) {
-          await showNotification(
-            buildEventNotification(decision.announcement, context.area, getTranslator()),
-          );
-        }
-        await log.saveRecord(decision.record);
+        if (announcement)
+          await showNotification(buildEventNotification(announcement, area, getTranslator()));
+        await log.saveRecord(record);
       } catch {
         // Not recorded, so the next poll tries again. The other events are still announced.
       }
@@ -69,8 +75,8 @@ export function createNotifier({ services, store, getArea, getTranslator }: Noti
     configureChannels,
 
     /** Never rejects, and may be called any number of times with the same events. */
-    announceEvents: (events: readonly Event[]) =>
-      enqueueTask(() => announceEach(events)).catch(() => undefined),
+    announceEvents: (sourceId: SourceId, events: readonly Event[], status: SourceStatus) =>
+      enqueueTask(() => announceChanges(sourceId, events, status)).catch(() => undefined),
 
     sendTestNotification(): Promise<void> {
       const { t } = getTranslator();

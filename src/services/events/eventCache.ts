@@ -19,6 +19,9 @@ const BUDGET_BYTES: Record<SourceId, number> = {
   police: 150_000,
 };
 
+/** A longer event is stored without its shapes and history, so that it displaces no other. */
+const MAX_EVENT_LENGTH = 100_000;
+
 /** The head holds the events that the first screen needs, so launch does not parse a storm. */
 const HEAD_EVENT_COUNT = 4;
 
@@ -62,7 +65,9 @@ async function encodeWithinBudget(events: readonly Event[], budgetBytes: number)
   let remainingBytes = budgetBytes;
   const encoded = await mapInTimeSlices(events, (event) => {
     if (remainingBytes < 0) return null;
-    const json = encodeEvent(event);
+    let json = encodeEvent(event);
+    if (json.length > MAX_EVENT_LENGTH)
+      json = encodeEvent({ ...event, shapes: [], earlierWordings: [] });
     remainingBytes -= textEncoder.encode(json).length + 1;
     return remainingBytes < 0 ? null : json;
   });
@@ -84,7 +89,8 @@ export function createEventCache(storage: KeyValueStorage, sourceId: SourceId) {
 
       revision = head.revision;
       const { events, isIntact } = await decodePart(head.events);
-      if (!isIntact || meta?.revision !== revision) {
+      const mayLackVma = sourceId === 'vma' && head.isTrimmed;
+      if (!isIntact || mayLackVma || meta?.revision !== revision) {
         return { events, meta: null, hasTail: head.hasTail };
       }
       // A 304 or a delta would never bring back the events that were trimmed.

@@ -26,9 +26,7 @@ export interface EventRepository {
   clearEvents(): Promise<unknown>;
 }
 
-type RepositoryOptions = Omit<SourceControllerOptions, 'sourceId' | 'onChange' | 'onStored'> & {
-  onStored(sourceId: SourceId, events: readonly Event[]): Promise<void>;
-};
+type RepositoryOptions = Omit<SourceControllerOptions, 'sourceId' | 'onChange'>;
 
 export function createEventRepository(options: RepositoryOptions): EventRepository {
   const events = createObservable(mapSources((): readonly Event[] => []));
@@ -38,7 +36,6 @@ export function createEventRepository(options: RepositoryOptions): EventReposito
     createSourceController({
       ...options,
       sourceId,
-      onStored: (storedEvents) => options.onStored(sourceId, storedEvents),
       onChange(sourceEvents, status) {
         // Events go first: a fresh status beside the previous events could read as calm.
         if (sourceEvents !== events.get()[sourceId]) {

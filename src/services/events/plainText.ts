@@ -1,5 +1,7 @@
 import { compile } from 'html-to-text';
 
+/** Parsing deeply nested markup is quadratic, so the input is bounded. */
+const MAX_FIELD_LENGTH = 60_000;
 const TAG_PATTERN =
   /<\/?(?:p|br|div|span|a|b|i|u|em|strong|ul|ol|li|h[1-6]|table|img|script|style)(?:\s[^<>]*)?\/?>/i;
 const ENTITY_PATTERN = /&(?:[a-z]{2,8}|#\d{1,7}|#x[\da-f]{1,6});/gi;
@@ -36,7 +38,8 @@ export function normalizeParagraphs(text: string): string {
 }
 
 /** Converts a field that sources send as either HTML or plain text. */
-export function toPlainText(text: string): string {
+export function toPlainText(field: string): string {
+  const text = field.length > MAX_FIELD_LENGTH ? `${field.slice(0, MAX_FIELD_LENGTH)}…` : field;
   const isHtml = TAG_PATTERN.test(text);
   return normalizeParagraphs(
     isHtml

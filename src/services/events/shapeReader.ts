@@ -66,7 +66,15 @@ export function simplifyShapes(shapes: readonly Shape[], toleranceDegrees: numbe
   );
 }
 
+/** The algorithm is recursive and quadratic at worst, so a long path is thinned in sections. */
+const SECTION_VERTEX_COUNT = 500;
+
 function simplifyPath(coordinates: Coordinate[], tolerance: number): Coordinate[] {
   const points = coordinates.map((vertex) => ({ x: vertex[0], y: vertex[1] }));
-  return simplify(points, tolerance).map(({ x, y }) => [x, y]);
+  const keptPoints = points.slice(0, 1);
+  for (let start = 0; start < points.length - 1; start += SECTION_VERTEX_COUNT) {
+    const section = points.slice(start, start + SECTION_VERTEX_COUNT + 1);
+    keptPoints.push(...simplify(section, tolerance).slice(1));
+  }
+  return keptPoints.map(({ x, y }) => [x, y]);
 }

@@ -2,6 +2,7 @@ import type { Event, IncomingEvent, SourceId } from '@/domain/events/event';
 import { mergeEvents, mergePushedEvent } from '@/domain/events/merge';
 import { attachTranslations } from '@/domain/events/translations';
 import {
+  getSourceHealth,
   isFetchTimeInFuture,
   isPermanentError,
   type SourceStatus,
@@ -31,8 +32,8 @@ export interface SourceControllerOptions {
   isEnglishSelected(): boolean;
   sortForCache(events: readonly Event[]): readonly Event[];
   onChange(events: readonly Event[], status: SourceStatus): void;
-  /** Runs after every attempt to store, with the events of that attempt. */
-  onStored(events: readonly Event[]): Promise<void>;
+  /** Runs after every attempt to store, with the state of that attempt. */
+  onStored(sourceId: SourceId, events: readonly Event[], status: SourceStatus): Promise<void>;
 }
 
 /** Fetches, merges and stores one source. The foreground and the background task share it. */
@@ -48,6 +49,7 @@ export function createSourceController(options: SourceControllerOptions) {
   let headLoad: Promise<void> | undefined;
   let tailLoad: Promise<void> | undefined;
   let activePoll: Promise<void> | null = null;
+  let activeTranslation: Promise<void> | null = null;
   /** Incremented by `clearEvents`, so that replies to earlier requests are discarded. */
   let generation = 0;
 
@@ -81,7 +83,7 @@ export function createSourceController(options: SourceControllerOptions) {
 
   function storeState(): Promise<void> {
     return enqueueWrite(async () => {
-      const snapshot = events;
+      const [snapshot, snapshotStatus] = [events, status];
       const meta = { fetchedAt: status.fetchedAt, sync };
       try {
         if (snapshot === storedEvents) await cache.writeMeta(meta);
@@ -91,7 +93,7 @@ export function createSourceController(options: SourceControllerOptions) {
         // Full storage must not silence a warning. The next poll writes again.
         storedEvents = null;
       }
-      await options.onStored(snapshot);
+      await options.onStored(options.sourceId, snapshot, snapshotStatus);
     });
   }
 
@@ -142,10 +144,10 @@ export function createSourceController(options: SourceControllerOptions) {
       return publishState(events, getFailureStatus(toSourceError(error)));
     }
     await storeState();
-    await addTranslations();
+    // Not awaited: the next poll of the Swedish list must not queue behind a slow English one.
+    activeTranslation ??= addTranslations().finally(() => (activeTranslation = null));
   }
 
-  /** Runs after the Swedish list is shown and announced, so that a VMA never waits for it. */
   async function addTranslations(): Promise<void> {
     const hasActiveEvents = events.some((event) => event.status !== 'ended');
     if (!options.isEnglishSelected() || !hasActiveEvents || status.retryAt !== null) return;
@@ -176,11 +178,10 @@ export function createSourceController(options: SourceControllerOptions) {
       await storeState();
     },
 
-    /** Calls `onStored` again, after any pending write. */
+    /** Calls `onStored` again, after any pending write, unless the events may be outdated. */
     async replayStored(): Promise<void> {
-      await loadAll();
-      const snapshot = events;
-      await enqueueWrite(() => options.onStored(snapshot));
+      if (getSourceHealth(options.sourceId, status, Date.now()) !== 'fresh') return;
+      await storeState();
     },
 
     async clearEvents(): Promise<void> {

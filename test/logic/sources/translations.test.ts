@@ -56,3 +56,17 @@ test('with Swedish chosen the English list is not requested', async () => {
   const app = await launchAndPoll({ vma: [createVma()] }, { settings: { language: 'sv' } });
   expect(app.requests.filter(({ url }) => url.includes('language=en'))).toEqual([]);
 });
+
+test('English that is older than the Swedish update is not attached at first sight', async () => {
+  const vma = [createVma({ updatedTime: START_TIME })];
+  expect(getEnglish(await launchAndPoll({ vma, englishVma: [createEnglishVma()] }))).toEqual([
+    null,
+  ]);
+});
+
+test('a new translation follows an edit that left the times unchanged', async () => {
+  const app = await launchAndPoll({ vma: [createVma()], englishVma: [createEnglishVma()] });
+  app.server.updateData({ englishVma: [createEnglishVma({ body: 'Leave the area.' })] });
+  await app.pollSource('vma', [createVma({ body: 'Lämna området.' })]);
+  expect(getEnglish(app)).toEqual(['Leave the area.']);
+});

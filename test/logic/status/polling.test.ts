@@ -73,6 +73,14 @@ test('a VMA is shown and announced while its English list hangs', async () => {
   expect([app.getBanner().type, app.notifications.length]).toEqual(['alert', 1]);
 });
 
+test('a hanging English list does not hold back the next poll', async () => {
+  const app = await launchTestApp();
+  app.server.setFault('englishVma', 'hang');
+  await app.pollSource('vma', [createVma()]);
+  await app.pollSource('vma', [createVma(), createVma({ id: '2' })]);
+  expect(app.getItems('vma')).toHaveLength(2);
+});
+
 test('a 304 after a restart keeps the events and counts as fresh', async () => {
   const app = await launchAndPoll({ news: [createNews()] }, { settings: { language: 'sv' } });
   jest.advanceTimersByTime(HOUR_MS);

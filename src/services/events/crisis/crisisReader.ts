@@ -12,6 +12,7 @@ import { type CrisisItem, crisisItemSchema } from './crisisSchemas';
 
 const PORTAL_ORIGIN = PUBLISHERS.crisis.homepageUrl;
 const DERIVED_HEADLINE_LENGTH = 80;
+const MAX_LINK_TEXT_LENGTH = 300;
 
 /** Never throws: whatever the portal lists as a VMA is one, even without id, text or area. */
 export function readVmaItem(rawItem: unknown): IncomingEvent {
@@ -61,6 +62,9 @@ function readContent(item: CrisisItem) {
 function readBody(item: CrisisItem): string {
   const mainText = toPlainText(item.bodytext) || toPlainText(item.mobilebody);
   const parts = [toPlainText(item.pushmessage), toPlainText(item.preamble), mainText];
+  const linkTexts = item.bodylinks.map(({ text, url }) =>
+    truncateText(toPlainText(text) || url, MAX_LINK_TEXT_LENGTH),
+  );
   const keys = parts.map(collapseWhitespace);
   // The fields often repeat one another. Of two equal parts, the later one is kept.
   const isRepeated = (key: string, index: number) =>
@@ -69,10 +73,7 @@ function readBody(item: CrisisItem): string {
   return parts
     .filter((part, index) => part && !isRepeated(keys[index] ?? '', index))
     .join('\n\n')
-    .replace(/\{(\d+)\}/g, (slot, index) => {
-      const link = item.bodylinks[Number(index)];
-      return link ? toPlainText(link.text) || link.url : slot;
-    });
+    .replace(/\{(\d+)\}/g, (slot, index) => linkTexts[Number(index)] ?? slot);
 }
 
 function readLinks(item: CrisisItem): EventLink[] {

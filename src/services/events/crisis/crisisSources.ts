@@ -7,6 +7,7 @@ import { createUnchangedUpdate, fetchList, type ListReply } from '../conditional
 import { createMemoizedListReader, readList } from '../listReader';
 import type { Source, SourceDependencies, SyncState } from '../source';
 import { readNewsItem, readVmaItem } from './crisisReader';
+import { addPointAreas, combineSharedIds } from './vmaList';
 
 const API_BASE_URL = 'https://api.krisinformation.se/v3';
 
@@ -30,13 +31,17 @@ function createEnglishFetcher(
   };
 }
 
-export function createVmaSource({ fetch }: SourceDependencies): Source {
+export function createVmaSource({ fetch, getLocator }: SourceDependencies): Source {
   const readItems = createMemoizedListReader();
   return {
     async fetchUpdate(request) {
       const { items, sync } = await fetchList(fetch, buildListUrl('vmas', 'sv'), request.sync);
       if (!items) return createUnchangedUpdate(sync);
-      return { ...(await readItems(items, readVmaItem)), coverage: 'complete', sync };
+      const list = await readItems(items, readVmaItem);
+      const events = await Promise.all(
+        combineSharedIds(list.events).map((event) => addPointAreas(event, getLocator)),
+      );
+      return { events, error: list.error, coverage: 'complete', sync };
     },
     fetchEnglishItems: createEnglishFetcher(fetch, buildListUrl('vmas', 'en'), readVmaItem),
   };

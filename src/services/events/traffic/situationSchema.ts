@@ -4,6 +4,9 @@ import { flagField, idField, lineField, textField, timeField } from '@/domain/sc
 
 import { countyCodesField } from './trafficAreas';
 
+/** Recorded situations have a handful. The work of classifying grows with the square of the count. */
+const MAX_DEVIATION_COUNT = 100;
+
 const wktField = z.object({ WGS84: textField }).optional().catch(undefined);
 
 const deviationSchema = z.object({
@@ -35,7 +38,7 @@ const deviationSchema = z.object({
 export const situationSchema = z.object({
   Id: idField.optional(),
   Deleted: flagField,
-  Deviation: z.array(deviationSchema).optional(),
+  Deviation: z.array(deviationSchema).max(MAX_DEVIATION_COUNT).optional(),
 });
 
 export type Deviation = z.output<typeof deviationSchema>;
