@@ -33,7 +33,7 @@ test('the calm banner names the area, the sources and the time, and a VMA elsewh
 }) => {
   await app.openPath('/', { scenario: 'vma', home: '1480' });
   await expect(app.banner).toContainText(
-    /No active warnings.*Göteborg.*\d\d:\d\d with Krisinformation\.se, SMHI/,
+    /No active warnings.*Göteborg.*\d\d:\d\d with Krisinformation\.se and SMHI/,
   );
   await expect(app.getText('VMA elsewhere: Uppsala kommun')).toBeVisible();
 });
@@ -123,6 +123,11 @@ test('a failing source is flagged alone', async ({ app, sources }) => {
   await app.openPath('/', { scenario: 'live' });
   await expect(app.getText(/unavailable, retrying/)).toHaveText(['Traffic unavailable, retrying']);
   await expect(app.banner).toContainText(CALM_TEXT);
+});
+
+test('when every source fails, the feed says so in one line', async ({ app }) => {
+  await app.openPath('/feed', { scenario: 'live' });
+  await expect(app.getText(/unavailable, retrying/)).toHaveText([/^VMA, Weather, .* and Police/]);
 });
 
 test.describe('with location allowed', () => {

@@ -9,7 +9,15 @@ import { expect, test } from '../support/fixtures';
 const WCAG_TAGS = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
 const RESTRICTED_SHELTER_ID = '900099-9';
 
-/** By group: every screen, sheet and banner state. `press` lists buttons to press on arrival. */
+function findControl(page, name) {
+  return page
+    .getByRole('button', { name })
+    .or(page.getByRole('link', { name }))
+    .or(page.getByRole('radio', { name }))
+    .first();
+}
+
+/** By group: every screen, sheet and banner state. `press` lists controls to press on arrival. */
 function listViews({
   common,
   events,
@@ -43,11 +51,14 @@ function listViews({
       { path: '/event/vma-5301', scenario: 'vma', text: events.detail.share },
       { path: '/event/weather-420-4200', scenario: 'storm', text: events.detail.share },
       { path: '/event/unknown' },
+      { path: '/event/vma-5302', scenario: 'vma-test', press: [events.detail.openAtSource] },
     ],
     'shelters and map': [
       { path: '/shelters', text: 'Myndigheten' },
       { path: `/shelter/${RESTRICTED_SHELTER_ID}` },
+      { path: '/shelters', press: [shelters.views.map] },
       { path: '/map', scenario: 'storm' },
+      { path: '/map', scenario: 'storm', press: [/Väg 72/] },
       { path: '/map', press: [map.filters] },
     ],
     prepare: [
@@ -70,6 +81,10 @@ function listViews({
       })),
       { path: '/settings', press: [settings.clear.action] },
       { path: '/settings/places', press: [places.followed.add, /^Ale,/] },
+      {
+        path: '/settings/places',
+        press: [places.followed.add, /^Ale,/, common.save, common.back, /^Ale,/],
+      },
     ],
   };
 }
@@ -94,7 +109,7 @@ for (const [locale, colorScheme, texts] of [
         for (const { path, scenario = 'quiet', home, press = [], text } of views) {
           const viewName = `${path} ${scenario} ${press}`;
           await app.openPath(path, { scenario, home, hasShelters: group === 'shelters and map' });
-          for (const name of press) await app.pressButton(name);
+          for (const name of press) await findControl(page, name).click();
           if (text) await expect(app.getText(text).first()).toBeVisible({ timeout: 45_000 });
 
           const { violations } = await new AxeBuilder({ page })

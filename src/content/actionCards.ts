@@ -34,7 +34,7 @@ export const ACTION_CARDS: Record<ActionCardId, ActionCard> = {
   'air-raid': {
     sources: ['mcf'],
     page: 'shelters',
-    relatedAdviceIds: ['shelters', 'shelter-bag', 'bleeding'],
+    relatedAdviceIds: ['shelters', 'shelter-bag', 'pets', 'bleeding'],
     points: [
       {
         sv: 'Gå genast till närmaste skyddsrum, källare, tunnel eller tunnelbanestation.',
@@ -60,7 +60,13 @@ export const ACTION_CARDS: Record<ActionCardId, ActionCard> = {
   'power-cut': {
     sources: ['krisinformation', 'mcf', 'utilities'],
     page: 'powerCut',
-    relatedAdviceIds: ['keeping-warm', 'cooking', 'fridge-and-freezer', 'calling-for-help'],
+    relatedAdviceIds: [
+      'fire-and-carbon-monoxide',
+      'keeping-warm',
+      'cooking',
+      'fridge-and-freezer',
+      'calling-for-help',
+    ],
     hasFlameWarning: true,
     points: [
       {
@@ -94,8 +100,8 @@ export const ACTION_CARDS: Record<ActionCardId, ActionCard> = {
         en: 'Bring ID, medicines, personal aids, warm clothes, and some food and drink.',
       },
       {
-        sv: 'Kan det dröja mer än ett dygn: ta också mobil, laddare, radio, kort, kontanter och viktiga papper.',
-        en: 'If it may be more than a day, add your phone, charger, radio, cards, cash and important papers.',
+        sv: 'Kan det dröja mer än ett dygn: ta också mobil, laddare, radio, bankkort, kontanter och viktiga papper.',
+        en: 'If it may be more than a day, add your phone, charger, radio, bank cards, cash and important papers.',
       },
       {
         sv: 'Förklara för barn och äldre vad som händer. Ta med husdjuren.',

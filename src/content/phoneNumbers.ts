@@ -7,7 +7,7 @@ export const PHONE_NUMBERS: readonly { number: string; purpose: LocalizedText }[
     number: EMERGENCY_NUMBER,
     purpose: {
       sv: 'Nödnummer. Bara vid akut fara för liv, egendom eller miljö.',
-      en: 'Emergencies only: life, property or the environment is in acute danger.',
+      en: 'Emergencies only: life, property or the environment is in immediate danger.',
     },
   },
   {

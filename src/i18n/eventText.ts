@@ -47,9 +47,8 @@ export function getDisplayText(event: Event, translator: Translator): LocalizedE
   const isVma = event.kind === 'vma';
   const hasText = headline !== '' || body !== '';
   return {
-    headline:
-      headline || (isVma ? t('events.unreadableVma.headline') : getEventLabel(event, translator)),
-    body: body || (isVma ? t('events.unreadableVma.body') : ''),
+    headline: headline || (isVma ? t('events.vmaName') : getEventLabel(event, translator)),
+    body: body || (isVma ? t('events.unreadableVma') : ''),
     areaLabel: areaLabel || describeAreas(event.areas, translator, MAX_AREA_NAMES_IN_LABEL),
     language: hasText ? language : translator.language,
   };

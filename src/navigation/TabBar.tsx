@@ -122,7 +122,7 @@ const styles = StyleSheet.create({
   },
   tab: { flexGrow: 1, alignItems: 'center', gap: 2, paddingVertical: SPACE.sm },
   wideTab: { minWidth: '33%' },
-  compactLabel: { fontSize: 11 },
+  compactLabel: { fontSize: 11, letterSpacing: -0.3 },
   badge: {
     position: 'absolute',
     top: -5,

@@ -27,7 +27,7 @@ function MarkerFrame({ children }: { children: ReactNode }) {
 function CountText({ count, color }: { count: number; color: string }) {
   return (
     <Typography variant="captionStrong" color={color} allowFontScaling={false}>
-      {count < 1000 ? count : `${Math.round(count / 1000)}k`}
+      {count < 1000 ? count : '999+'}
     </Typography>
   );
 }

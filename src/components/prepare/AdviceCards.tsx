@@ -5,6 +5,7 @@ import { FLAME_WARNING } from '@/content/flameWarning';
 import { ADVICE_SOURCES, OFFICIAL_PAGES } from '@/content/sources';
 import type { Advice } from '@/content/types';
 import { useTranslator } from '@/hooks/useTranslator';
+import { formatList } from '@/i18n/listFormat';
 import { SPACE } from '@/theme/metrics';
 
 import { AdvicePoints } from './AdvicePoints';
@@ -25,9 +26,13 @@ function getSiteName(url: string): string {
 
 /** The points of `advice` with their warning, credit and link. */
 function AdviceBody({ advice, isOrdered }: AdviceBodyProps) {
-  const { t, language } = useTranslator();
+  const translator = useTranslator();
+  const { t, language } = translator;
   const url = OFFICIAL_PAGES[advice.page][language];
-  const sources = advice.sources.map((source) => ADVICE_SOURCES[source][language]).join(', ');
+  const sources = formatList(
+    advice.sources.map((source) => ADVICE_SOURCES[source][language]),
+    translator,
+  );
   return (
     <>
       <AdvicePoints points={advice.points} isOrdered={isOrdered} />

@@ -13,6 +13,7 @@ import { PagedRows } from './PagedRows';
 import { ACTION_CARD_ICONS, NEED_ICONS, SIGNALS_ICON } from './prepareIcons';
 import { ListRow } from '../ui/ListRow';
 import { MessageCard } from '../ui/MessageCard';
+import { PhoneNumberRow } from '../ui/PhoneNumberRow';
 
 /** A whole sentence, since advice that is cut short can lose its condition. */
 function getFirstSentence(text: string): string {
@@ -22,6 +23,7 @@ function getFirstSentence(text: string): string {
 const AdviceHitRow = memo(function AdviceHitRow({ hit }: { hit: AdviceHit }) {
   const navigation = useNavigation();
   const { t, language } = useTranslator();
+  if (hit.kind === 'phoneNumber') return <PhoneNumberRow number={hit.id} purpose={hit.purpose} />;
   if (hit.kind === 'signals') {
     return (
       <ListRow

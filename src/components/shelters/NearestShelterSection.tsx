@@ -4,21 +4,25 @@ import type { Position } from '@/domain/places/geometry';
 import { useShelterOrigin, useShelterState } from '@/hooks/shelters/useShelters';
 import { useTranslator } from '@/hooks/useTranslator';
 
-import { MissingRegister, ShelterAdvice } from './RegisterNotices';
+import { MissingRegister, OriginNotice, ShelterAdvice } from './RegisterNotices';
 import { ShelterRow } from './ShelterRow';
 import { Section } from '../layout/Section';
-import { MessageCard } from '../ui/MessageCard';
-import { Typography } from '../ui/Typography';
 
 function NearestShelter({ origin }: { origin: Position }) {
   const shelter = useShelterState().register?.findNearestUsable(origin);
-  return shelter ? <ShelterRow shelter={shelter} /> : <MissingRegister />;
+  if (!shelter) return <MissingRegister />;
+  return (
+    <>
+      <ShelterRow shelter={shelter} />
+      <OriginNotice />
+    </>
+  );
 }
 
 export function NearestShelterSection() {
   const navigation = useNavigation();
   const { t } = useTranslator();
-  const { origin, centerName } = useShelterOrigin();
+  const { origin } = useShelterOrigin();
   const action = {
     label: t('common.viewAll'),
     spokenLabel: t('common.viewAllOf', { section: t('common.tabs.Shelters') }),
@@ -27,16 +31,7 @@ export function NearestShelterSection() {
 
   return (
     <Section title={t('shelters.nearest')} action={action}>
-      {origin ? (
-        <NearestShelter origin={origin} />
-      ) : (
-        <MessageCard icon="location-outline" text={t('shelters.noOrigin')} />
-      )}
-      {centerName && (
-        <Typography variant="caption" isMuted>
-          {t('shelters.fromCenter', { municipality: centerName })}
-        </Typography>
-      )}
+      {origin ? <NearestShelter origin={origin} /> : <OriginNotice />}
       <ShelterAdvice />
     </Section>
   );

@@ -1,5 +1,7 @@
+import { useNavigation } from '@react-navigation/native';
+
 import type { ShelterRegister } from '@/domain/shelters/register';
-import { useShelterState } from '@/hooks/shelters/useShelters';
+import { useShelterOrigin, useShelterState } from '@/hooks/shelters/useShelters';
 import { useIsOnline } from '@/hooks/useQueryEnvironment';
 import { useRuntime } from '@/hooks/useRuntime';
 import { useTranslator } from '@/hooks/useTranslator';
@@ -27,6 +29,34 @@ export function MissingRegister() {
   }
   const action = { label: t('common.tryAgain'), onPress: shelterStore.refreshIfDue };
   return <Notice tone="moderate" text={t('shelters.downloadFailed')} action={action} />;
+}
+
+/** Says what the distances are measured from, when that is not the user's position. */
+export function OriginNotice() {
+  const navigation = useNavigation();
+  const { t } = useTranslator();
+  const { origin, centerName } = useShelterOrigin();
+  if (centerName) {
+    return (
+      <Typography variant="caption">
+        {t('shelters.fromCenter', { municipality: centerName })}
+      </Typography>
+    );
+  }
+  const action = {
+    label: t('status.noAreaAction'),
+    onPress: () => navigation.navigate('HomeMunicipality'),
+  };
+  return (
+    !origin && (
+      <Notice
+        tone="neutral"
+        icon="location-outline"
+        text={t('shelters.noOrigin')}
+        action={action}
+      />
+    )
+  );
 }
 
 export function RegisterDate({ register }: { register: ShelterRegister }) {

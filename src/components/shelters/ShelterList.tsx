@@ -1,27 +1,21 @@
 import { type ReactNode, useMemo, useState } from 'react';
 
 import { useShelterOrigin, useShelterState } from '@/hooks/shelters/useShelters';
-import { useTranslator } from '@/hooks/useTranslator';
 
-import { MissingRegister, RegisterDate, ShelterAdvice } from './RegisterNotices';
+import { MissingRegister, OriginNotice, RegisterDate, ShelterAdvice } from './RegisterNotices';
 import { ShelterRow } from './ShelterRow';
 import { VirtualList } from '../layout/VirtualList';
-import { Notice } from '../ui/Notice';
 
 const INITIAL_ROW_COUNT = 50;
 
 export function ShelterList({ header }: { header: ReactNode }) {
-  const { t } = useTranslator();
   const { register } = useShelterState();
-  const { origin, centerName } = useShelterOrigin();
+  const { origin } = useShelterOrigin();
   const [rowCount, setRowCount] = useState(INITIAL_ROW_COUNT);
   const indexes = useMemo(
     () => register?.listIndexes(origin, rowCount) ?? [],
     [register, origin, rowCount],
   );
-  const originNotice = origin
-    ? centerName && t('shelters.fromCenter', { municipality: centerName })
-    : t('shelters.alphabetical');
 
   return (
     <VirtualList
@@ -37,7 +31,7 @@ export function ShelterList({ header }: { header: ReactNode }) {
         <>
           {header}
           <ShelterAdvice />
-          {originNotice && <Notice tone="neutral" icon="location-outline" text={originNotice} />}
+          {register && <OriginNotice />}
           {register && <RegisterDate register={register} />}
         </>
       }

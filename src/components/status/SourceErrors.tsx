@@ -5,6 +5,7 @@ import type { SourceErrorCode } from '@/domain/status/sourceHealth';
 import { useSourceStatuses } from '@/hooks/status/useSourceStatus';
 import { useIsOnline } from '@/hooks/useQueryEnvironment';
 import { useTranslator } from '@/hooks/useTranslator';
+import { formatList } from '@/i18n/listFormat';
 import { SPACE } from '@/theme/metrics';
 import { useColors } from '@/theme/useColors';
 
@@ -17,25 +18,46 @@ function getTextKey(code: SourceErrorCode) {
   return code === 'disabled' ? 'status.sourceDisabled' : 'status.sourceRetrying';
 }
 
-/** One line per failing source. Offline, the offline bar says it once for all of them. */
-export function SourceErrors({ sourceIds }: { sourceIds: readonly SourceId[] }) {
-  const { t } = useTranslator();
-  const color = useColors().tones.severe.text;
+/** More failing sources than this share one line, since the cause is then the connection. */
+const MAX_RETRY_LINE_COUNT = 2;
+
+function useErrorLines(sourceIds: readonly SourceId[]): string[] {
+  const translator = useTranslator();
+  const { t } = translator;
   const statuses = useSourceStatuses();
+  const errors = sourceIds.flatMap((sourceId) => {
+    const { lastError } = statuses[sourceId];
+    return lastError
+      ? ({ textKey: getTextKey(lastError), source: t(`status.sources.${sourceId}`) } as const)
+      : [];
+  });
+
+  const retries = errors.filter(({ textKey }) => textKey === 'status.sourceRetrying');
+  const mergedErrors = retries.length > MAX_RETRY_LINE_COUNT ? retries : [];
+  const lines = errors
+    .filter((error) => !mergedErrors.includes(error))
+    .map(({ textKey, source }) => t(textKey, { source }));
+  const source = formatList(
+    mergedErrors.map((error) => error.source),
+    translator,
+  );
+  return source ? [t('status.sourceRetrying', { source }), ...lines] : lines;
+}
+
+/** Names the failing sources. Offline, the offline bar says it once for all of them. */
+export function SourceErrors({ sourceIds }: { sourceIds: readonly SourceId[] }) {
+  const color = useColors().tones.severe.text;
+  const lines = useErrorLines(sourceIds);
   if (!useIsOnline()) return null;
 
-  return sourceIds.map((sourceId) => {
-    const { lastError } = statuses[sourceId];
-    if (!lastError) return null;
-    return (
-      <View key={sourceId} style={styles.line}>
-        <Icon name="alert-circle-outline" size={18} color={color} />
-        <Typography variant="captionStrong" color={color} style={styles.text}>
-          {t(getTextKey(lastError), { source: t(`status.sources.${sourceId}`) })}
-        </Typography>
-      </View>
-    );
-  });
+  return lines.map((line) => (
+    <View key={line} style={styles.line}>
+      <Icon name="alert-circle-outline" size={18} color={color} />
+      <Typography variant="captionStrong" color={color} style={styles.text}>
+        {line}
+      </Typography>
+    </View>
+  ));
 }
 
 const styles = StyleSheet.create({

@@ -9,6 +9,7 @@ import { useWarningCoverage } from '@/hooks/status/useSourceStatus';
 import { useNow } from '@/hooks/useClock';
 import { useTranslator } from '@/hooks/useTranslator';
 import { describeOutage } from '@/i18n/coverageText';
+import { formatList } from '@/i18n/listFormat';
 import { formatTime } from '@/i18n/timeFormat';
 
 import { AlertBanner } from './AlertBanner';
@@ -56,10 +57,14 @@ function NoAreaBanner({ onChooseArea }: Pick<StatusBannerProps, 'onChooseArea'>)
 }
 
 function CalmBanner({ coverage }: { coverage: WarningCoverage }) {
-  const { t, language } = useTranslator();
+  const translator = useTranslator();
+  const { t, language } = translator;
   const now = useNow();
   const { localCodes } = useUserArea();
-  const publishers = WARNING_SOURCE_IDS.map((id) => getPublisher(id).name).join(', ');
+  const publishers = formatList(
+    WARNING_SOURCE_IDS.map((id) => getPublisher(id).name),
+    translator,
+  );
   const time = coverage.checkedAt && formatTime(coverage.checkedAt, now, language);
   return (
     <BannerFrame tone="success" icon="checkmark" title={t('status.calm')}>

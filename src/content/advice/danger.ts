@@ -8,7 +8,7 @@ export const DANGER_SECTIONS = {
       en: 'Protect yourself from gas, smoke and chemicals',
     },
     keywords: {
-      sv: 'kemikalieolycka utsläpp giftig medvetslös HLR',
+      sv: 'gasläcka kemikalieolycka utsläpp giftig medvetslös HLR',
       en: 'leak toxic fumes unconscious CPR',
     },
     sources: ['krisinformation'],
@@ -20,7 +20,7 @@ export const DANGER_SECTIONS = {
       },
       {
         sv: 'Hamnar du i ett gasmoln: gå tvärs mot vinden, så att du har den från sidan.',
-        en: 'If a gas cloud reaches you, walk crosswind, keeping the wind on your side.',
+        en: 'If a gas cloud reaches you, walk crosswind, so that the wind hits you from the side.',
       },
       {
         sv: 'Har du andats in gas eller rök: ta dig till frisk luft och andas lugnt. Ring 112 vid svåra andningsbesvär eller medvetslöshet, annars 1177. Besvären kan dröja flera timmar.',
@@ -34,7 +34,7 @@ export const DANGER_SECTIONS = {
   },
   'nuclear-accident': {
     icon: 'nuclear',
-    title: { sv: 'Agera vid en kärnkraftsolycka', en: 'Act on a nuclear power accident' },
+    title: { sv: 'Agera vid en kärnkraftsolycka', en: 'Respond to a nuclear power accident' },
     keywords: {
       sv: 'strålning radioaktiv jod jodtabletter',
       en: 'radiation radioactive iodine plant',
@@ -67,8 +67,8 @@ export const DANGER_SECTIONS = {
       en: 'Run, hide and tell in an attack',
     },
     keywords: {
-      sv: 'terror terrorattack dödligt våld skottlossning',
-      en: 'terror terrorism deadly violence shooting',
+      sv: 'terror terrorattack dödligt våld skottlossning skjutning explosion',
+      en: 'explosion terror terrorism deadly violence shooting',
     },
     sources: ['mcf', 'krisinformation'],
     page: 'brochure',
@@ -110,7 +110,7 @@ export const DANGER_SECTIONS = {
     page: 'bleeding',
     points: [
       {
-        sv: 'Tryck direkt mot såret, om det behövs mycket hårt och med raka armar. Ta en tröja eller annat tyg till hjälp om det finns.',
+        sv: 'Tryck direkt mot såret. Tryck mycket hårt och med raka armar om det behövs. Använd en tröja eller annat tyg om du har.',
         en: 'Push directly on the wound. If you have to, lock your arms and push very hard. A T-shirt or any cloth helps.',
       },
       {

@@ -114,8 +114,8 @@ export const HEIGHTENED_ALERT_SECTIONS = {
         isSecondary: true,
       },
       {
-        sv: 'Gå inte dit vid ett VMA i fredstid. Skyddsrum är till för krig och kan annars användas till annat. Vid höjd beredskap ska de vara klara inom 48 timmar.',
-        en: 'Do not go there for a peacetime VMA. Shelters are meant for war and may have other uses until then. At heightened alert they have to be ready in 48 hours.',
+        sv: 'Ett VMA i fredstid är ingen uppmaning att gå till ett skyddsrum. Skyddsrum är till för krig och kan annars användas till annat. Vid höjd beredskap ska de vara klara inom 48 timmar.',
+        en: 'A VMA in peacetime is not a call to go to a shelter. Shelters are meant for war and may have other uses until then. At heightened alert they have to be ready in 48 hours.',
       },
       {
         sv: 'Hjälp till att tömma och ställa i ordning rummet. Utrustning och instruktioner finns där. Fastighetsägaren underhåller och öppnar det.',
@@ -143,8 +143,8 @@ export const HEIGHTENED_ALERT_SECTIONS = {
         en: 'At heightened alert, have a bag ready for a few days away. A shelter is designed for stays of three days or more.',
       },
       {
-        sv: 'Ta med färdig mat, vatten, mugg, hygienartiklar och toalettpapper. Där finns vatten, värme, ventilation och toalett, men el, värme och vatten kan sluta fungera.',
-        en: 'Bring ready-to-eat food, water, a mug, toiletries and toilet paper. The room has water, heat, ventilation and toilets, though power, heat and water can be lost.',
+        sv: 'Ta med färdig mat, vatten, mugg, hygienartiklar och toalettpapper. Ett iordningställt skyddsrum har vatten, värme, ventilation och toalett, men ingen mat. El, värme och vatten kan sluta fungera.',
+        en: 'Bring ready-to-eat food, water, a mug, toiletries and toilet paper. Once made ready, a shelter offers water, heat, ventilation and toilets, but nothing to eat. Power, heat and water can be lost.',
       },
       {
         sv: 'Packa också varma kläder, sittunderlag, ficklampa, radio, medicin, hjälpmedel och första hjälpen.',
@@ -179,8 +179,8 @@ export const HEIGHTENED_ALERT_SECTIONS = {
         en: 'Get into a shelter or a cellar with thick walls before radioactive fallout comes down. You need to be able to stay for several days. The first ones count most, as the radiation drops fast.',
       },
       {
-        sv: 'Försök inte resa bort efter en explosion. Det är svårt att veta vart nedfallet tar vägen, och du kan stå utan skydd när det kommer.',
-        en: 'Do not try to travel away after an explosion. It is hard to know where the fallout will go, and it could catch you without cover.',
+        sv: 'Reser du bort efter en explosion kan du stå utan skydd när nedfallet kommer, för det är svårt att veta vart det tar vägen.',
+        en: 'If you travel after an explosion, the fallout may catch you without cover, as it is hard to know where it will go.',
       },
       {
         sv: 'Håll dig borta från fönster och följ myndigheternas besked. Jodtabletter är inte aktuella vid nedfall från kärnvapen.',
@@ -213,8 +213,8 @@ export const HEIGHTENED_ALERT_SECTIONS = {
         en: 'For some hours or a day, bring ID, medicines, personal aids, warm clothes, and some food and drink.',
       },
       {
-        sv: 'För längre tid: ta också med radio, batterier, karta, kompass, kort, kontanter, BankID, mobil, dator, laddare, nycklar, hygienartiklar, viktiga papper och en telefonlista.',
-        en: 'For longer, add a radio, batteries, map, compass, cards, cash, BankID, phone, computer, chargers, keys, toiletries, important papers and a list of phone numbers.',
+        sv: 'För längre tid: ta också med radio, batterier, karta, kompass, bankkort, kontanter, BankID, mobil, dator, laddare, nycklar, hygienartiklar, viktiga papper och en telefonlista.',
+        en: 'For longer, add a radio, batteries, map, compass, bank cards, cash, BankID, phone, computer, chargers, keys, toiletries, important papers and a list of phone numbers.',
       },
       {
         sv: 'Förklara vad som händer, särskilt för barn och äldre. Låt barnet ta med en favoritsak.',
@@ -225,8 +225,8 @@ export const HEIGHTENED_ALERT_SECTIONS = {
         en: 'Shut off the gas and electricity, and lock the door behind you.',
       },
       {
-        sv: 'Räddningstjänsten eller polisen beslutar om utrymning, vid höjd beredskap länsstyrelsen. Då ordnar myndigheterna en plats, vatten och mat. Ger du dig av på eget initiativ ordnar du boendet själv.',
-        en: 'Evacuation is ordered by the rescue service or the police, or at heightened alert by the county administrative board. The authorities then provide somewhere to go, with food and water. If you choose to leave, finding a place is up to you.',
+        sv: 'Räddningstjänsten eller polisen beslutar om utrymning, vid höjd beredskap länsstyrelsen. Vid en beslutad utrymning ordnar myndigheterna en plats, vatten och mat. Ger du dig av på eget initiativ ordnar du boendet själv.',
+        en: 'Evacuation is ordered by the rescue service or the police, or at heightened alert by the county administrative board. Once it is ordered, the authorities provide somewhere to go, with food and water. If you choose to leave, finding a place is up to you.',
       },
     ],
   },

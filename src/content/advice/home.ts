@@ -115,7 +115,7 @@ export const HOME_SECTIONS = {
         en: 'Have enough food to go at least a week without a shop. Add a few extras to your usual basket, eat from the store and refill it.',
       },
       {
-        sv: 'Välj mättande mat som ni tycker om. Den ska klara rumstemperatur, kräva lite vatten och gå snabbt att göra i ordning eller kunna ätas direkt.',
+        sv: 'Välj mättande mat som ni tycker om. Den ska klara rumstemperatur, inte kräva mycket vatten och gå snabbt att göra i ordning eller kunna ätas direkt.',
         en: 'Choose hearty food that you enjoy. It should last unchilled, take little water and be quick to prepare or ready to eat.',
       },
       {

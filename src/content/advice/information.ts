@@ -3,7 +3,7 @@ import type { AdviceSection } from '../types';
 export const INFORMATION_SECTIONS = {
   vma: {
     icon: 'megaphone',
-    title: { sv: 'Följ ett VMA', en: 'Act on a VMA' },
+    title: { sv: 'Gör så här vid VMA', en: 'Act on a VMA' },
     keywords: {
       sv: 'viktigt meddelande till allmänheten varning larm',
       en: 'important public service announcement warning alert',
@@ -28,7 +28,7 @@ export const INFORMATION_SECTIONS = {
         en: 'The message goes out on radio, TV, teletext and apps, and by text to phones in the area. There may be no siren.',
       },
       {
-        sv: 'Det sänds främst på svenska. I början kan det finnas lite information på engelska.',
+        sv: 'Det sänds främst på svenska. I början kan det vara ont om information på engelska.',
         en: 'It is issued mainly in Swedish, and English information may be scarce early on.',
       },
     ],
@@ -45,8 +45,8 @@ export const INFORMATION_SECTIONS = {
         en: 'Keep your smartphone’s software up to date. There is nothing to install or sign up for, but the phone has to be in the affected area.',
       },
       {
-        sv: 'SE-Alert visar ett VMA på skärmen inom några sekunder, med ett skarpt ljud och vibration. Till en början är texten på svenska.',
-        en: 'SE-Alert puts a VMA on your screen within seconds, with a piercing sound and vibration. At first the text is in Swedish.',
+        sv: 'SE-Alert är byggt för att visa ett VMA på skärmen inom några sekunder, med ett skarpt ljud och vibration. Till en början är texten på svenska.',
+        en: 'SE-Alert is designed to put a VMA on your screen within seconds, with a piercing sound and vibration. At first the text is in Swedish.',
       },
       {
         sv: 'Fortsätt lyssna efter sirener och på P4. SE-Alert är ett nytt komplement och ersätter ingen annan kanal.',
@@ -86,15 +86,15 @@ export const INFORMATION_SECTIONS = {
     icon: 'call',
     title: { sv: 'Ring efter hjälp', en: 'Call for help' },
     keywords: {
-      sv: '112 nödnummer telefon telefonnummer ambulans polis brandkår förgiftning',
-      en: '112 emergency number phone telephone ambulance police poisoning',
+      sv: '112 nödnummer telefon telefonnummer ambulans polis brandkår förgiftning hjärtstopp explosion brinner',
+      en: '112 emergency number phone telephone ambulance police poisoning 911 999 heart explosion',
     },
     sources: ['sosAlarm', 'krisinformation', 'mcf', 'healthcareGuide'],
     page: 'portal',
     points: [
       {
         sv: 'Ring 112 bara vid akut fara för liv, egendom eller miljö. Berätta vad som har hänt, var det är och vilket nummer du ringer från. Du kan tala engelska eller få tolk.',
-        en: 'Call 112 only if life, property or the environment is in acute danger. Say what has happened, where it is and what number you are using. You can speak English or get an interpreter.',
+        en: 'Call 112 only if life, property or the environment is in immediate danger. Say what has happened, where it is and what number you are using. You can speak English or get an interpreter.',
       },
       {
         sv: 'Via 112 når du dygnet runt ambulans, räddningstjänst, polis, flyg-, sjö- och fjällräddning, giftinformation och jourhavande präst.',

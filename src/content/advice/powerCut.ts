@@ -5,7 +5,7 @@ export const POWER_CUT_SECTIONS = {
     icon: 'flash-off',
     title: { sv: 'Börja här när strömmen går', en: 'Start here when the power goes' },
     keywords: {
-      sv: 'strömavbrott elavbrott el säkring propp',
+      sv: 'ström strömavbrott elavbrott el säkring propp',
       en: 'power cut outage blackout electricity fuse',
     },
     sources: ['krisinformation', 'mcf', 'utilities', 'municipalities'],
@@ -208,7 +208,7 @@ export const POWER_CUT_SECTIONS = {
       },
       {
         sv: 'Låt frukt, grönsaker, ägg, helkonserver och oöppnade torrvaror stå framme. De klarar rumstemperatur.',
-        en: 'Leave out eggs, fruit, vegetables, fully preserved tins and unopened dry goods. They need no chilling.',
+        en: 'Eggs, fruit, vegetables, fully preserved tins and unopened dry goods need no fridge.',
       },
       {
         sv: 'Anteckna när avbrottet började och håll kylen stängd. Ha 4\u00a0°C i den till vardags, och en termometer som fungerar utan el.',

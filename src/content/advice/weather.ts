@@ -28,7 +28,7 @@ export const WEATHER_SECTIONS = {
   },
   storm: {
     icon: 'flag',
-    title: { sv: 'Ta skydd mot storm', en: 'Stay safe in a storm' },
+    title: { sv: 'Skydda dig vid storm', en: 'Stay safe in a storm' },
     keywords: { sv: 'vind blåst oväder orkan elledning', en: 'wind gale hurricane power line' },
     sources: ['rescueServices', 'krisinformation', 'mcf'],
     page: 'storm',
@@ -58,7 +58,7 @@ export const WEATHER_SECTIONS = {
       sv: 'Skydda dig vid skyfall och översvämning',
       en: 'Stay safe in heavy rain and flooding',
     },
-    keywords: { sv: 'regn höga flöden högvatten', en: 'flood cloudburst high water' },
+    keywords: { sv: 'regn höga flöden högvatten ras jordskred', en: 'flood cloudburst high water' },
     sources: ['krisinformation', 'rescueServices'],
     page: 'flooding',
     points: [
@@ -88,7 +88,7 @@ export const WEATHER_SECTIONS = {
     icon: 'car',
     title: { sv: 'Ta dig fram i snö och halka', en: 'Travel safely in snow and ice' },
     keywords: {
-      sv: 'snöoväder vinter väglag trafik bil',
+      sv: 'snöstorm snöoväder vinter väglag trafik bil',
       en: 'snowstorm blizzard winter slippery roads driving',
     },
     sources: ['krisinformation', 'municipalities'],
@@ -122,7 +122,7 @@ export const WEATHER_SECTIONS = {
     page: 'portal',
     points: [
       {
-        sv: 'Värm blek, kall hud utan känsel direkt, hud mot hud.',
+        sv: 'Blir huden blek, kall och utan känsel: värm den direkt, hud mot hud.',
         en: 'If skin turns pale, cold and numb, warm it against other skin right away.',
       },
       {
@@ -137,7 +137,7 @@ export const WEATHER_SECTIONS = {
   },
   wildfire: {
     icon: 'bonfire',
-    title: { sv: 'Agera vid gräs- och skogsbrand', en: 'Act on grass and forest fires' },
+    title: { sv: 'Agera vid gräs- och skogsbrand', en: 'Respond to grass and forest fires' },
     keywords: { sv: 'brand brandrisk eld eldningsförbud rök', en: 'wildfire fire ban smoke' },
     sources: ['krisinformation', 'municipalities'],
     page: 'portal',

@@ -104,6 +104,7 @@ export const CRISIS_ITEMS: readonly ItemDefinition[] = [
   },
   {
     id: 'nappies',
+    keywords: 'diapers',
     need: 'hygiene',
     title: { sv: 'Blöjor', en: 'Nappies' },
     hint: { sv: 'Butikerna kan bli utan varor i en kris.', en: 'Shops may run out in a crisis.' },

@@ -30,7 +30,7 @@ export const HEIGHTENED_ALERT_ITEMS: readonly ItemDefinition[] = [
       en: 'Find out if you have a wartime posting',
     },
     hint: {
-      sv: 'Den som har värnplikt eller civilplikt ska vid höjd beredskap ta sig till sin plats.',
+      sv: 'Den som är krigsplacerad med värnplikt eller civilplikt ska vid höjd beredskap ta sig till sin plats.',
       en: 'People posted in military or civilian service must report to their place at heightened alert.',
     },
     isTask: true,
@@ -143,8 +143,8 @@ export const HEIGHTENED_ALERT_ITEMS: readonly ItemDefinition[] = [
     id: 'id-and-keys',
     need: 'documents',
     title: {
-      sv: 'Ha id, kort, kontanter och nycklar till hands',
-      en: 'Keep ID, cards, cash and keys at hand',
+      sv: 'Ha id, bankkort, kontanter och nycklar till hands',
+      en: 'Keep ID, bank cards, cash and keys at hand',
     },
     hint: {
       sv: 'De ska med både till skyddsrummet och vid en utrymning.',
@@ -158,7 +158,7 @@ export const HEIGHTENED_ALERT_ITEMS: readonly ItemDefinition[] = [
     title: { sv: 'Samla viktiga papper', en: 'Gather important papers' },
     hint: {
       sv: 'Recept, försäkringsbrev, EU-kort, ägarbevis, betyg och en lista över bankkonton.',
-      en: 'Prescriptions, insurance, health insurance card, deeds, certificates and a list of bank accounts.',
+      en: 'Prescriptions, insurance, European Health Insurance Card, deeds, certificates and a list of bank accounts.',
     },
     isTask: true,
   },

@@ -46,6 +46,7 @@ export const POWER_CUT_ITEMS: readonly ItemDefinition[] = [
   },
   {
     id: 'torch',
+    keywords: 'flashlight',
     need: 'light',
     title: { sv: 'Ficklampa och pannlampa', en: 'Torch and head torch' },
     hint: {

@@ -1,7 +1,7 @@
 import type { Cluster, Viewport } from './clustering';
 import { getBoxCenter, getLongitudeScale, type Position } from '../places/geometry';
 
-const MIN_SPACING_PX = 44;
+const MIN_SPACING_PX = 46;
 const DIRECTION_COUNT = 8;
 /** Candidate displacements in pixels, smallest first. */
 const OFFSETS_PX = [24, 46, 66].flatMap((distance) =>

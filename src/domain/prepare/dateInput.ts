@@ -50,6 +50,7 @@ export function parseDateInput(text: string): CalendarDate | null {
   const normalizedText = text
     .toLowerCase()
     .replace(/(\d)(?:st|nd|rd|th|:[ae])\b/, '$1')
+    .replace(/\b(?:den|the|of)\b/g, '')
     .match(/\d+|[a-z]+/g)
     ?.join(' ');
 

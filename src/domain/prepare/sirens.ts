@@ -22,7 +22,7 @@ const NATIONAL_DAY = { monthIndex: 5, day: 6 };
 /** The all clear, which sounds at 15:05 Swedish time, has ended by then. */
 const TEST_END_OFFSET_MS = 15 * HOUR_MS + 6 * MINUTE_MS;
 
-/** Midnight UTC on the month's first Monday that is not a public holiday. */
+/** Midnight UTC on the month's first working Monday. */
 function getTestDayMs(year: number, monthIndex: number): number {
   const firstWeekday = new Date(Date.UTC(year, monthIndex, 1)).getUTCDay();
   const day = 1 + ((MONDAY - firstWeekday + 7) % 7);

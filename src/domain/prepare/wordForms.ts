@@ -18,10 +18,10 @@ const SUFFIXES: Record<Language, string[]> = {
 };
 
 const STOP_WORDS: Record<Language, string[]> = {
-  sv: 'ar att av de den det du en ett for gor gora hur i jag man med min nar och om pa ska som till vad vi vid'.split(
+  sv: 'ar att av de den det du en ett for gor gora hur i inga ingen inget inte jag man med min nar och om pa ska som till vad vi vid'.split(
     ' ',
   ),
-  en: 'a an and are at do for how i if in is it my of on or s should the to we what when with'.split(
+  en: 'a an and are at do for how i if in is it my no not of on or s should the to we what when with'.split(
     ' ',
   ),
 };

@@ -25,6 +25,8 @@ export function usePositionDescription(): string {
   const { t } = useTranslator();
   const { status } = usePositionState();
   const code = useUserData((state) => state.places.lastKnownCodes[0]);
+  const [homeCode] = useSetting('homeMunicipality');
+  if (!code && !homeCode && status !== 'pending') return t('places.position.noArea');
   const municipality = code && getMunicipalityName(code);
   return t(`places.position.${status === 'failed' && code ? 'lastKnown' : status}`, {
     municipality,

@@ -7,7 +7,7 @@ export const alerts = {
   },
   channels: { vma: 'VMA', weather: 'Weather warnings', quiet: 'Quiet messages' },
   limits:
-    'When Varsko is closed, the phone decides when it may check: at most every 15 minutes, and checks can be late or skipped. Sirens, Sveriges Radio P4 and SE-Alert remain the first channels.',
+    'When Varsko is closed, the phone decides when it may check: no more often than every 15 minutes, and checks can be late or skipped. Sirens, Sveriges Radio P4 and SE-Alert remain the first channels.',
   settings: {
     title: 'Notifications',
     denied: 'Notifications are turned off for Varsko, so it cannot warn you.',
@@ -58,7 +58,7 @@ export const alerts = {
     noCheck: 'None yet.',
     lastCheckRemedy:
       'Leave Varsko in the background instead of closing it, and exempt it from battery saving.',
-    sources: 'Last good reply',
+    sources: 'Last successful update',
     checkNow: 'Check now',
     sendTest: 'Send a test notification',
     testSent: 'Sent. If you did not hear it, check the volume and Do Not Disturb.',

@@ -6,6 +6,7 @@ export const common = {
   save: 'Save',
   undo: 'Undo',
   tryAgain: 'Try again',
+  list: '{{leading}} and {{last}}',
   viewAll: 'View all',
   viewAllOf: 'View all: {{section}}',
   clearSearch: 'Clear search',
@@ -40,7 +41,7 @@ export const common = {
     title: 'This screen could not be shown',
     message: 'Warnings may be in force that you cannot see here. Listen to Sveriges Radio P4.',
   },
-  emergencyNumber: 'Only when life, property or the environment is in acute danger.',
+  emergencyNumber: 'Only when life, property or the environment is in immediate danger.',
   informationNumber: 'Questions about a major accident or crisis. English is spoken.',
   storage: {
     writeFailed: 'Your changes could not be saved. Free up space on the phone and try again.',

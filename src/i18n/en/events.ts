@@ -27,10 +27,9 @@ export const events = {
     ended: 'Ended',
     noLongerInForce: 'No longer in force',
   },
-  unreadableVma: {
-    headline: 'Important Public Announcement',
-    body: 'The text of this announcement could not be read. Go to Krisinformation.se or listen to Sveriges Radio P4.',
-  },
+  vmaName: 'Important Public Announcement',
+  unreadableVma:
+    'The text of this announcement could not be read. Go to Krisinformation.se or listen to Sveriges Radio P4.',
   area: {
     nationwide: 'All of Sweden',
     unknown: 'Area not stated',

@@ -7,6 +7,7 @@ export const places = {
   useLocation: 'Use current location',
   position: {
     located: 'You are in {{municipality}}. Your location stays on this phone.',
+    noArea: 'Choose a home municipality or allow location to get local warnings.',
     pending: 'Finding your location…',
     off: 'Location is off, so your home municipality is used.',
     denied: 'Location is not allowed, so your home municipality is used.',

@@ -95,7 +95,7 @@ export const prepare = {
     note: 'Note (optional)',
     remove: 'Delete item',
     removed: 'Deleted: {{title}}',
-    limitReached: 'You can have at most {{limit}} own items. Delete one to add another.',
+    limitReached: 'You can have at most {{limit}} items of your own. Delete one to add another.',
   },
   dates: {
     label: 'Date (optional)',
@@ -122,8 +122,8 @@ export const prepare = {
     dailySupplies_other: '{{value}} days’ supply',
     kronor_one: 'SEK {{value}}',
     kronor_other: 'SEK {{value}}',
-    sets_one: 'For {{value}} person',
-    sets_other: 'For {{value}} people',
+    sets_one: 'for {{value}} person',
+    sets_other: 'for {{value}} people',
     people_one: '{{value}} person',
     people_other: '{{value}} people',
     adults_one: '{{value}} adult',
@@ -139,7 +139,7 @@ export const prepare = {
   },
   amountNotes: {
     adultRate: 'Children are counted at the adult rate.',
-    cash: 'The sum is a rule of thumb.',
+    cash: 'A rule of thumb, whatever the number of days. Not confirmed in an authority’s own text.',
   },
   household: {
     title: 'Your household',
@@ -203,6 +203,7 @@ export const prepare = {
     label: 'Search advice and items',
     items: 'In the checklists',
     notApplicable: 'Not needed for your household as it is set now',
-    noMatches: 'Nothing matches “{{query}}”. Try another word, such as water, heat or shelter.',
+    noMatches:
+      'Nothing matches “{{query}}”. Try another word, such as water, heat or shelter. In an emergency, call 112.',
   },
 };

@@ -2,7 +2,8 @@ export const shelters = {
   shelter: 'Shelter',
   unnamed: 'Shelter {{id}}',
   nearest: 'Nearest shelter',
-  advice: 'Shelters are made ready at heightened alert. During a VMA, do what the message says.',
+  advice:
+    'Shelters are made ready only at heightened alert. During a VMA, do what the message says.',
   viewsLabel: 'Show as',
   views: { list: 'List', map: 'Map' },
   capacity_one: '{{count}} place',
@@ -12,8 +13,6 @@ export const shelters = {
   restrictedNotice:
     'The register marks this shelter as temporarily restricted. Do not count on it.',
   fromCenter: 'Your position is not known, so distances are from the centre of {{municipality}}.',
-  alphabetical:
-    'Listed by municipality. Allow location or choose a home municipality to see the nearest.',
   noOrigin: 'Allow location or choose a home municipality to see the nearest shelter.',
   dataDate: 'Source: Myndigheten för civilt försvar. Data from {{date}}.',
   loading: 'Loading shelters…',

@@ -9,7 +9,7 @@ export const alerts: typeof english = {
   },
   channels: { vma: 'VMA', weather: 'Vädervarningar', quiet: 'Tysta meddelanden' },
   limits:
-    'När Varsko är stängd bestämmer telefonen när appen får kontrollera: högst var 15:e minut, och kontroller kan bli sena eller utebli. Utomhuslarmet, Sveriges Radio P4 och SE-Alert gäller alltid i första hand.',
+    'När Varsko är stängd bestämmer telefonen när appen får kontrollera: inte oftare än var 15:e minut, och kontroller kan bli sena eller utebli. Utomhuslarmet, Sveriges Radio P4 och SE-Alert gäller alltid i första hand.',
   settings: {
     title: 'Notiser',
     denied: 'Notiser är avstängda för Varsko, så appen kan inte varna dig.',

@@ -8,6 +8,7 @@ export const common: typeof english = {
   save: 'Spara',
   undo: 'Ångra',
   tryAgain: 'Försök igen',
+  list: '{{leading}} och {{last}}',
   viewAll: 'Visa alla',
   viewAllOf: 'Visa alla: {{section}}',
   clearSearch: 'Rensa sökningen',

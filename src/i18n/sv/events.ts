@@ -29,10 +29,9 @@ export const events: typeof english = {
     ended: 'Avslutad',
     noLongerInForce: 'Gäller inte längre',
   },
-  unreadableVma: {
-    headline: 'Viktigt meddelande till allmänheten',
-    body: 'Texten i meddelandet gick inte att läsa. Gå till Krisinformation.se eller lyssna på Sveriges Radio P4.',
-  },
+  vmaName: 'Viktigt meddelande till allmänheten',
+  unreadableVma:
+    'Texten i meddelandet gick inte att läsa. Gå till Krisinformation.se eller lyssna på Sveriges Radio P4.',
   area: {
     nationwide: 'Hela Sverige',
     unknown: 'Område saknas',
@@ -86,7 +85,7 @@ export const events: typeof english = {
     facts: 'Uppgifter',
     source: 'Källa',
     issuer: 'Avsändare',
-    severity: 'Allvarsgrad',
+    severity: 'Allvarlighetsgrad',
     area: 'Område',
     issued: 'Publicerad',
     updated: 'Uppdaterad',

@@ -4,10 +4,11 @@ export const map: typeof english = {
   eventArea: 'Karta över området',
   myLocation: 'Min plats',
   you: 'Du är här',
-  noPosition: 'Din plats är inte tillgänglig. Kontrollera att plats är på och tillåten för Varsko.',
+  noPosition:
+    'Din plats är inte tillgänglig. Kontrollera att platstjänster är på och att Varsko får använda dem.',
   filters: 'Filter',
   activeFilters: 'Filter ({{filterCount}})',
-  minSeverity: 'Lägsta allvarsgrad',
+  minSeverity: 'Lägsta allvarlighetsgrad',
   allSeverities: 'Alla',
   layers: 'Visa på kartan',
   eventCluster: '{{pointCount}} händelser, högst {{severity}}',

@@ -14,14 +14,14 @@ export const onboarding: typeof english = {
       'Varningarna kommer direkt från svenska myndigheter. Varsko är en fristående app och drivs inte av dem.',
     accountTitle: 'Inget konto',
     accountText: 'Du behöver inte registrera dig, och du spåras inte.',
-    locationTitle: 'Privat från början',
+    locationTitle: 'Ditt privatliv skyddas',
     locationText: 'Din plats lämnar aldrig telefonen.',
   },
   location: {
     title: 'Varningar där du är',
     text: 'Med din plats visas det som är nära dig först, och du ser de närmaste skyddsrummen.',
     why: 'Din plats används bara när appen är öppen och jämförs i telefonen. Google, som ritar kartan, ser vilket område du tittar på. Därför går kartan till din position först när du trycker på ”Min plats”.',
-    action: 'Tillåt plats',
+    action: 'Tillåt platsåtkomst',
   },
   notifications: {
     title: 'Få veta när det gäller',
@@ -30,6 +30,6 @@ export const onboarding: typeof english = {
   },
   home: {
     title: 'Var bor du?',
-    why: 'Din hemkommun bevakas även när du är bortrest eller har stängt av plats.',
+    why: 'Din hemkommun bevakas även när du är bortrest eller har stängt av platsåtkomsten.',
   },
 };

@@ -9,8 +9,9 @@ export const places: typeof english = {
   useLocation: 'Använd min plats',
   position: {
     located: 'Du är i {{municipality}}. Din plats stannar i telefonen.',
+    noArea: 'Välj hemkommun eller tillåt platsåtkomst för att få lokala varningar.',
     pending: 'Söker din plats…',
-    off: 'Plats är avstängt, så din hemkommun används.',
+    off: 'Platsåtkomst är avstängd, så din hemkommun används.',
     denied: 'Appen får inte se din plats, så din hemkommun används.',
     abroad: 'Du verkar vara utanför Sverige, så din hemkommun används.',
     failed: 'Din plats gick inte att hitta, så din hemkommun används.',

@@ -124,8 +124,8 @@ export const prepare: typeof english = {
     dailySupplies_other: '{{value}} dygns förbrukning',
     kronor_one: '{{value}} kr',
     kronor_other: '{{value}} kr',
-    sets_one: 'Till {{value}} person',
-    sets_other: 'Till {{value}} personer',
+    sets_one: 'till {{value}} person',
+    sets_other: 'till {{value}} personer',
     people_one: '{{value}} person',
     people_other: '{{value}} personer',
     adults_one: '{{value}} vuxen',
@@ -140,8 +140,8 @@ export const prepare: typeof english = {
     days_other: '{{value}} dygn',
   },
   amountNotes: {
-    adultRate: 'Barn räknas som vuxna.',
-    cash: 'Summan är ett riktmärke.',
+    adultRate: 'Samma mängd för barn som för vuxna.',
+    cash: 'Ett riktmärke som inte följer antalet dygn. Inte bekräftat i en myndighets egen text.',
   },
   household: {
     title: 'Ditt hushåll',
@@ -201,6 +201,7 @@ export const prepare: typeof english = {
     label: 'Sök bland råd och saker',
     items: 'I checklistorna',
     notApplicable: 'Behövs inte för hushållet som det är inställt nu',
-    noMatches: 'Inget matchar ”{{query}}”. Prova ett annat ord, som vatten, värme eller skyddsrum.',
+    noMatches:
+      'Inget matchar ”{{query}}”. Prova ett annat ord, som vatten, värme eller skyddsrum. Ring 112 vid akut fara.',
   },
 };

@@ -38,7 +38,7 @@ export const settings: typeof english = {
       'Den används bara när appen är öppen och varken skickas eller sparas. Telefonen minns bara kommunen, för kontroller i bakgrunden.',
     sourcesTitle: 'Myndigheterna',
     sourcesText:
-      'Varsko hämtar hela landet från varje källa och sorterar i telefonen. Som alla webbplatser ser källan din IP-adress.',
+      'Varsko hämtar uppgifter för hela landet från varje källa och sorterar i telefonen. Som alla webbplatser ser källan din IP-adress.',
     mapTitle: 'Kartan',
     mapText:
       'Google ritar kartan och ser vilket område du tittar på. En karta öppnas på din hemkommun, en händelse eller hela Sverige, och går till din position först när du trycker på ”Min plats”.',

@@ -5,7 +5,7 @@ export const shelters: typeof english = {
   unnamed: 'Skyddsrum {{id}}',
   nearest: 'Närmaste skyddsrum',
   advice:
-    'Skyddsrum ställs i ordning vid höjd beredskap. Vid ett VMA gör du som meddelandet säger.',
+    'Skyddsrum ställs i ordning först vid höjd beredskap. Vid ett VMA gör du som meddelandet säger.',
   viewsLabel: 'Visa som',
   views: { list: 'Lista', map: 'Karta' },
   capacity_one: '{{count}} plats',
@@ -15,8 +15,7 @@ export const shelters: typeof english = {
   restrictedNotice:
     'Enligt registret har skyddsrummet en tillfällig begränsning. Räkna inte med det.',
   fromCenter: 'Din plats är inte känd, så avstånden räknas från centralorten i {{municipality}}.',
-  alphabetical: 'Sorterat efter kommun. Tillåt plats eller välj hemkommun för att se de närmaste.',
-  noOrigin: 'Tillåt plats eller välj hemkommun för att se närmaste skyddsrum.',
+  noOrigin: 'Tillåt platsåtkomst eller välj hemkommun för att se närmaste skyddsrum.',
   dataDate: 'Källa: Myndigheten för civilt försvar. Uppgifter från {{date}}.',
   loading: 'Läser in skyddsrum…',
   downloading: 'Hämtar skyddsrumsregistret. Sedan fungerar det utan nät.',

@@ -4,7 +4,7 @@ export const status: typeof english = {
   checking: 'Kontrollerar…',
   checkingText: 'Hämtar aktuella varningar från myndigheterna.',
   cannotCheck: 'Kan inte kontrollera varningar just nu',
-  noContactWith: 'Ingen kontakt: {{sources}}.',
+  noContactWith: 'Går inte att hämta: {{sources}}.',
   lastChecked: 'Senast kontrollerat {{time}}.',
   neverChecked: 'Ingen kontroll har lyckats än.',
   listenToRadio: 'Lyssna på Sveriges Radio P4.',

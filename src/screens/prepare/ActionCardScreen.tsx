@@ -1,4 +1,4 @@
-import type { StaticScreenProps } from '@react-navigation/native';
+import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
 
 import { StackScreen } from '@/components/layout/ScrollScreen';
 import { Section } from '@/components/layout/Section';
@@ -27,16 +27,30 @@ function EmergencyCallButton() {
   );
 }
 
+function FindShelterButton() {
+  const navigation = useNavigation();
+  const { t } = useTranslator();
+  return (
+    <Button
+      icon="business"
+      label={t('shelters.nearest')}
+      onPress={() => navigation.navigate('Tabs', { screen: 'Shelters' }, { pop: true })}
+    />
+  );
+}
+
 export function ActionCardScreen({ route }: StaticScreenProps<{ cardId: string }>) {
   const { t } = useTranslator();
   const cardId = ACTION_CARD_IDS.find((id) => id === route.params.cardId.toLowerCase());
   if (!cardId) return <MissingGuide />;
   const card = ACTION_CARDS[cardId];
+  const shelterButton = cardId === 'air-raid' && <FindShelterButton />;
   return (
-    <StackScreen footer={card.hasEmergencyCall && <EmergencyCallButton />}>
+    <StackScreen footer={card.hasEmergencyCall ? <EmergencyCallButton /> : shelterButton}>
       <PageHeader
         icon={ACTION_CARD_ICONS[cardId]}
         title={t(`prepare.actionCards.names.${cardId}`)}
+        summary={cardId === 'vma' ? t('events.vmaName') : undefined}
       />
       <AdviceCard advice={card} isOrdered />
       <Section title={t('prepare.actionCards.related')}>

@@ -4,6 +4,7 @@ import { PageHeader } from '@/components/prepare/PageHeader';
 import { SIGNALS_ICON } from '@/components/prepare/prepareIcons';
 import { SignalCard } from '@/components/prepare/SignalCard';
 import { Notice } from '@/components/ui/Notice';
+import { Typography } from '@/components/ui/Typography';
 import { SIGNALS, SIREN_ADVICE } from '@/content/signals';
 import { getNextSirenTestDate } from '@/domain/prepare/sirens';
 import { useClockValue } from '@/hooks/useClock';
@@ -15,20 +16,19 @@ export function SignalsScreen() {
   const date = formatCalendarDate(useClockValue(getNextSirenTestDate), language);
   return (
     <StackScreen>
-      <PageHeader
-        icon={SIGNALS_ICON}
-        title={t('prepare.signals.title')}
-        summary={t('prepare.signals.scaleNote')}
-      />
+      <PageHeader icon={SIGNALS_ICON} title={t('prepare.signals.title')} />
+      {SIGNALS.map((signal) => (
+        <SignalCard key={signal.id} signal={signal} />
+      ))}
+      <Typography variant="caption" isMuted>
+        {t('prepare.signals.scaleNote')}
+      </Typography>
       <Notice
         tone="neutral"
         icon="calendar"
         title={t('prepare.signals.nextTest')}
         text={t('prepare.signals.nextTestTime', { date })}
       />
-      {SIGNALS.map((signal) => (
-        <SignalCard key={signal.id} signal={signal} />
-      ))}
       <AdviceCard advice={SIREN_ADVICE} />
     </StackScreen>
   );

@@ -18,7 +18,10 @@ export function buildEventNotification(
   const { t } = translator;
   const { headline, body, areaLabel } = getDisplayText(event, translator);
   const places = getAffectedPlaceNames(event, area).join(', ') || areaLabel;
-  const title = t(`alerts.titles.${type}`, { label: getEventLabel(event, translator), places });
+  const title = t(`alerts.titles.${type}`, {
+    label: getEventLabel({ ...event, isTest: false }, translator),
+    places,
+  });
   const text = `${headline}\n${body}`;
   const excerpt = text.length > MAX_BODY_LENGTH ? `${text.slice(0, MAX_BODY_LENGTH)}…` : text;
   const credit = t('events.sourceCredit', { publisher: getPublisher(event.source).name });

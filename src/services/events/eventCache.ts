@@ -9,7 +9,7 @@ import type { SyncState } from './source';
 import { mapInTimeSlices } from '../async/timeSlicing';
 import { type KeyValueStorage, readCachedJson } from '../storage/keyValueStorage';
 
-/** 3.5 MB together. Android's AsyncStorage holds 6 MB in all and reads about 2 MB per value. */
+/** 3.5 MB together. On Android the database is capped at 6 MB, and one row at about 2 MB. */
 const BUDGET_BYTES: Record<SourceId, number> = {
   vma: 400_000,
   news: 200_000,

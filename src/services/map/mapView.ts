@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import type { Viewport } from '@/domain/map/clustering';
 import type { BoundingBox, Position, Shape } from '@/domain/places/geometry';
 
-export const MARKER_SIZE = 48;
+export const MARKER_SIZE = 56;
 
 export interface MapMarker {
   /** Changes whenever `position`, `label` or `content` does, so a view need not compare them. */

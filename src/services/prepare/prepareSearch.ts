@@ -3,6 +3,7 @@ import { createSelector } from '@reduxjs/toolkit';
 import { ACTION_CARD_IDS, type ActionCardId } from '@/content/actionCardIds';
 import { ACTION_CARDS } from '@/content/actionCards';
 import { ADVICE_IDS, ADVICE_SECTIONS, type AdviceId } from '@/content/advice';
+import { PHONE_NUMBERS } from '@/content/phoneNumbers';
 import { SIGNALS, SIREN_ADVICE } from '@/content/signals';
 import type { ChecklistItem } from '@/domain/prepare/checklist';
 import type { LocalizedText } from '@/domain/prepare/localizedText';
@@ -19,7 +20,8 @@ import { selectAllItems, selectItemDetails } from '@/redux/prepareSelectors';
 export type AdviceHit =
   | { kind: 'section'; id: AdviceId }
   | { kind: 'actionCard'; id: ActionCardId }
-  | { kind: 'signals'; id: 'signals' };
+  | { kind: 'signals'; id: 'signals' }
+  | { kind: 'phoneNumber'; id: string; purpose: string };
 
 /** Titles are searchable in both languages, since a visitor reads "skyddsrum" on a sign. */
 function getOtherLanguage(language: Language): Language {
@@ -54,7 +56,13 @@ function buildAdviceDocuments({ t, language }: Translator): SearchDocument<Advic
     keywords: joinTexts([SIREN_ADVICE.keywords, ...signalNames]),
     body: `${joinTexts([...signalTexts, ...SIREN_ADVICE.points])} ${joinTexts(signalNames, otherLanguage)}`,
   };
-  return [...sections, ...actionCards, signals];
+  const phoneNumbers = PHONE_NUMBERS.map(({ number, purpose }): SearchDocument<AdviceHit> => ({
+    target: { kind: 'phoneNumber', id: number, purpose: purpose[language] },
+    title: number,
+    keywords: '',
+    body: purpose[language],
+  }));
+  return [...sections, ...actionCards, signals, ...phoneNumbers];
 }
 
 /** Built at the first search in each language. */
@@ -67,7 +75,7 @@ export const selectItemSearch = createSelector(
     const documents = items.map((item) => ({
       target: item,
       title: item.title[language],
-      keywords: '',
+      keywords: item.keywords ?? '',
       body: item.hint?.[language] ?? '',
       note: details[item.id]?.note,
     }));

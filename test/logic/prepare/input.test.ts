@@ -20,6 +20,8 @@ describe('typed dates', () => {
   test('every common spelling gives the same date', () => {
     const patterns = [
       'yyyy-MM-dd',
+      "'den' d MMMM yyyy",
+      "'the' do 'of' MMMM yyyy",
       'yyyyMMdd',
       ' yyyy/M/d ',
       'd/M yyyy',
