@@ -39,6 +39,8 @@ const nodeOptions = {
 
 module.exports = {
   testTimeout: 60_000,
+  // The default leaves one core idle, which halves the speed on two.
+  maxWorkers: '100%',
   projects: [
     createProject('logic', 'logic', nodeOptions),
     createProject('recordings', 'recordings', nodeOptions),

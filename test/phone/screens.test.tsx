@@ -126,7 +126,8 @@ test('with notifications denied, Settings links to system settings', async () =>
 
 test("Directions opens walking directions in the platform's maps app", async () => {
   const shelter = { ...getStandInShelters()[0], lat: 59.85, lon: 17.64 };
-  const pack = await packShelters([shelter], Date.now());
+  const pack = packShelters([shelter], Date.now());
+  await jest.advanceTimersByTimeAsync(1000);
   const files = { ...deviceFiles, openStoredFile: async () => ({ arrayBuffer: async () => pack }) };
   renderApp(`shelter/${shelter.id}`, { files });
   await pressButton('Directions');

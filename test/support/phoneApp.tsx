@@ -15,7 +15,7 @@ import { createSourceServer } from '../../dev/sources/sourceServer';
 /** Resets the mocked phone: onboarded in Uppsala, notifications allowed, location denied. */
 export async function resetPhone(data = {}) {
   jest.clearAllMocks();
-  jest.useFakeTimers({ now: START_TIME, advanceTimers: true });
+  jest.useFakeTimers({ now: START_TIME });
   getPermissionsAsync.mockResolvedValue({ granted: true });
   getLastNotificationResponse.mockReturnValue(null);
   getForegroundPermissionsAsync.mockResolvedValue({ granted: false, canAskAgain: true });

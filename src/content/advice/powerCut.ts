@@ -77,8 +77,8 @@ export const POWER_CUT_SECTIONS = {
         en: 'Move everyone into one room. Hang blankets at the windows and lay rugs down. Being cold makes it harder to think and to move.',
       },
       {
-        sv: 'Täta springor vid dörrar och fönster, men se till att ni lätt kommer ut. Brinner något i rummet måste du vädra regelbundet.',
-        en: 'Stop draughts at doors and windows without blocking your exit. If anything is burning in the room, you must air it regularly.',
+        sv: 'Täta springor vid dörrar och fönster, men se till att ni lätt kommer ut. Använder du ljus eller kamin måste du vädra regelbundet.',
+        en: 'Stop draughts at doors and windows without blocking your exit. If you use candles or a heater, air the room regularly.',
       },
       {
         sv: 'Klä dig i flera lager med ull innerst, och ta på mössa, vantar och sockor.',
