@@ -1,31 +1,14 @@
 import { QueryClientProvider } from '@tanstack/react-query';
-import { useCallback, useEffect, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider as StoreProvider } from 'react-redux';
 
 import { AppearanceProvider } from '@/components/layout/AppearanceProvider';
 import { AppFrame } from '@/components/layout/AppFrame';
-import { isInForeground, useForegroundEffect } from '@/hooks/useForegroundEffect';
-import { useIsFirstFrameDrawn } from '@/hooks/useIsFirstFrameDrawn';
 import { useQueryEnvironment } from '@/hooks/useQueryEnvironment';
 import { RuntimeContext } from '@/hooks/useRuntime';
-import { useSetting } from '@/hooks/useUserData';
-import { NavigationRoot } from '@/navigation/NavigationRoot';
-import { LaunchScreen } from '@/screens/home/LaunchScreen';
+import { LaunchSequence } from '@/navigation/LaunchSequence';
 import type { Runtime } from '@/services/runtime';
-
-function AppContent() {
-  const [isOnboarded] = useSetting('isOnboarded');
-  const isFirstFrameDrawn = useIsFirstFrameDrawn();
-  // iOS mounts the app for a background check too, which must not start the foreground's work.
-  const [hasBeenOpened, setHasBeenOpened] = useState(isInForeground);
-  useForegroundEffect(useCallback(() => setHasBeenOpened(true), []));
-  return (isFirstFrameDrawn && hasBeenOpened) || !isOnboarded ? (
-    <NavigationRoot />
-  ) : (
-    <LaunchScreen />
-  );
-}
 
 export function App({ runtime }: { runtime: Runtime }) {
   const queryClient = useQueryEnvironment(runtime.services);
@@ -50,7 +33,7 @@ export function App({ runtime }: { runtime: Runtime }) {
           <SafeAreaProvider initialMetrics={initialWindowMetrics}>
             <AppearanceProvider>
               <AppFrame>
-                <AppContent />
+                <LaunchSequence />
               </AppFrame>
             </AppearanceProvider>
           </SafeAreaProvider>

@@ -9,11 +9,9 @@ import { VmaStrip } from '@/components/alerts/VmaStrip';
 import { OfflineBar } from '@/components/status/OfflineBar';
 import { useAlertDelivery } from '@/hooks/alerts/useAlertDelivery';
 import { useScreenReaderAlerts } from '@/hooks/alerts/useScreenReaderAlerts';
-import { useSourcePolling } from '@/hooks/events/useSourcePolling';
 import { usePositionTracking } from '@/hooks/places/usePosition';
 import { useChecklistReminders } from '@/hooks/prepare/useChecklistReminders';
 import { useShelterRefresh } from '@/hooks/shelters/useShelterRefresh';
-import { useClockTicks } from '@/hooks/useClock';
 import { useSetting } from '@/hooks/useUserData';
 import { useColors } from '@/theme/useColors';
 
@@ -22,8 +20,6 @@ import { StackNavigator } from './StackNavigator';
 
 /** The work that runs for as long as the app is open. It starts once the first screen is up. */
 function ForegroundTasks() {
-  useClockTicks();
-  useSourcePolling();
   usePositionTracking();
   useShelterRefresh();
   useAlertDelivery();

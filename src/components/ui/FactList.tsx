@@ -32,6 +32,6 @@ export function FactList({ facts }: { facts: readonly Fact[] }) {
 
 const styles = StyleSheet.create({
   fact: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACE.md, paddingVertical: SPACE.md },
-  label: { minWidth: 92 },
-  value: { flexGrow: 1, flexShrink: 1, flexBasis: 150 },
+  label: { minWidth: 114 },
+  value: { flexGrow: 1, flexShrink: 1, flexBasis: 128 },
 });

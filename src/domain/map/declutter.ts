@@ -4,7 +4,7 @@ import { getBoxCenter, getLongitudeScale, type Position } from '../places/geomet
 const MIN_SPACING_PX = 46;
 const DIRECTION_COUNT = 8;
 /** Candidate displacements in pixels, smallest first. */
-const OFFSETS_PX = [24, 46, 66].flatMap((distance) =>
+const OFFSETS_PX = [24, 48, 68].flatMap((distance) =>
   Array.from({ length: DIRECTION_COUNT }, (_, index) => {
     const angle = (2 * Math.PI * index) / DIRECTION_COUNT;
     return { x: distance * Math.sin(angle), y: distance * Math.cos(angle) };
@@ -29,16 +29,23 @@ export function avoidObstacles(
         Math.abs(lat - position.lat) >= MIN_SPACING_PX * latPerPx,
     );
 
-  const placedClusters = clusters.filter((cluster) => isClearOf(cluster, obstacles));
-  const coveredClusters = clusters.filter(
-    (cluster) => cluster.pointCount > 1 && !placedClusters.includes(cluster),
-  );
-  for (const cluster of coveredClusters) {
+  const placedClusters: Cluster[] = [];
+  const blockedPositions = [...obstacles];
+  // Largest first, so that a city's cluster displaces a village's and not the reverse.
+  for (const cluster of [...clusters].sort((a, b) => b.pointCount - a.pointCount)) {
+    if (isClearOf(cluster, blockedPositions)) {
+      placedClusters.push(cluster);
+      continue;
+    }
     const freePosition = OFFSETS_PX.map(({ x, y }) => ({
       lon: cluster.lon + x * lonPerPx,
       lat: cluster.lat + y * latPerPx,
-    })).find((position) => isClearOf(position, obstacles) && isClearOf(position, placedClusters));
-    if (freePosition) placedClusters.push({ ...cluster, ...freePosition });
+    })).find(
+      (position) => isClearOf(position, blockedPositions) && isClearOf(position, placedClusters),
+    );
+    if (!freePosition || cluster.pointCount === 1) continue;
+    placedClusters.push({ ...cluster, ...freePosition });
+    blockedPositions.push(freePosition);
   }
   return placedClusters;
 }
