@@ -46,7 +46,7 @@ test('a launch in the background starts no foreground polling', async () => {
 test('pull to refresh polls at once', async () => {
   server.updateData({ vma: [] });
   renderApp();
-  await screen.findByText('No active warnings for your area');
+  await screen.findByText('No VMA or crisis news right now');
   server.updateData({ vma: [createVma()] });
   await act(() => screen.UNSAFE_getByType(RefreshControl).props.onRefresh());
   expect(screen.getByTestId('status-banner')).toHaveTextContent(/Giftig rök/);
