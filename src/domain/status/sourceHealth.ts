@@ -16,6 +16,8 @@ export type SourceErrorCode =
 export interface SourceStatus {
   /** When the last good, complete reply arrived. */
   fetchedAt: Timestamp | null;
+  /** True when a later reply could not be read whole, so it may hold events that we lack. */
+  isSuperseded: boolean;
   /** The outcome of the latest attempt since launch. */
   lastError: SourceErrorCode | null;
   /** Consecutive failed attempts. */
@@ -29,6 +31,12 @@ export interface SourceStatus {
 /** `checking` is the time before the first attempt since the data went stale has an outcome. */
 export type SourceHealth = 'fresh' | 'checking' | 'unavailable';
 
+const CONTENT_ERROR_CODES: SourceErrorCode[] = [
+  'tooLarge',
+  'unreadable',
+  'incomplete',
+  'clockSkew',
+];
 const MISSED_POLLS_UNTIL_STALE = 3;
 const INITIAL_BACKOFF_MS = 10 * SECOND_MS;
 const MAX_BACKOFF_MS = 5 * MINUTE_MS;
@@ -52,6 +60,7 @@ export function getSourceHealth(
   const maxAgeMs = MISSED_POLLS_UNTIL_STALE * getPollIntervalMs(sourceId);
   const isFresh =
     status.isLoaded &&
+    !status.isSuperseded &&
     status.fetchedAt !== null &&
     now - Date.parse(status.fetchedAt) < maxAgeMs &&
     !isFetchTimeInFuture(status.fetchedAt, now);
@@ -62,6 +71,11 @@ export function getSourceHealth(
 export function getWorstHealth(healths: readonly SourceHealth[]): SourceHealth {
   if (healths.includes('unavailable')) return 'unavailable';
   return healths.includes('checking') ? 'checking' : 'fresh';
+}
+
+/** True for errors in a reply's content, as opposed to a request that got no content. */
+export function isContentError(code: SourceErrorCode): boolean {
+  return CONTENT_ERROR_CODES.includes(code);
 }
 
 /** True for errors that no retry can clear before the next launch. */

@@ -2,6 +2,7 @@ import { z } from 'zod/v3';
 
 import type { Event, SourceId } from '@/domain/events/event';
 import { timestampSchema } from '@/domain/schemas/fieldSchemas';
+import { isWarningSource } from '@/domain/status/warningCoverage';
 import type { Timestamp } from '@/domain/time/timestamps';
 
 import { decodeEvent, encodeEvent } from './eventCodec';
@@ -27,6 +28,7 @@ const HEAD_EVENT_COUNT = 4;
 
 interface CacheMeta {
   fetchedAt: Timestamp | null;
+  isSuperseded: boolean;
   sync: SyncState;
 }
 
@@ -40,6 +42,7 @@ interface CachedPart {
 const metaSchema = z.object({
   revision: z.number(),
   fetchedAt: timestampSchema.nullable(),
+  isSuperseded: z.boolean(),
   sync: z.object({
     validators: z
       .record(z.object({ etag: z.string().nullable(), lastModified: z.string().nullable() }))
@@ -89,13 +92,13 @@ export function createEventCache(storage: KeyValueStorage, sourceId: SourceId) {
 
       revision = head.revision;
       const { events, isIntact } = await decodePart(head.events);
-      const mayLackVma = sourceId === 'vma' && head.isTrimmed;
-      if (!isIntact || mayLackVma || meta?.revision !== revision) {
+      const mayLackWarning = isWarningSource(sourceId) && head.isTrimmed;
+      if (!isIntact || mayLackWarning || meta?.revision !== revision) {
         return { events, meta: null, hasTail: head.hasTail };
       }
       // A 304 or a delta would never bring back the events that were trimmed.
       const sync = head.isTrimmed ? {} : meta.sync;
-      return { events, meta: { fetchedAt: meta.fetchedAt, sync }, hasTail: head.hasTail };
+      return { events, meta: { ...meta, sync }, hasTail: head.hasTail };
     },
 
     async readTail(): Promise<CachedPart> {

@@ -3,6 +3,7 @@ import { mergeEvents, mergePushedEvent } from '@/domain/events/merge';
 import { attachTranslations } from '@/domain/events/translations';
 import {
   getSourceHealth,
+  isContentError,
   isFetchTimeInFuture,
   isPermanentError,
   type SourceStatus,
@@ -19,6 +20,7 @@ import type { KeyValueStorage } from '../storage/keyValueStorage';
 
 export const INITIAL_SOURCE_STATUS: SourceStatus = {
   fetchedAt: null,
+  isSuperseded: false,
   lastError: null,
   failureCount: 0,
   retryAt: null,
@@ -63,7 +65,11 @@ export function createSourceController(options: SourceControllerOptions) {
     const head = await cache.readHead();
     sync = head.meta?.sync ?? {};
     storedEvents = head.meta ? head.events : null;
-    publishState(head.events, { fetchedAt: head.meta?.fetchedAt ?? null, isLoaded: !head.hasTail });
+    publishState(head.events, {
+      fetchedAt: head.meta?.fetchedAt ?? null,
+      isSuperseded: head.meta?.isSuperseded ?? false,
+      isLoaded: !head.hasTail,
+    });
   }
 
   async function readTail(): Promise<void> {
@@ -81,25 +87,34 @@ export function createSourceController(options: SourceControllerOptions) {
   const loadHead = () => (headLoad ??= readHead());
   const loadAll = () => (tailLoad ??= readTail());
 
+  async function writeCache(): Promise<void> {
+    const snapshot = events;
+    const meta = { fetchedAt: status.fetchedAt, isSuperseded: status.isSuperseded, sync };
+    try {
+      if (snapshot === storedEvents) await cache.writeMeta(meta);
+      else await cache.writeEvents(options.sortForCache(snapshot), meta);
+      storedEvents = snapshot;
+    } catch {
+      // Full storage must not silence a warning. The next poll writes again.
+      storedEvents = null;
+    }
+  }
+
   function storeState(): Promise<void> {
     return enqueueWrite(async () => {
       const [snapshot, snapshotStatus] = [events, status];
-      const meta = { fetchedAt: status.fetchedAt, sync };
-      try {
-        if (snapshot === storedEvents) await cache.writeMeta(meta);
-        else await cache.writeEvents(options.sortForCache(snapshot), meta);
-        storedEvents = snapshot;
-      } catch {
-        // Full storage must not silence a warning. The next poll writes again.
-        storedEvents = null;
-      }
+      await writeCache();
       await options.onStored(options.sourceId, snapshot, snapshotStatus);
     });
   }
 
   function getFailureStatus({ code, details }: SourceError): Partial<SourceStatus> {
-    const retryAt = details.retryAt ?? null;
-    return { lastError: code, failureCount: status.failureCount + 1, retryAt };
+    return {
+      isSuperseded: status.isSuperseded || isContentError(code),
+      lastError: code,
+      failureCount: status.failureCount + 1,
+      retryAt: details.retryAt ?? null,
+    };
   }
 
   function applyUpdate(update: SourceUpdate): void {
@@ -114,6 +129,7 @@ export function createSourceController(options: SourceControllerOptions) {
     sync = update.sync;
     publishState(mergeEvents(events, update, now), {
       fetchedAt: toTimestamp(now),
+      isSuperseded: false,
       lastError: null,
       failureCount: 0,
       retryAt: null,
@@ -141,7 +157,12 @@ export function createSourceController(options: SourceControllerOptions) {
       if ('deferredUntil' in result) return publishState(events, { retryAt: result.deferredUntil });
       applyUpdate(result);
     } catch (error) {
-      return publishState(events, getFailureStatus(toSourceError(error)));
+      if (pollGeneration !== generation) return;
+      const sourceError = toSourceError(error);
+      publishState(events, getFailureStatus(sourceError));
+      // Stored, so that a restart does not make the superseded reply fresh again.
+      if (isContentError(sourceError.code)) await enqueueWrite(writeCache);
+      return;
     }
     await storeState();
     // Not awaited: the next poll of the Swedish list must not queue behind a slow English one.

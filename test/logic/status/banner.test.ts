@@ -41,6 +41,49 @@ test.each([
   expect(app.getBanner().type).toBe('cannotCheck');
 });
 
+describe('a minute after a calm reply', () => {
+  const UNREADABLE_WARNINGS = [createWarning({ level: 'RED', areaIds: [], geometry: undefined })];
+  let app;
+  beforeEach(async () => {
+    app = await launchAndPoll({});
+    advanceClock(MINUTE_MS);
+  });
+
+  test('one dropped connection leaves the banner calm', async () => {
+    app.server.setFault('vma', 'disconnect');
+    await app.pollSource('vma');
+    expect(app.getBanner().type).toBe('calm');
+  });
+
+  describe.each([
+    ['an unreadable weather warning', 'weather', JSON.stringify(UNREADABLE_WARNINGS)],
+    ['a VMA list in an unknown envelope', 'vma', JSON.stringify({ items: [createVma()] })],
+    ['a weather list over 20 MB', 'weather', '[]', { 'Content-Length': '20000001' }],
+  ])('%s', (_name, sourceId, body, headers) => {
+    beforeEach(async () => {
+      app.server.setFault(sourceId, { status: 200, body, headers });
+      await app.pollSource(sourceId);
+    });
+
+    test('ends calm at once', () => {
+      expect(app.getBanner().type).toBe('cannotCheck');
+    });
+
+    test('still rules out calm after a restart without a network', async () => {
+      app.server.setFault(sourceId, 'disconnect');
+      await app.restartApp();
+      await app.pollAllSources();
+      expect(app.getBanner().type).toBe('cannotCheck');
+    });
+
+    test('is cleared by the next good reply', async () => {
+      app.server.setFault(sourceId, null);
+      await app.pollSource(sourceId);
+      expect(app.getBanner().type).toBe('calm');
+    });
+  });
+});
+
 test('an unreadable VMA item raises the banner', async () => {
   expect((await launchAndPoll({ vma: [42] })).getBanner()).toMatchObject({
     item: { event: { kind: 'vma' } },

@@ -53,6 +53,18 @@ describe('a storm of 5,000 events', () => {
   });
 });
 
+test('a trimmed weather cache is not calm after a restart', async () => {
+  const incident = ['Stormbyar. '.repeat(2000), 'Storm gusts. '.repeat(2000)];
+  const weather = Array.from({ length: 30 }, (_, index) =>
+    createWarning({ id: index + 1, areaIds: [25], geometry: undefined, incident }),
+  );
+  const app = await launchAndPoll({ weather });
+  await restartOffline(app);
+
+  expect(app.getItems('weather').length).toBeLessThan(weather.length);
+  expect(app.getBanner().type).toBe('cannotCheck');
+});
+
 test.each(['meta', 'head', 'tail'])(
   'a damaged %s value is not calm, and the next poll restores all',
   async (part) => {
