@@ -53,7 +53,12 @@ export function StackNavigator({ isOnboarded }: { isOnboarded: boolean }) {
           <Stack.Screen name="FollowedPlaces" getComponent={() => FollowedPlacesScreen} />
           <Stack.Screen name="AddFollowedPlace" getComponent={() => AddFollowedPlaceScreen} />
           <Stack.Screen name="PlaceFeed" getComponent={() => PlaceFeedScreen} />
-          <Stack.Screen name="Guide" getComponent={() => GuideScreen} />
+          {/* One screen per guide, so that a link to another does not unmount an open form. */}
+          <Stack.Screen
+            name="Guide"
+            getComponent={() => GuideScreen}
+            getId={({ params }) => params.guideId}
+          />
           <Stack.Screen name="Advice" getComponent={() => AdviceScreen} />
           <Stack.Screen name="ActionCard" getComponent={() => ActionCardScreen} />
           <Stack.Screen name="Signals" getComponent={() => SignalsScreen} />

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -18,15 +19,20 @@ interface SheetProps {
   footer?: ReactNode;
 }
 
-/** A modal sheet at the foot of the screen. It is open for as long as it is mounted. */
+/**
+ * A modal sheet at the foot of the screen. It shows while it is mounted and its screen has focus,
+ * so that it never covers a warning that a notification opens.
+ */
 export function Sheet({ title, onClose, children, footer }: SheetProps) {
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const { t } = useTranslator();
   const isMotionReduced = useReducedMotion();
+  const isFocused = useIsFocused();
 
   return (
     <Modal
+      visible={isFocused}
       transparent
       statusBarTranslucent
       navigationBarTranslucent

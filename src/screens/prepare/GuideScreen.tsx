@@ -124,7 +124,7 @@ export function GuideScreen({
   const guideId = GUIDE_IDS.find((id) => id === params.guideId.toLowerCase());
   if (!guideId) return <MissingGuide />;
   const view = params.view === 'advice' ? 'advice' : 'checklist';
-  return <Guide key={guideId} guideId={guideId} view={view} highlightedId={params.itemId} />;
+  return <Guide guideId={guideId} view={view} highlightedId={params.itemId} />;
 }
 
 const styles = StyleSheet.create({
