@@ -16,7 +16,7 @@ export type SourceErrorCode =
 export interface SourceStatus {
   /** When the last good, complete reply arrived. */
   fetchedAt: Timestamp | null;
-  /** True when a later reply could not be read whole, so it may hold events that we lack. */
+  /** True when the latest reply could not be read or stored whole, so events may be missing. */
   isSuperseded: boolean;
   /** The outcome of the latest attempt since launch. */
   lastError: SourceErrorCode | null;

@@ -2,7 +2,6 @@ import { z } from 'zod/v3';
 
 import type { Event, SourceId } from '@/domain/events/event';
 import { timestampSchema } from '@/domain/schemas/fieldSchemas';
-import { isWarningSource } from '@/domain/status/warningCoverage';
 import type { Timestamp } from '@/domain/time/timestamps';
 
 import { decodeEvent, encodeEvent } from './eventCodec';
@@ -92,13 +91,14 @@ export function createEventCache(storage: KeyValueStorage, sourceId: SourceId) {
 
       revision = head.revision;
       const { events, isIntact } = await decodePart(head.events);
-      const mayLackWarning = isWarningSource(sourceId) && head.isTrimmed;
-      if (!isIntact || mayLackWarning || meta?.revision !== revision) {
-        return { events, meta: null, hasTail: head.hasTail };
-      }
-      // A 304 or a delta would never bring back the events that were trimmed.
-      const sync = head.isTrimmed ? {} : meta.sync;
-      return { events, meta: { ...meta, sync }, hasTail: head.hasTail };
+      const { hasTail, isTrimmed } = head;
+      if (!isIntact || meta?.revision !== revision) return { events, meta: null, hasTail };
+      // Only a full reply brings back trimmed events; a 304 or a delta would not.
+      return {
+        events,
+        meta: isTrimmed ? { ...meta, isSuperseded: true, sync: {} } : meta,
+        hasTail,
+      };
     },
 
     async readTail(): Promise<CachedPart> {

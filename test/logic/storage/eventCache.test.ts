@@ -1,11 +1,12 @@
 import { SOURCE_IDS } from '@/domain/events/event';
+import { getSourceHealth } from '@/domain/status/sourceHealth';
 import { MINUTE_MS } from '@/domain/time/durations';
 import { getCacheKeys } from '@/services/events/eventCache';
 
 import { generateStorm } from '../../../dev/scenarios/generatedStorm';
 import { buildScenarioData } from '../../../dev/scenarios/scenarios';
 import { advanceClock, installFakeClock } from '../../support/clock';
-import { createVma, createWarning, START_TIME } from '../../support/items';
+import { createNews, createVma, createWarning, START_TIME } from '../../support/items';
 import { launchAndPoll } from '../../support/testApp';
 
 installFakeClock();
@@ -51,6 +52,18 @@ describe('a storm of 5,000 events', () => {
     expect(app.getItems().length).toBeLessThan(itemCount);
     expect(getLocalEvents()).toEqual(localEvents);
   });
+});
+
+test('a trimmed news cache is not fresh after a restart', async () => {
+  const body = 'Koka vattnet. '.repeat(2000);
+  const news = Array.from({ length: 10 }, (_, index) =>
+    createNews({ id: String(index + 1), body }),
+  );
+  const app = await launchAndPoll({ news });
+  await restartOffline(app);
+
+  expect(app.getItems('news').length).toBeLessThan(news.length);
+  expect(getSourceHealth('news', app.getStatus('news'), Date.now())).toBe('unavailable');
 });
 
 test('a trimmed weather cache is not calm after a restart', async () => {
