@@ -1,3 +1,4 @@
+import { type NavigationAction, useNavigation, usePreventRemove } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
 
 import { useTranslator } from '@/hooks/useTranslator';
@@ -20,10 +21,17 @@ interface FormSheetProps {
  */
 export function FormSheet({ title, isDirty, onSubmit, onClose, children }: FormSheetProps) {
   const { t } = useTranslator();
-  const [isConfirming, setIsConfirming] = useState(false);
+  const navigation = useNavigation();
+  const [closeRequest, setCloseRequest] = useState<{ action?: NavigationAction } | null>(null);
+  // A deep link to a tab removes the screen that holds the form.
+  usePreventRemove(isDirty, ({ data }) => setCloseRequest(data));
 
-  if (isConfirming) {
-    const resumeEditing = () => setIsConfirming(false);
+  if (closeRequest) {
+    const resumeEditing = () => setCloseRequest(null);
+    const discardChanges = () => {
+      onClose();
+      if (closeRequest.action) navigation.dispatch(closeRequest.action);
+    };
     return (
       <Sheet title={t('common.discard.title')} onClose={resumeEditing}>
         <Typography>{t('common.discard.message')}</Typography>
@@ -31,7 +39,7 @@ export function FormSheet({ title, isDirty, onSubmit, onClose, children }: FormS
         <Button
           label={t('common.discard.confirm')}
           appearance="destructiveText"
-          onPress={onClose}
+          onPress={discardChanges}
         />
       </Sheet>
     );
@@ -39,7 +47,7 @@ export function FormSheet({ title, isDirty, onSubmit, onClose, children }: FormS
   return (
     <Sheet
       title={title}
-      onClose={isDirty ? () => setIsConfirming(true) : onClose}
+      onClose={isDirty ? () => setCloseRequest({}) : onClose}
       footer={<Button label={t('common.save')} onPress={onSubmit} />}
     >
       {children}

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 
 import { BackBar } from '@/components/layout/BackBar';
 import { ScreenTitle } from '@/components/layout/ScreenTitle';
@@ -13,11 +13,12 @@ export function AddFollowedPlaceScreen() {
   const { t } = useTranslator();
   const { followedPlaces } = useUserArea();
   const [selectedCode, setSelectedCode] = useState<string | null>(null);
+  const [isSaved, setIsSaved] = useState(false);
 
-  function closeScreen() {
-    setSelectedCode(null);
-    navigation.goBack();
-  }
+  // In an effect, because a mounted form with changes prevents the screen's removal.
+  useEffect(() => {
+    if (isSaved) navigation.goBack();
+  }, [isSaved, navigation]);
 
   return (
     <>
@@ -27,10 +28,10 @@ export function AddFollowedPlaceScreen() {
         selectedCodes={followedPlaces.map((place) => place.municipalityCode)}
         onSelect={setSelectedCode}
       />
-      {selectedCode && (
+      {selectedCode && !isSaved && (
         <FollowedPlaceForm
           municipalityCode={selectedCode}
-          onSaved={closeScreen}
+          onSaved={() => setIsSaved(true)}
           onClose={() => setSelectedCode(null)}
         />
       )}
