@@ -12,11 +12,14 @@ interface ActionCard extends Advice {
 
 export const ACTION_CARDS: Record<ActionCardId, ActionCard> = {
   vma: {
-    sources: ['mcf', 'krisinformation'],
-    page: 'brochure',
+    sources: ['mcf', 'krisinformation', 'sosAlarm'],
+    page: 'vma',
     relatedAdviceIds: ['vma', 'gas-and-smoke', 'calling-for-help'],
     points: [
-      { sv: 'Gå inomhus när du hör signalen.', en: 'Go inside when you hear the siren.' },
+      {
+        sv: 'Gå inomhus när du hör signalen, om du inte har fått andra instruktioner.',
+        en: 'Go inside when you hear the siren, unless you have been told otherwise.',
+      },
       {
         sv: 'Stäng dörrar, fönster och om möjligt ventilationen.',
         en: 'Close doors, windows and, if you can, the ventilation.',
@@ -26,8 +29,8 @@ export const ACTION_CARDS: Record<ActionCardId, ActionCard> = {
         en: 'Listen to Sveriges Radio P4 and do what the message says. It overrides these steps.',
       },
       {
-        sv: 'Mer information finns på Krisinformation.se, i tv och text-tv och på 113\u00a013.',
-        en: 'Find out more from Krisinformation.se, TV, teletext or 113\u00a013.',
+        sv: 'Ring inte 112 för att fråga vad som har hänt. Information får du på Krisinformation.se, på SVT Text sidan 599 och på telefon 113\u00a013.',
+        en: 'Do not call 112 to ask what has happened. For information, use Krisinformation.se or SVT teletext page 599, or call 113\u00a013.',
       },
     ],
   },
@@ -41,24 +44,24 @@ export const ACTION_CARDS: Record<ActionCardId, ActionCard> = {
         en: 'Head straight for the closest shelter, cellar, tunnel or metro station.',
       },
       {
-        sv: 'Hinner du inte dit: var inomhus, helst i ett rum utan fönster.',
-        en: 'No time to get there? Be indoors, ideally in a windowless room.',
+        sv: 'Hinner du inte dit? Ta skydd inomhus, helst i ett rum utan fönster.',
+        en: 'No time to get there? Take cover indoors, ideally in a windowless room.',
         isSecondary: true,
       },
       {
-        sv: 'Kommer du inte in: lägg dig ner, helst i en grop eller ett dike.',
-        en: 'Stuck in the open? Get flat on the ground, preferably in a ditch or a dip.',
+        sv: 'Är du ute och hinner inte in? Lägg dig ner, helst i en grop eller ett dike.',
+        en: 'Outside, with no time to get in? Lie flat, preferably in a ditch or a dip.',
         isSecondary: true,
       },
       {
-        sv: 'Vänta på signalen Faran över. Hjälp sedan skadade och instängda.',
-        en: 'Wait for the all clear. After it, help anyone injured or trapped.',
+        sv: 'Stanna i skydd tills du hör signalen Faran över. Hjälp sedan skadade och instängda.',
+        en: 'Stay under cover until you hear the all clear. Then help anyone injured or trapped.',
         isSecondary: true,
       },
     ],
   },
   'power-cut': {
-    sources: ['krisinformation', 'mcf', 'utilities'],
+    sources: ['krisinformation', 'mcf', 'utilities', 'electricalSafetyBoard'],
     page: 'powerCut',
     relatedAdviceIds: [
       'fire-and-carbon-monoxide',
@@ -70,8 +73,8 @@ export const ACTION_CARDS: Record<ActionCardId, ActionCard> = {
     hasFlameWarning: true,
     points: [
       {
-        sv: 'Kontrollera säkringar och jordfelsbrytare. Har grannarna ström?',
-        en: 'Look at your fuses and residual-current device. Is the neighbours’ power on?',
+        sv: 'Se om grannarna har ström. Kontrollera säkringar och jordfelsbrytare, men inte om vatten har trängt in.',
+        en: 'See if the neighbours have power. Check your fuses and residual-current device, unless water has got in.',
       },
       { sv: 'Tappa upp vatten medan det går.', en: 'Run water into containers while you can.' },
       { sv: 'Stäng av spis och ugn.', en: 'Turn off the hob and oven.', isSecondary: true },
@@ -87,29 +90,29 @@ export const ACTION_CARDS: Record<ActionCardId, ActionCard> = {
   },
   evacuation: {
     sources: ['mcf'],
-    page: 'brochure',
+    page: 'shelters',
     relatedAdviceIds: ['evacuation', 'extra-support', 'pets'],
     points: [
       {
-        sv: 'Lyssna på P4 och följ instruktionerna.',
-        en: 'Listen to P4 and do as instructed.',
+        sv: 'Ge dig av genast när du får besked att utrymma. Följ instruktionerna och lyssna på P4.',
+        en: 'Leave at once when you are told to evacuate. Follow the instructions and listen to P4.',
         isSecondary: true,
       },
       {
-        sv: 'Ta med id-handling, medicin, hjälpmedel, varma kläder och något att äta och dricka.',
-        en: 'Bring ID, medicines, personal aids, warm clothes, and some food and drink.',
+        sv: 'Ta med mobil och laddare, id-handling, medicin, hjälpmedel, varma kläder och något att äta och dricka.',
+        en: 'Take your phone and charger, ID, medicines, personal aids, warm clothes, and some food and drink.',
       },
       {
-        sv: 'Kan det dröja mer än ett dygn: ta också mobil, laddare, radio, bankkort, kontanter och viktiga papper.',
-        en: 'If it may be more than a day, add your phone, charger, radio, bank cards, cash and important papers.',
+        sv: 'Gäller det ett större område eller mer än ett dygn? Ta också radio, bankkort, kontanter och viktiga papper, om du hinner.',
+        en: 'Is it a large area, or for more than a day? Add a radio, bank cards, cash and important papers, if there is time.',
       },
       {
         sv: 'Förklara för barn och äldre vad som händer. Ta med husdjuren.',
-        en: 'Tell children and the elderly what is going on. Bring your pets.',
+        en: 'Explain to children and older people what is happening. Take your pets.',
       },
       {
-        sv: 'Stäng av gas och el och lås dörren.',
-        en: 'Shut off the gas and electricity, and lock the door.',
+        sv: 'Stäng av gas och el om du kan göra det utan fara, och lås dörren.',
+        en: 'Shut off the gas and electricity if you can do so safely, and lock the door.',
       },
     ],
   },

@@ -13,13 +13,15 @@ const ADVICE_BY_HAZARD: Record<Hazard, readonly AdviceId[]> = {
   other: [],
 };
 
-/** SMHI's event codes within the `other` hazard. */
+/** SMHI's event codes that their hazard alone would give the wrong advice, or none. */
 const ADVICE_BY_WEATHER_CODE = new Map<string, readonly AdviceId[]>([
   ['FLOODING', ['flooding']],
   ['HIGH_FLOW', ['flooding']],
   ['HIGH_SEALEVEL', ['flooding']],
   ['THUNDER', ['thunder']],
-  ['STRONG_COOLING', ['frostbite']],
+  ['STRONG_COOLING', ['hypothermia', 'frostbite']],
+  ['WIND_MOUNTAINS', ['mountains', 'hypothermia']],
+  ['WIND_MOUNTAINS_SNOW', ['mountains', 'hypothermia', 'frostbite']],
 ]);
 
 function getWeatherAdviceIds({ hazards, code, level, isAtSea }: WeatherDetail): AdviceId[] {
@@ -41,5 +43,6 @@ export function getEventAdviceIds({ event, isEnded, isRoutine }: EventState): Ad
   if (event.kind === 'vma') return ['vma', 'calling-for-help'];
   if (event.kind === 'news' && !isRoutine) return ['information'];
   if (event.kind === 'roadCondition' && event.severity !== 'info') return ['winter-roads'];
+  if (event.kind === 'policeEvent' && event.severity === 'severe') return ['attack'];
   return [];
 }

@@ -28,8 +28,12 @@ export const SIGNALS: readonly Signal[] = [
     },
     points: [
       {
-        sv: 'Gå in, stäng dörrar, fönster och om möjligt ventilationen och lyssna på P4.',
-        en: 'Go inside, close doors, windows and, if you can, the ventilation, and listen to P4.',
+        sv: 'Har du inte fått andra instruktioner: gå in och stäng dörrar, fönster och om möjligt ventilationen. Lyssna på P4.',
+        en: 'Unless you have been told otherwise, go inside and close doors, windows and, if you can, the ventilation. Listen to P4.',
+      },
+      {
+        sv: 'Ring inte 112 för att få information. Ring 113\u00a013.',
+        en: 'Do not call 112 for information. Call 113\u00a013.',
       },
     ],
   },
@@ -90,7 +94,7 @@ export const SIREN_ADVICE: Advice & { keywords: LocalizedText } = {
     en: 'Hesa Fredrik siren horn alarm test',
   },
   sources: ['mcf', 'krisinformation', 'sosAlarm', 'parliament', 'municipalities'],
-  page: 'brochure',
+  page: 'sirens',
   points: [
     {
       sv: 'Sirenerna, som kallas Hesa Fredrik, testas klockan 15.00 den första helgfria måndagen i mars, juni, september och december. Först hörs Viktigt meddelande och klockan 15.05 Faran över.',

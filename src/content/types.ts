@@ -3,7 +3,8 @@ import type Ionicons from '@expo/vector-icons/Ionicons';
 import type { ChecklistItem } from '@/domain/prepare/checklist';
 import type { LocalizedText } from '@/domain/prepare/localizedText';
 
-import type { AdviceSource, OfficialPage } from './sources';
+import type { AdvicePage } from './pages';
+import type { AdviceSource } from './sources';
 
 export type ContentIcon = keyof typeof Ionicons.glyphMap;
 
@@ -15,7 +16,7 @@ export interface AdvicePoint extends LocalizedText {
 export interface Advice {
   points: readonly AdvicePoint[];
   sources: readonly AdviceSource[];
-  page: OfficialPage;
+  page: AdvicePage;
   /** Required wherever the points mention heating, cooking or candles. */
   hasFlameWarning?: boolean;
 }

@@ -2,7 +2,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { ADVICE_SECTIONS, type AdviceId } from '@/content/advice';
 import { FLAME_WARNING } from '@/content/flameWarning';
-import { ADVICE_SOURCES, OFFICIAL_PAGES } from '@/content/sources';
+import { ADVICE_PAGES } from '@/content/pages';
+import { ADVICE_SOURCES } from '@/content/sources';
 import type { Advice } from '@/content/types';
 import { useTranslator } from '@/hooks/useTranslator';
 import { formatList } from '@/i18n/listFormat';
@@ -28,7 +29,7 @@ function getSiteName(url: string): string {
 function AdviceBody({ advice, isOrdered }: AdviceBodyProps) {
   const translator = useTranslator();
   const { t, language } = translator;
-  const url = OFFICIAL_PAGES[advice.page][language];
+  const url = ADVICE_PAGES[advice.page][language];
   const sources = formatList(
     advice.sources.map((source) => ADVICE_SOURCES[source][language]),
     translator,

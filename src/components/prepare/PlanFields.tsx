@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
-import { OFFICIAL_PAGES } from '@/content/sources';
+import { ADVICE_PAGES } from '@/content/pages';
 import { PLAN_FIELDS, type PlanField } from '@/domain/prepare/plan';
 import { joinSentences } from '@/domain/text/normalization';
 import { useTranslator } from '@/hooks/useTranslator';
@@ -93,10 +93,7 @@ export function PlanFields() {
         ))}
       </RowCard>
       <RowCard>
-        <WebLinkRow
-          url={OFFICIAL_PAGES.radioFrequencies[language]}
-          title={t('prepare.plan.frequencyList')}
-        />
+        <WebLinkRow url={ADVICE_PAGES.radio[language]} title={t('prepare.plan.frequencyList')} />
       </RowCard>
       {editedField && <PlanFieldForm field={editedField} onClose={() => setEditedField(null)} />}
     </>

@@ -12,7 +12,7 @@ export const CARE_SECTIONS = {
       en: 'disability elderly deaf hearing care',
     },
     sources: ['mcf', 'krisinformation', 'sosAlarm'],
-    page: 'brochure',
+    page: 'extraSupport',
     points: [
       {
         sv: 'Räkna med att stöd du brukar få kan bli försenat eller se annorlunda ut. Rätten till det finns kvar, och kommunen ansvarar fortfarande för äldreomsorg, vatten, räddningstjänst och skola.',
@@ -45,7 +45,7 @@ export const CARE_SECTIONS = {
     title: { sv: 'Ta hand om dina husdjur', en: 'Look after your pets' },
     keywords: { sv: 'djur hund katt foder', en: 'animals dog cat' },
     sources: ['mcf'],
-    page: 'homePreparedness',
+    page: 'pets',
     points: [
       {
         sv: 'Ha foder, vatten och medicin för minst en vecka, och något som håller djuret varmt. Ansvaret är ditt även i kris och krig.',
@@ -56,12 +56,12 @@ export const CARE_SECTIONS = {
         en: 'Bring your pet if you evacuate. Let it get to know its carrier in advance.',
       },
       {
-        sv: 'Sök skydd i källare, garage eller tunnelbana om djuret är med. Husdjur får inte följa med in i skyddsrum.',
-        en: 'If your pet is with you, take cover in a cellar, a garage or the metro. Shelters do not admit pets.',
+        sv: 'Har du djuret med dig vid flyglarm: sök skydd i källare, garage eller tunnelbana. Husdjur får inte följa med in i skyddsrum, men ledarhundar och assistanshundar får det.',
+        en: 'If your pet is with you in an air raid, take cover in a cellar, a garage or the metro. Shelters do not admit pets, but guide dogs and assistance dogs may enter.',
       },
       {
         sv: 'Ställ fram extra mat och vatten om djuret måste bli kvar hemma.',
-        en: 'Leave plenty of food and water if the animal has to stay behind.',
+        en: 'Leave extra food and water if the animal has to stay behind.',
       },
       {
         sv: 'Hos Svenska Blå Stjärnan finns checklistor för olika djurslag.',
@@ -104,7 +104,7 @@ export const CARE_SECTIONS = {
     title: { sv: 'Hantera oro', en: 'Cope with worry' },
     keywords: { sv: 'ångest stress rädsla orolig', en: 'anxiety stress fear worried afraid' },
     sources: ['mcf'],
-    page: 'brochure',
+    page: 'supportLines',
     points: [
       { sv: 'Berätta för någon att du är orolig.', en: 'Tell someone that you are worried.' },
       {
@@ -112,8 +112,8 @@ export const CARE_SECTIONS = {
         en: 'Eat, sleep and keep moving. It eases stress.',
       },
       {
-        sv: 'Ta inte in mer dåliga nyheter än du orkar. Träffa andra och gör sådant du mår bra av.',
-        en: 'Take in no more bad news than you can handle. See other people and do what makes you feel good.',
+        sv: 'Begränsa nyhetsflödet till vad du orkar med. Träffa andra och gör sådant du mår bra av.',
+        en: 'Limit the news to what you can cope with. See other people and do what makes you feel good.',
       },
     ],
   },

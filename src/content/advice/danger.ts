@@ -4,31 +4,32 @@ export const DANGER_SECTIONS = {
   'gas-and-smoke': {
     icon: 'cloud',
     title: {
-      sv: 'Skydda dig mot gas, rök och kemikalier',
-      en: 'Protect yourself from gas, smoke and chemicals',
+      sv: 'Skydda dig mot utsläpp och rök utomhus',
+      en: 'Protect yourself from fumes and smoke outdoors',
     },
-    keywords: {
-      sv: 'gasläcka kemikalieolycka utsläpp giftig medvetslös HLR',
-      en: 'leak toxic fumes unconscious CPR',
-    },
-    sources: ['krisinformation'],
-    page: 'portal',
+    keywords: { sv: 'kemikalieolycka gasmoln giftig', en: 'chemical toxic cloud' },
+    sources: ['krisinformation', 'rescueServices', 'careHandbook'],
+    page: 'chemicals',
     points: [
       {
-        sv: 'Gå in och stäng dörrar, fönster och ventiler. Följ det VMA som sänds och lyssna på P4.',
-        en: 'Go inside and close doors, windows and vents. Do what the VMA says and listen to P4.',
+        sv: 'Brinner det eller luktar det gas där du är inomhus ska du ta dig ut. Råden här gäller när faran finns utomhus.',
+        en: 'If there is a fire or a smell of gas where you are indoors, get out. This advice is for a danger that is outdoors.',
       },
       {
-        sv: 'Hamnar du i ett gasmoln: gå tvärs mot vinden, så att du har den från sidan.',
-        en: 'If a gas cloud reaches you, walk crosswind, so that the wind hits you from the side.',
+        sv: 'Vid ett utsläpp eller rök utomhus: gå in och stäng dörrar, fönster och ventiler. Följ det VMA som sänds och lyssna på P4.',
+        en: 'If the release or smoke is outdoors, go inside and close doors, windows and vents. Do what the VMA says and listen to P4.',
+      },
+      {
+        sv: 'Hamnar du i ett gasmoln utomhus: gå så att du har vinden från sidan, inte i ansiktet eller i ryggen.',
+        en: 'If you are caught in a gas cloud outdoors, walk with the wind coming from one side, not in your face or at your back.',
       },
       {
         sv: 'Har du andats in gas eller rök: ta dig till frisk luft och andas lugnt. Ring 112 vid svåra andningsbesvär eller medvetslöshet, annars 1177. Besvären kan dröja flera timmar.',
-        en: 'If you have inhaled gas or smoke, find fresh air and take calm breaths. Severe difficulty breathing or loss of consciousness means 112; for anything else call 1177. It may be hours before symptoms show.',
+        en: 'If you have inhaled gas or smoke, find fresh air and take calm breaths. Call 112 if someone has severe difficulty breathing or is unconscious, and otherwise 1177. It may be hours before symptoms show.',
       },
       {
-        sv: 'Lägg den som är medvetslös i stabilt sidoläge. Den som inte andas behöver hjärt-lungräddning, och larmoperatören på 112 vägleder dig.',
-        en: 'Lay anyone who is unconscious in the recovery position. Someone who is not breathing needs CPR, and 112 will talk you through it.',
+        sv: 'Är någon medvetslös: ring 112 och kontrollera andningen. Bara den som andas normalt ska läggas i stabilt sidoläge. Starta hjärt-lungräddning om personen inte andas eller andas onormalt. Larmoperatören vägleder dig.',
+        en: 'If someone is unconscious, call 112 and check their breathing. Use the recovery position only if they are breathing normally. Start CPR if they are not breathing, or not breathing normally. The operator will guide you.',
       },
     ],
   },
@@ -40,7 +41,7 @@ export const DANGER_SECTIONS = {
       en: 'radiation radioactive iodine plant',
     },
     sources: ['radiationAuthority', 'krisinformation', 'countyBoards'],
-    page: 'portal',
+    page: 'nuclearAccident',
     points: [
       {
         sv: 'Gå in när larmet kommer och släpp in andra. Stäng dörrar, fönster och ventilation och stanna tills faran är över.',
@@ -63,35 +64,35 @@ export const DANGER_SECTIONS = {
   attack: {
     icon: 'walk',
     title: {
-      sv: 'Fly, sök skydd och larma vid ett attentat',
-      en: 'Run, hide and tell in an attack',
+      sv: 'Fly, sök skydd och larma vid attentat, skottlossning eller explosion',
+      en: 'Run, hide and tell in an attack, shooting or explosion',
     },
     keywords: {
       sv: 'terror terrorattack dödligt våld skottlossning skjutning explosion',
       en: 'explosion terror terrorism deadly violence shooting',
     },
     sources: ['mcf', 'krisinformation'],
-    page: 'brochure',
+    page: 'attack',
     points: [
       {
         sv: 'Fly. Lämna platsen snabbt, få med dig andra och undvik folksamlingar.',
         en: 'Run. Leave fast, get others to follow, and keep clear of crowds.',
       },
       {
-        sv: 'Sök skydd om du inte kommer därifrån. Lås om dig, håll dig lågt, var tyst och stäng av mobilens ljud och vibration.',
-        en: 'Hide if there is no way out. Lock the door, keep down, make no noise, and switch off both sound and vibration on your phone.',
+        sv: 'Sök skydd om du inte kan fly. Lås in dig, huka dig ner och var tyst. Stäng av mobilens ljud och vibration.',
+        en: 'Hide if you cannot get away. Lock yourself in, get down and keep quiet. Turn off your phone’s sound and vibration.',
       },
       {
-        sv: 'Larma 112. Berätta var du är, vad som har hänt, hur många angriparna är, hur de ser ut, vilka vapen de har och var de sågs sist. Varna och hjälp andra.',
-        en: 'Tell 112 where you are, what has happened, how many attackers there are, what they look like, how they are armed and where they were last seen. Warn other people and help them.',
+        sv: 'Larma. Ring 112 och berätta var du är, vad som har hänt, hur många angriparna är, hur de ser ut, vilka vapen de har och var de sågs sist. Varna och hjälp andra.',
+        en: 'Tell. Call 112 and say where you are, what has happened, how many attackers there are, what they look like, how they are armed and where they were last seen. Warn other people and help them.',
       },
       {
         sv: 'Ring inte till någon som kanske gömmer sig, och belasta inte nätet med onödiga samtal.',
         en: 'Do not phone anyone who might be in hiding, and keep the network free of unnecessary calls.',
       },
       {
-        sv: 'Ha inget i händerna när polisen kommer, och lyd deras instruktioner.',
-        en: 'Hold nothing in your hands when the police come, and follow their orders.',
+        sv: 'Ha inget i händerna när polisen kommer, och gör som de säger.',
+        en: 'Hold nothing in your hands when the police come, and do as they say.',
       },
       {
         sv: 'Var beredd på att fler attacker kan följa, och sprid inget obekräftat. Gör det till en vana att se var nödutgångarna finns.',
@@ -114,20 +115,20 @@ export const DANGER_SECTIONS = {
         en: 'Push directly on the wound. If you have to, lock your arms and push very hard. A T-shirt or any cloth helps.',
       },
       {
-        sv: 'Lägg personen ner. Ring 112 eller be någon annan ringa.',
-        en: 'Lay the person down. Call 112, or tell someone else to call.',
+        sv: 'Få personen att ligga ner medan du trycker. Ring 112 eller be någon annan ringa.',
+        en: 'Get the person to lie down while you press. Call 112, or tell someone else to call.',
       },
       {
-        sv: 'Stanna kvar och fortsätt trycka tills hjälpen är framme.',
-        en: 'Stay there and hold the pressure until help has come.',
+        sv: 'Så länge det blöder kraftigt: fortsätt trycka och gör som larmoperatören säger.',
+        en: 'For as long as it bleeds heavily, keep pressing and do as the operator says.',
       },
       {
-        sv: 'Lägg ett tryckförband om blödningen avtar. Blöder det igenom: låt det sitta, lägg på mer och fortsätt trycka.',
-        en: 'Apply a pressure dressing if the bleeding slows. Should blood come through, do not remove it: put more on top and go on pressing.',
+        sv: 'Bara om blödningen avtar: lägg ett tryckförband. Blöder det igenom låter du det sitta, lägger på mer och trycker igen.',
+        en: 'Only if the bleeding slows, put on a pressure dressing. If blood soaks through, leave it on, add more and press again.',
       },
       {
-        sv: 'Lägg något under och över personen för att hålla värmen.',
-        en: 'Put something under and over the person to keep them warm.',
+        sv: 'Håll personen varm med något både under och över. Stanna tills hjälpen är framme.',
+        en: 'Keep the person warm, with something under and over them. Stay until help arrives.',
       },
     ],
   },
@@ -139,15 +140,15 @@ export const DANGER_SECTIONS = {
       en: 'pandemic epidemic virus infectious disease',
     },
     sources: ['informationsverige'],
-    page: 'brochure',
+    page: 'infection',
     points: [
       {
         sv: 'Följ myndigheternas aktuella besked vid ett utbrott. Råden här är allmänna och kommer från pandemin 2020.',
         en: 'In an outbreak, follow what the authorities say at the time. These are general points from the 2020 pandemic.',
       },
       {
-        sv: 'Var hemma när du är sjuk och håll avstånd till andra som är sjuka.',
-        en: 'Remain at home if you are unwell, and keep your distance from others who are.',
+        sv: 'Stanna hemma när du är sjuk och håll avstånd till andra som är sjuka.',
+        en: 'Stay at home if you are unwell, and keep your distance from others who are.',
       },
       {
         sv: 'Tvätta händerna ofta, i minst 20 sekunder med tvål och varmt vatten. Ta handsprit när det inte går.',

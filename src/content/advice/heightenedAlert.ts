@@ -12,7 +12,7 @@ export const HEIGHTENED_ALERT_SECTIONS = {
       en: 'war increased highest emergency alarm invasion',
     },
     sources: ['mcf', 'krisinformation'],
-    page: 'heightenedAlert',
+    page: 'brochure',
     points: [
       {
         sv: 'Lyssna på P4 och gör som myndigheterna säger. Höjd beredskap meddelas i radio och tv.',
@@ -45,15 +45,15 @@ export const HEIGHTENED_ALERT_SECTIONS = {
       en: 'conscription military civilian wartime posting NATO defense',
     },
     sources: ['mcf', 'krisinformation'],
-    page: 'heightenedAlert',
+    page: 'brochure',
     points: [
       {
         sv: 'Ta dig direkt till din anvisade plats vid höjd beredskap om du är krigsplacerad med värnplikt eller civilplikt.',
         en: 'If you hold a wartime posting in military or civilian service, report to your assigned place as soon as heightened alert is declared.',
       },
       {
-        sv: 'Fortsätt på jobbet, eller ta andra uppgifter för försvaret, om regeringen inför allmän tjänsteplikt. Det är pliktens tredje form och gäller bara vid höjd beredskap.',
-        en: 'Carry on at work, or take up other defence tasks, if the Government orders general national service. This third form of the duty exists only during heightened alert.',
+        sv: 'Fortsätt på jobbet, eller ta andra uppgifter för försvaret, om regeringen inför allmän tjänsteplikt. Den gäller bara vid höjd beredskap.',
+        en: 'Carry on at work, or take up other defence tasks, if the Government orders general national service. It applies only during heightened alert.',
       },
       {
         sv: 'Plikten gäller från det år du fyller 16 till slutet av det år du fyller 70. Den omfattar svenska medborgare, även utomlands, och utländska medborgare som bor i Sverige.',
@@ -77,8 +77,8 @@ export const HEIGHTENED_ALERT_SECTIONS = {
         en: 'When the air raid warning sounds, head straight for the closest shelter, or else a cellar, a tunnel or a metro station.',
       },
       {
-        sv: 'Hinner du inte dit är det säkrare inne än ute, helst i ett rum utan fönster. Ett garage skyddar också, och en mur ger visst skydd.',
-        en: 'If you cannot get there, you are safer inside than out, ideally in a windowless room. A garage protects you too, and a wall helps a little.',
+        sv: 'Hinner du inte dit: ta skydd inomhus, helst i ett rum utan fönster. Ett garage skyddar också, och en mur ger visst skydd.',
+        en: 'If you cannot get there in time, take cover indoors, ideally in a windowless room. A garage protects you too, and a wall gives some cover.',
         isSecondary: true,
       },
       {
@@ -87,8 +87,8 @@ export const HEIGHTENED_ALERT_SECTIONS = {
         isSecondary: true,
       },
       {
-        sv: 'Vänta på signalen Faran över. Hjälp sedan dem som är skadade eller instängda.',
-        en: 'Wait for the all clear. After it, help anyone who is injured or trapped.',
+        sv: 'Stanna i skydd tills du hör signalen Faran över. Hjälp sedan dem som är skadade eller instängda.',
+        en: 'Stay under cover until you hear the all clear. Then help anyone who is injured or trapped.',
         isSecondary: true,
       },
       {
@@ -105,8 +105,12 @@ export const HEIGHTENED_ALERT_SECTIONS = {
     page: 'shelters',
     points: [
       {
-        sv: 'Gå till det närmaste, och vidare till nästa om det är fullt. Ingen har en bestämd plats.',
-        en: 'Go to the closest one, and on to the next if there is no room. No one has an allotted place.',
+        sv: 'Vid flyglarm: gå till närmaste skyddsrum, och vidare till nästa om det är fullt. Ingen har en bestämd plats.',
+        en: 'In an air raid, go to the closest shelter, and on to the next if it is full. No one has an allotted place.',
+      },
+      {
+        sv: 'Ledarhundar och assistanshundar får följa med in. Husdjur får inte det.',
+        en: 'Guide dogs and assistance dogs may enter. Pets may not.',
       },
       {
         sv: 'Leta efter en orange skylt med blå triangel och texten SKYDDSRUM. Vid höjd beredskap har alla som behöver skydd rätt att komma in.',
@@ -167,20 +171,20 @@ export const HEIGHTENED_ALERT_SECTIONS = {
       en: 'atomic bomb weapons radioactive fallout radiation',
     },
     sources: ['radiationAuthority'],
-    page: 'heightenedAlert',
+    page: 'nuclearWeapons',
     points: [
       {
-        sv: 'Sök skydd på samma sätt som vid luftangrepp om kärnvapen eller kemiska eller biologiska vapen används. Skyddsrum är bäst.',
-        en: 'Seek cover just as you would in an air raid. Nothing protects better than a shelter.',
+        sv: 'Sök skydd på samma sätt som vid luftangrepp om kärnvapen eller kemiska eller biologiska vapen används. Ett skyddsrum skyddar bäst.',
+        en: 'If nuclear, chemical or biological weapons are used, take cover as you would in an air raid. A shelter protects best.',
         isSecondary: true,
       },
       {
-        sv: 'Ta dig till ett skyddsrum eller en källare med tjocka väggar innan det radioaktiva nedfallet kommer. Du ska kunna stanna i flera dygn. De första är viktigast, eftersom strålningen avtar snabbt.',
-        en: 'Get into a shelter or a cellar with thick walls before radioactive fallout comes down. You need to be able to stay for several days. The first ones count most, as the radiation drops fast.',
+        sv: 'Efter en kärnvapenexplosion: ta dig till ett skyddsrum eller en källare med tjocka väggar innan det radioaktiva nedfallet kommer, och var beredd att stanna i flera dygn. De första är viktigast, eftersom strålningen avtar snabbt.',
+        en: 'After a nuclear explosion, get into a shelter or a cellar with thick walls before the radioactive fallout comes, and be ready to stay for several days. The first days matter most, as the radiation fades quickly.',
       },
       {
-        sv: 'Reser du bort efter en explosion kan du stå utan skydd när nedfallet kommer, för det är svårt att veta vart det tar vägen.',
-        en: 'If you travel after an explosion, the fallout may catch you without cover, as it is hard to know where it will go.',
+        sv: 'Stanna i skydd och försök inte resa därifrån. Det är svårt att veta vart nedfallet tar vägen, och på vägen kan du stå utan skydd när det kommer.',
+        en: 'Stay under cover and do not try to travel away. It is hard to know where the fallout will go, and it may catch you in the open.',
       },
       {
         sv: 'Håll dig borta från fönster och följ myndigheternas besked. Jodtabletter är inte aktuella vid nedfall från kärnvapen.',
@@ -197,32 +201,32 @@ export const HEIGHTENED_ALERT_SECTIONS = {
       en: 'evacuation leave home bag packing list',
     },
     sources: ['mcf'],
-    page: 'brochure',
+    page: 'shelters',
     points: [
       {
         sv: 'Bestäm i förväg vad ni ska ha med, och ha viktiga papper lätt åtkomliga. Oväder, brand, farliga ämnen, smitta, långa avbrott, terror och krig kan alla leda till utrymning.',
         en: 'Work out in advance what to bring, and keep key papers within reach. Severe weather, fire, hazardous substances, infection, long outages, terrorism and war can all lead to evacuation.',
       },
       {
-        sv: 'Lyssna på P4 och följ instruktionerna. Beskedet kommer bland annat som VMA. Den som inte klarar sig själv kan få hjälp att ta sig iväg.',
-        en: 'Listen to P4 and do as instructed. A VMA is one of the ways that you will be told. Help is available for those who cannot leave unaided.',
+        sv: 'Ge dig av genast när du får besked att utrymma, till exempel i ett VMA. Följ instruktionerna och lyssna på P4. Den som inte klarar sig själv kan få hjälp att ta sig iväg.',
+        en: 'Leave at once when you are told to evacuate, for instance by a VMA. Follow the instructions and listen to P4. Help is available for those who cannot leave unaided.',
         isSecondary: true,
       },
       {
-        sv: 'För några timmar eller ett dygn: ta med id-handling, medicin, hjälpmedel, varma kläder och något att äta och dricka.',
-        en: 'For some hours or a day, bring ID, medicines, personal aids, warm clothes, and some food and drink.',
+        sv: 'För några timmar eller ett dygn: ta med mobil och laddare, id-handling, medicin, hjälpmedel, varma kläder och något att äta och dricka.',
+        en: 'For a few hours or a day, take your phone and charger, ID, medicines, personal aids, warm clothes, and some food and drink.',
       },
       {
-        sv: 'För längre tid: ta också med radio, batterier, karta, kompass, bankkort, kontanter, BankID, mobil, dator, laddare, nycklar, hygienartiklar, viktiga papper och en telefonlista.',
-        en: 'For longer, add a radio, batteries, map, compass, bank cards, cash, BankID, phone, computer, chargers, keys, toiletries, important papers and a list of phone numbers.',
+        sv: 'För längre tid, eller om ett större område utryms: ta också med radio, batterier, karta, kompass, bankkort, kontanter, BankID, dator, nycklar, hygienartiklar, viktiga papper och en telefonlista.',
+        en: 'For longer, or if a large area is evacuated, add a radio, batteries, map, compass, bank cards, cash, BankID, computer, keys, toiletries, important papers and a list of phone numbers.',
       },
       {
         sv: 'Förklara vad som händer, särskilt för barn och äldre. Låt barnet ta med en favoritsak.',
-        en: 'Tell everyone what is going on, children and the elderly above all. Let a child bring something they love.',
+        en: 'Explain what is happening, especially to children and older people. Let a child bring something they love.',
       },
       {
-        sv: 'Stäng av gas och el och lås när ni går.',
-        en: 'Shut off the gas and electricity, and lock the door behind you.',
+        sv: 'Stäng av gas och el om du kan göra det utan fara, och lås efter dig.',
+        en: 'Shut off the gas and electricity if you can do so safely, and lock up behind you.',
       },
       {
         sv: 'Räddningstjänsten eller polisen beslutar om utrymning, vid höjd beredskap länsstyrelsen. Vid en beslutad utrymning ordnar myndigheterna en plats, vatten och mat. Ger du dig av på eget initiativ ordnar du boendet själv.',

@@ -39,10 +39,10 @@ export const HOME_SECTIONS = {
     title: { sv: 'Lagra dricksvatten', en: 'Store drinking water' },
     keywords: {
       sv: 'vatten liter dunk vattenbrist vattenavbrott',
-      en: 'litres liters cans shortage',
+      en: 'litres liters containers shortage',
     },
     sources: ['mcf', 'krisinformation'],
-    page: 'homePreparedness',
+    page: 'water',
     points: [
       {
         sv: 'Räkna med minst 3 och helst upp till 5 liter per vuxen och dygn till dryck, mat och enkel hygien. Det blir 21–35 liter på en vecka. Husdjur behöver eget vatten.',
@@ -54,11 +54,11 @@ export const HOME_SECTIONS = {
       },
       {
         sv: 'Fyll rena dunkar som är avsedda för dricksvatten, stäng dem väl och ställ dem mörkt och svalt. Då håller vattnet i många månader.',
-        en: 'Fill clean cans meant for drinking water, close them well and put them somewhere cool and dark. The water then lasts for many months.',
+        en: 'Fill clean containers meant for drinking water, close them well and put them somewhere cool and dark. The water then lasts for many months.',
       },
       {
-        sv: 'Titta, lukta och smaka en eller två gånger om året. Drick inte vatten som är grumligt, starkt färgat eller luktar eller smakar illa, utan byt ut det.',
-        en: 'Look at it, smell it and taste it once or twice a year. If it is murky or strongly coloured, or the smell or taste is off, replace it instead of drinking it.',
+        sv: 'Titta, lukta och smaka på det lagrade vattnet en eller två gånger om året. Drick inte vatten som är grumligt, starkt färgat eller luktar eller smakar illa, utan byt ut det.',
+        en: 'Check the look, smell and taste of stored water once or twice a year. If it is murky or strongly coloured, or the smell or taste is off, replace it instead of drinking it.',
       },
       {
         sv: 'Frys in vatten i plastflaskor som kylklampar och reserv. Fyll dem inte helt, för då spricker de.',
@@ -78,12 +78,16 @@ export const HOME_SECTIONS = {
       en: 'boil notice purify contaminated',
     },
     sources: ['mcf', 'krisinformation', 'municipalities'],
-    page: 'homePreparedness',
+    page: 'water',
     hasFlameWarning: true,
     points: [
       {
-        sv: 'Koka vatten som du är osäker på tills det bubblar kraftigt med stora bubblor. Då dör bakterier, virus och parasiter. Låt det svalna i ett rent kärl.',
-        en: 'If you are unsure of the water, bring it to a rolling boil with big bubbles to kill bacteria, viruses and parasites. Let it cool in something clean.',
+        sv: 'Kan vattnet innehålla bakterier, virus eller parasiter: koka det tills det bubblar kraftigt med stora bubblor. Låt det svalna i ett rent kärl.',
+        en: 'If the water may hold bacteria, viruses or parasites, bring it to a rolling boil with big bubbles. Let it cool in a clean container.',
+      },
+      {
+        sv: 'Kokning tar inte bort kemikalier eller alggifter. Sådant vatten blir inte säkert att dricka av att kokas.',
+        en: 'Boiling does not remove chemicals or algal toxins, so it does not make such water safe to drink.',
       },
       {
         sv: 'Koka alltid sjövatten, bäckvatten och smält snö eller is. Hämta där vattnet strömmar eller långt från stranden.',
@@ -98,8 +102,8 @@ export const HOME_SECTIONS = {
         en: 'During a boil notice, boiled water is also needed for teeth, ice cubes, mixing drinks, the coffee maker and rinsing food that is eaten raw.',
       },
       {
-        sv: 'Du kan ändå tvätta händer och kläder och duscha i okokt vatten. Se till att små barn inte sväljer det.',
-        en: 'You can still shower and wash hands and clothes in unboiled water. Make sure that small children swallow none of it.',
+        sv: 'Vid en kokningsrekommendation går det bra att duscha och tvätta händer och kläder i okokt vatten. Se till att små barn inte sväljer det.',
+        en: 'During a boil notice, you can shower and wash hands and clothes in unboiled water. Make sure that small children do not swallow it.',
       },
     ],
   },
@@ -108,7 +112,7 @@ export const HOME_SECTIONS = {
     title: { sv: 'Bygg upp ett matförråd', en: 'Build up a food store' },
     keywords: { sv: 'mat konserver kalorier bäst före', en: 'tins calories best before pantry' },
     sources: ['foodAgency', 'mcf'],
-    page: 'homePreparedness',
+    page: 'food',
     points: [
       {
         sv: 'Ha så mycket mat att ni inte behöver handla på minst en vecka. Köp lite extra när du ändå handlar, ät ur förrådet och fyll på.',
@@ -144,15 +148,15 @@ export const HOME_SECTIONS = {
       en: 'money cash payments cards swish',
     },
     sources: ['mcf'],
-    page: 'homePreparedness',
+    page: 'payments',
     points: [
       {
         sv: 'Ha kontanter i små valörer som räcker till minst en veckas inköp, och använd dem då och då.',
         en: 'Have enough small notes and coins for at least a week’s shopping, and use cash from time to time.',
       },
       {
-        sv: 'Ett riktmärke är cirka 1\u00a0000 kronor per vuxen, i blandade valörer.',
-        en: 'One rule of thumb is around SEK 1,000 for each adult, in a mix of denominations.',
+        sv: 'Ett riktmärke är cirka 1\u00a0000 kronor per vuxen för en vecka, i blandade valörer. Anpassa summan efter hushållets behov.',
+        en: 'A rule of thumb is around SEK 1,000 per adult for one week, in a mix of denominations. Adjust it to your household’s needs.',
         isSecondary: true,
       },
       {
@@ -174,7 +178,7 @@ export const HOME_SECTIONS = {
       en: 'hygiene sewage flush poo pee loo',
     },
     sources: ['mcf'],
-    page: 'homePreparedness',
+    page: 'hygiene',
     points: [
       {
         sv: 'Använd inte toaletten som vanligt när det inte går att spola, för då blir det snart stopp. Du kan kissa i den, men lägg papperet i en hink med tätt lock.',
@@ -196,18 +200,18 @@ export const HOME_SECTIONS = {
   },
   medicines: {
     icon: 'medical',
-    title: { sv: 'Ha medicin för en månad', en: 'Keep a month of medicine' },
+    title: { sv: 'Ha medicin för minst en månad', en: 'Keep at least a month of medicine' },
     keywords: { sv: 'läkemedel recept apotek', en: 'medication prescription pharmacy drugs' },
     sources: ['healthBoard', 'mcf', 'krisinformation'],
     page: 'homePreparedness',
     points: [
       {
-        sv: 'Ha en månads förbrukning hemma om du under lång tid använder receptbelagda läkemedel eller förskrivna förbrukningsartiklar. Går inte det, så ha så mycket du kan.',
-        en: 'Have a month’s supply at home if you use prescription medicine or prescribed supplies over the long term. If that is not workable, have as much as you can.',
+        sv: 'Ha alltid minst en månads förbrukning hemma om du under lång tid använder receptbelagda läkemedel eller förskrivna förbrukningsartiklar. Går inte det, så ha så mycket du kan.',
+        en: 'Always have at least a month’s supply at home if you use prescription medicine or prescribed supplies over the long term. If that is not workable, have as much as you can.',
       },
       {
-        sv: 'Hämta ut nytt när en månads förbrukning återstår och ta det äldsta först. Lagra inte mer än så.',
-        en: 'Refill when a month’s worth remains, and take the oldest pack first. Store no more than this.',
+        sv: 'Hämta ut nytt redan när du har en månads förbrukning kvar, så att du aldrig har mindre än så. Använd det äldsta först. Du behöver inte hamstra.',
+        en: 'Collect your refill while you still have a month’s supply, so that you never have less. Use the oldest pack first. There is no need to hoard.',
       },
       {
         sv: 'Rådet gäller inte receptfria varor, korta kurer, doser som håller på att ställas in, läkemedel med bestämt uttagsintervall, dospåsar eller livsmedel på recept.',

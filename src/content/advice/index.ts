@@ -4,6 +4,7 @@ import type { LocalizedText } from '@/domain/prepare/localizedText';
 import type { AdviceSection } from '../types';
 import { CARE_SECTIONS } from './care';
 import { DANGER_SECTIONS } from './danger';
+import { FIRST_AID_SECTIONS } from './firstAid';
 import { HEIGHTENED_ALERT_SECTIONS } from './heightenedAlert';
 import { HOME_SECTIONS } from './home';
 import { INFORMATION_SECTIONS } from './information';
@@ -15,6 +16,7 @@ const SECTIONS = {
   ...INFORMATION_SECTIONS,
   ...WEATHER_SECTIONS,
   ...DANGER_SECTIONS,
+  ...FIRST_AID_SECTIONS,
   ...CARE_SECTIONS,
   ...POWER_CUT_SECTIONS,
   ...HEIGHTENED_ALERT_SECTIONS,
@@ -63,6 +65,8 @@ export const ADVICE_GROUPS: Record<GuideId, readonly AdviceGroup[]> = {
         'flooding',
         'winter-roads',
         'frostbite',
+        'hypothermia',
+        'mountains',
         'wildfire',
         'heatwave',
         'thunder',

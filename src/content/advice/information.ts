@@ -8,16 +8,20 @@ export const INFORMATION_SECTIONS = {
       sv: 'viktigt meddelande till allmänheten varning larm',
       en: 'important public service announcement warning alert',
     },
-    sources: ['mcf', 'krisinformation', 'parliament'],
-    page: 'brochure',
+    sources: ['mcf', 'krisinformation', 'parliament', 'sosAlarm'],
+    page: 'vma',
     points: [
       {
         sv: 'Gör det som står i meddelandet och lyssna på Sveriges Radio P4. Ett VMA betyder omedelbar fara för liv eller hälsa, eller risk för stora skador på egendom eller miljö.',
         en: 'Do what the message says and listen to Sveriges Radio P4. A VMA (Important Public Announcement) means an immediate threat to life or health, or of major harm to property or the environment.',
       },
       {
-        sv: 'Hör du utomhussignalen och inte har fått andra instruktioner: gå in och stäng dörrar, fönster och om möjligt ventilationen.',
+        sv: 'Om du hör utomhussignalen och inte har fått andra instruktioner: gå in och stäng dörrar, fönster och om möjligt ventilationen.',
         en: 'If you hear the outdoor siren and have no other instructions, go inside and close doors, windows and, if you can, the ventilation.',
+      },
+      {
+        sv: 'Ring inte 112 för att fråga vad som har hänt. Information får du på Krisinformation.se, på SVT Text sidan 599 och på telefon 113\u00a013.',
+        en: 'Do not call 112 to ask what has happened. For information, use Krisinformation.se or SVT teletext page 599, or call 113\u00a013.',
       },
       {
         sv: 'Ett VMA i fredstid är ingen uppmaning att gå till ett skyddsrum.',
@@ -38,10 +42,10 @@ export const INFORMATION_SECTIONS = {
     title: { sv: 'Få varningar med SE-Alert', en: 'Get warnings through SE-Alert' },
     keywords: { sv: 'mobil varningssystem cell broadcast', en: 'mobile cell broadcast' },
     sources: ['mcf', 'krisinformation'],
-    page: 'portal',
+    page: 'vma',
     points: [
       {
-        sv: 'Håll din smarta telefon uppdaterad. Du behöver ingen app och ingen registrering, men telefonen måste vara i det drabbade området.',
+        sv: 'Håll mobilens programvara uppdaterad. Du behöver ingen app och ingen registrering, men telefonen måste vara i det drabbade området.',
         en: 'Keep your smartphone’s software up to date. There is nothing to install or sign up for, but the phone has to be in the affected area.',
       },
       {
@@ -62,7 +66,7 @@ export const INFORMATION_SECTIONS = {
       en: 'radio P4 frequency safety point news MSB MCF brochure',
     },
     sources: ['mcf', 'krisinformation'],
-    page: 'radioFrequencies',
+    page: 'radio',
     points: [
       {
         sv: 'Lyssna på Sveriges Radio P4, beredskapskanalen som sänder även i kris och krig. De 25 lokala stationerna berättar om läget, vädret, vatten, hjälp och utrymning. Ta reda på din frekvens i förväg.',
@@ -90,7 +94,7 @@ export const INFORMATION_SECTIONS = {
       en: '112 emergency number phone telephone ambulance police poisoning 911 999 heart explosion',
     },
     sources: ['sosAlarm', 'krisinformation', 'mcf', 'healthcareGuide'],
-    page: 'portal',
+    page: 'phoneNumbers',
     points: [
       {
         sv: 'Ring 112 bara vid akut fara för liv, egendom eller miljö. Berätta vad som har hänt, var det är och vilket nummer du ringer från. Du kan tala engelska eller få tolk.',
@@ -167,7 +171,7 @@ export const INFORMATION_SECTIONS = {
       },
       {
         sv: 'Använd aldrig BankID på någon annans uppmaning.',
-        en: 'Never open BankID at another person’s request.',
+        en: 'Never use BankID at another person’s request.',
       },
       {
         sv: 'Installera säkerhetsuppdateringar direkt. Kopiera viktiga filer till en extern disk, ett usb-minne eller molnet.',
@@ -175,7 +179,7 @@ export const INFORMATION_SECTIONS = {
       },
       {
         sv: 'Har du blivit lurad? Byt inloggningsuppgifter, spärra kortet och gör en polisanmälan.',
-        en: 'Been deceived? Change your login details, have the card blocked and report it to the police.',
+        en: 'Have you been tricked? Change your login details, have the card blocked and report it to the police.',
       },
     ],
   },

@@ -8,16 +8,17 @@ export const POWER_CUT_SECTIONS = {
       sv: 'ström strömavbrott elavbrott el säkring propp',
       en: 'power cut outage blackout electricity fuse',
     },
-    sources: ['krisinformation', 'mcf', 'utilities', 'municipalities'],
+    sources: ['krisinformation', 'mcf', 'utilities', 'municipalities', 'electricalSafetyBoard'],
     page: 'powerCut',
+    hasFlameWarning: true,
     points: [
       {
-        sv: 'Kontrollera säkringar och jordfelsbrytare och se om grannarna har ström.',
-        en: 'Look at your fuses and residual-current device, and see if the neighbours’ power is on.',
+        sv: 'Se om grannarna har ström. Kontrollera säkringar och jordfelsbrytare, men inte om vatten har trängt in, för det kan vara strömförande.',
+        en: 'See if the neighbours have power. Check your fuses and residual-current device, unless water has got in, since it may be live.',
       },
       {
         sv: 'Tappa upp vatten medan det går, för pumparna kan stanna. Har du egen brunn försvinner vattnet direkt.',
-        en: 'Run water into containers while you can, as the pumps may stop. A private well gives no water from the start.',
+        en: 'Run water into containers while you can, as the pumps may stop. With a private well, the water stops at once.',
       },
       {
         sv: 'Stäng av spis och ugn, så att de inte orsakar brand när strömmen kommer tillbaka.',
@@ -29,8 +30,8 @@ export const POWER_CUT_SECTIONS = {
         en: 'Close the taps and switch off the dishwasher, washing machine and anything else that can wait, to spare the grid afterwards. Unplug delicate electronics, and keep one light switched on.',
       },
       {
-        sv: 'Fråga elbolaget hur länge avbrottet väntas pågå. Vid stora avbrott: lyssna på P4, till exempel i bilen, eller ring 113\u00a013.',
-        en: 'Ask your power company how long the cut is likely to be. If it is widespread, listen to P4, in the car if need be, or call 113\u00a013.',
+        sv: 'Fråga elbolaget hur länge avbrottet väntas pågå. Vid stora avbrott: lyssna på P4, till exempel i bilradion, eller ring 113\u00a013.',
+        en: 'Ask your power company how long the cut is likely to be. If it is widespread, listen to P4, on a car radio if need be, or call 113\u00a013.',
       },
     ],
   },
@@ -69,7 +70,7 @@ export const POWER_CUT_SECTIONS = {
       en: 'warmth heating cold heater radiator',
     },
     sources: ['mcf', 'krisinformation'],
-    page: 'powerCut',
+    page: 'warmth',
     hasFlameWarning: true,
     points: [
       {
@@ -108,7 +109,7 @@ export const POWER_CUT_SECTIONS = {
     title: { sv: 'Ta hand om frusna rör', en: 'Deal with frozen pipes' },
     keywords: { sv: 'vattenledning läcka rörmokare', en: 'plumbing leak burst' },
     sources: ['mcf'],
-    page: 'powerCut',
+    page: 'warmth',
     points: [
       {
         sv: 'Stäng av vattnet om rören har frusit, eftersom de kan börja läcka. Kontakta en rörmokare och ditt försäkringsbolag.',
@@ -125,11 +126,11 @@ export const POWER_CUT_SECTIONS = {
       en: 'poisoning candles generator smoke alarm CO',
     },
     sources: ['mcf', 'krisinformation', 'poisonsCentre', 'foodAgency', 'municipalities'],
-    page: 'powerCut',
+    page: 'warmth',
     points: [
       {
-        sv: 'Vädra regelbundet, för lågor förbrukar syre. Släck ljus och kaminer innan du somnar.',
-        en: 'Let fresh air in regularly, because flames consume oxygen. Extinguish candles and heaters before going to sleep.',
+        sv: 'Vädra regelbundet när du använder ljus eller kamin, för lågor förbrukar syre. Släck dem innan du somnar.',
+        en: 'Air the room regularly when you use candles or a heater, because flames use up oxygen. Put them out before you go to sleep.',
       },
       {
         sv: 'Eldriven ventilation står stilla under avbrottet.',
@@ -170,7 +171,7 @@ export const POWER_CUT_SECTIONS = {
       en: 'cooking camping stove grill food',
     },
     sources: ['mcf', 'foodAgency'],
-    page: 'powerCut',
+    page: 'food',
     hasFlameWarning: true,
     points: [
       {
@@ -183,7 +184,7 @@ export const POWER_CUT_SECTIONS = {
       },
       {
         sv: 'Lita inte på att tillagning räddar mat som har förvarats fel. Du kan bli sjuk ändå.',
-        en: 'Do not count on heat to rescue food that was stored badly. It can still make you ill.',
+        en: 'Cooking does not make badly stored food safe. It can still make you ill.',
       },
     ],
   },
@@ -192,11 +193,11 @@ export const POWER_CUT_SECTIONS = {
     title: { sv: 'Rädda maten i kyl och frys', en: 'Save the food in the fridge and freezer' },
     keywords: { sv: 'kylskåp kylvaror tinad', en: 'refrigerator chilled thawed' },
     sources: ['foodAgency', 'mcf'],
-    page: 'powerCut',
+    page: 'food',
     points: [
       {
-        sv: 'Börja med att äta det som står i kylen.',
-        en: 'Use up the food in the fridge before anything else.',
+        sv: 'Ät det som står i kylen först, medan det fortfarande är kallt.',
+        en: 'Eat what is in the fridge first, while it is still cold.',
       },
       {
         sv: 'Håll frysen stängd. Hur länge kylan räcker varierar, så känn på maten: frysvaror som fortfarande är kylskåpskalla går att äta.',

@@ -16,10 +16,10 @@ export const CRISIS_ITEMS: readonly ItemDefinition[] = [
   {
     id: 'water-containers',
     need: 'water',
-    title: { sv: 'Dunkar och hinkar med lock', en: 'Water cans and buckets with lids' },
+    title: { sv: 'Dunkar och hinkar med lock', en: 'Water containers and buckets with lids' },
     hint: {
       sv: 'Att hämta vatten i om kommunen ställer ut tankar. Gärna med tappkran.',
-      en: 'For fetching water if the municipality puts out tanks. A can with a tap is best.',
+      en: 'For fetching water if the municipality puts out tanks. A container with a tap is best.',
     },
   },
   {
@@ -76,10 +76,13 @@ export const CRISIS_ITEMS: readonly ItemDefinition[] = [
   {
     id: 'prescription-medicine',
     need: 'health',
-    title: { sv: 'Receptbelagd medicin för en månad', en: 'Prescription medicine for one month' },
+    title: {
+      sv: 'Receptbelagd medicin för minst en månad',
+      en: 'Prescription medicine for at least a month',
+    },
     hint: {
-      sv: 'Hämta ut nytt när en månads förbrukning återstår. Gäller även förbrukningsartiklar.',
-      en: 'Refill when a month’s worth remains. The same goes for prescribed supplies.',
+      sv: 'Hämta ut nytt redan när du har en månads förbrukning kvar. Gäller även förbrukningsartiklar.',
+      en: 'Refill while you still have a month’s supply. The same goes for prescribed supplies.',
     },
     condition: 'regularMedicine',
     isEssential: true,
@@ -123,7 +126,7 @@ export const CRISIS_ITEMS: readonly ItemDefinition[] = [
   {
     id: 'pet-supplies',
     need: 'pets',
-    title: { sv: 'Foder och vatten till djuren', en: 'Food and water for pets' },
+    title: { sv: 'Foder och vatten till husdjuren', en: 'Food and water for pets' },
     hint: {
       sv: 'Utöver ert eget vatten. Glöm inte djurens medicin.',
       en: 'On top of your own water. Remember their medicine too.',

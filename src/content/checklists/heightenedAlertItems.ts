@@ -39,12 +39,12 @@ export const HEIGHTENED_ALERT_ITEMS: readonly ItemDefinition[] = [
     id: 'cover-with-pets',
     need: 'knowledge',
     title: {
-      sv: 'Välj skydd dit djuret får följa med',
+      sv: 'Välj skydd dit husdjuret får följa med',
       en: 'Choose cover where your pet can come',
     },
     hint: {
-      sv: 'Djur får inte vara i skyddsrum. Källare, garage eller tunnelbana går bra.',
-      en: 'Shelters do not admit pets. A cellar, garage or metro station will do.',
+      sv: 'Husdjur får inte vara i skyddsrum, men ledar- och assistanshundar får det. Källare, garage eller tunnelbana går bra.',
+      en: 'Shelters do not admit pets, but guide and assistance dogs may enter. A cellar, garage or metro station will do.',
     },
     condition: 'pets',
     isTask: true,

@@ -17,14 +17,16 @@ export interface NumberRange {
 }
 
 const DAILY_WATER_LITRES: NumberRange = { min: 3, max: 5 };
-const CASH_PER_ADULT_SEK = 1000;
+const WEEKLY_CASH_SEK: NumberRange = { min: 1000, max: 1000 };
+const DAYS_PER_WEEK = 7;
 
-/** The factors of an amount: `memberCount` × `dayCount` × `rate`. An absent factor is 1. */
+/** The factors of an amount: members × days or weeks × `rate`. An absent factor is 1. */
 interface AmountFactors {
   unit: 'litres' | 'rations' | 'dailySupplies' | 'kronor' | 'sets';
   memberKind: MemberKind | 'people';
   memberCount: number;
   dayCount?: number;
+  weekCount?: number;
   rate?: NumberRange;
 }
 
@@ -47,8 +49,14 @@ function getFactors(kind: AmountKind, household: Household): AmountFactors {
     case 'petFood':
       return { unit: 'rations', memberKind: 'pets', memberCount: pets, dayCount };
     case 'cash': {
-      const rate = { min: CASH_PER_ADULT_SEK, max: CASH_PER_ADULT_SEK };
-      return { unit: 'kronor', memberKind: 'adults', memberCount: adults, rate };
+      const weekCount = Math.ceil(dayCount / DAYS_PER_WEEK);
+      return {
+        unit: 'kronor',
+        memberKind: 'adults',
+        memberCount: adults,
+        weekCount,
+        rate: WEEKLY_CASH_SEK,
+      };
     }
     case 'perPerson':
       return { unit: 'sets', ...everyone };
@@ -57,7 +65,7 @@ function getFactors(kind: AmountKind, household: Household): AmountFactors {
 
 export function calculateAmount(kind: AmountKind, household: Household): Amount {
   const factors = getFactors(kind, household);
-  const { memberCount, dayCount = 1, rate = { min: 1, max: 1 } } = factors;
-  const multiplier = memberCount * dayCount;
+  const { memberCount, dayCount = 1, weekCount = 1, rate = { min: 1, max: 1 } } = factors;
+  const multiplier = memberCount * dayCount * weekCount;
   return { ...factors, total: { min: multiplier * rate.min, max: multiplier * rate.max } };
 }

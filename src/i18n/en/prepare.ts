@@ -136,10 +136,12 @@ export const prepare = {
     pets_other: '{{value}} pets',
     days_one: '{{value}} day',
     days_other: '{{value}} days',
+    weeks_one: '{{value}} week',
+    weeks_other: '{{value}} weeks',
   },
   amountNotes: {
     adultRate: 'Children are counted at the adult rate.',
-    cash: 'A rule of thumb, whatever the number of days. Not confirmed in an authority’s own text.',
+    cash: 'A rule of thumb for each week or part of a week.',
   },
   household: {
     title: 'Your household',

@@ -13,7 +13,7 @@ import { type Language, LANGUAGE_TAGS } from '@/domain/text/language';
 import { formatDate } from '../timeFormat';
 import type { Translator } from '../translator';
 
-type Unit = Amount['unit'] | Amount['memberKind'] | 'days';
+type Unit = Amount['unit'] | Amount['memberKind'] | 'days' | 'weeks';
 
 function formatQuantity(quantity: number | NumberRange, unit: Unit, translator: Translator) {
   const { min, max } = typeof quantity === 'number' ? { min: quantity, max: quantity } : quantity;
@@ -31,10 +31,14 @@ function getAmountNote(kind: AmountKind, household: Household, { t }: Translator
 
 /** `total` is "84–140 litres". `calculation` is "4 people × 7 days × 3–5 litres", or empty. */
 export function describeAmount(kind: AmountKind, household: Household, translator: Translator) {
-  const { total, unit, memberCount, memberKind, dayCount, rate } = calculateAmount(kind, household);
+  const { total, unit, memberCount, memberKind, dayCount, weekCount, rate } = calculateAmount(
+    kind,
+    household,
+  );
   const factors = [
     formatQuantity(memberCount, memberKind, translator),
     dayCount && formatQuantity(dayCount, 'days', translator),
+    weekCount && formatQuantity(weekCount, 'weeks', translator),
     rate && formatQuantity(rate, unit, translator),
   ].filter(Boolean);
   const product = factors.length > 1 && factors.join(' × ');

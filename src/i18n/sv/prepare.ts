@@ -52,7 +52,7 @@ export const prepare: typeof english = {
     title: 'Din beredskap',
     overall: 'Alla checklistor',
     spoken: '{{doneCount}} av {{totalCount}} klara, {{percentage}} %',
-    next: 'Näst på tur',
+    next: 'Att göra härnäst',
     complete: 'Allt är avbockat. Sätt datum på sakerna, så säger Varsko till när de ska ses över.',
   },
   needs: {
@@ -138,10 +138,12 @@ export const prepare: typeof english = {
     pets_other: '{{value}} husdjur',
     days_one: '{{value}} dygn',
     days_other: '{{value}} dygn',
+    weeks_one: '{{value}} vecka',
+    weeks_other: '{{value}} veckor',
   },
   amountNotes: {
     adultRate: 'Samma mängd för barn som för vuxna.',
-    cash: 'Ett riktmärke som inte följer antalet dygn. Inte bekräftat i en myndighets egen text.',
+    cash: 'Ett riktmärke per påbörjad vecka.',
   },
   household: {
     title: 'Ditt hushåll',

@@ -45,6 +45,15 @@ describe('amounts', () => {
     expect(getAmountText('infantFood').total).toBe('10 daily rations');
   });
 
+  test.each([
+    [7, 'SEK 2,000'],
+    [8, 'SEK 4,000'],
+    [14, 'SEK 4,000'],
+  ])('cash is per week: two adults for %i days need %s', (days, expectedTotal) => {
+    app.setHousehold({ adults: 2, days });
+    expect(getAmountText('cash').total).toBe(expectedTotal);
+  });
+
   test('the arithmetic that is shown gives the total that is shown', () => {
     const parseFirstNumber = (text) => Number(text.replaceAll(',', '').match(/\d+/)[0]);
     const kinds = AMOUNT_KINDS.filter((kind) => kind !== 'perPerson');

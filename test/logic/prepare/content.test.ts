@@ -2,9 +2,10 @@ import { ACTION_CARDS } from '@/content/actionCards';
 import { ADVICE_GROUPS, ADVICE_IDS, ADVICE_SECTIONS } from '@/content/advice';
 import { BUNDLED_ITEMS } from '@/content/checklists';
 import { FLAME_WARNING } from '@/content/flameWarning';
+import { ADVICE_PAGES } from '@/content/pages';
 import { PHONE_NUMBERS } from '@/content/phoneNumbers';
 import { SIGNALS, SIREN_ADVICE } from '@/content/signals';
-import { ADVICE_SOURCES, OFFICIAL_PAGES } from '@/content/sources';
+import { ADVICE_SOURCES } from '@/content/sources';
 
 const ALL_ADVICE = [
   ...Object.values(ADVICE_SECTIONS),
@@ -66,11 +67,11 @@ test('every section is in a guide', () => {
   expect(new Set(groupedIds)).toEqual(new Set(ADVICE_IDS));
 });
 
-test('all advice names a source and links to an official page', () => {
+test('all advice names a source and links to a page that is not a front page', () => {
   for (const { sources, page } of ALL_ADVICE) {
     expect(sources.length).toBeGreaterThan(0);
-    for (const url of Object.values(OFFICIAL_PAGES[page])) {
-      expect(url).toMatch(/^https:\/\/www\.(mcf|krisinformation)\.se\//);
+    for (const url of Object.values(ADVICE_PAGES[page])) {
+      expect(url).toMatch(/^https:\/\/[\w.]+\.(se|nu)\/\w+/);
     }
   }
 });

@@ -26,7 +26,9 @@ test.each([
   ['FLOODING', ['flooding']],
   ['HIGH_FLOW', ['flooding']],
   ['THUNDER', ['thunder']],
-  ['STRONG_COOLING', ['frostbite']],
+  ['STRONG_COOLING', ['hypothermia', 'frostbite']],
+  ['WIND_MOUNTAINS', ['mountains', 'hypothermia']],
+  ['WIND_MOUNTAINS_SNOW', ['mountains', 'hypothermia', 'frostbite']],
   ['HIGH_TEMPERATURES', ['heatwave']],
   ['UNKNOWN_CODE', []],
 ])('an orange %s warning gets %j and the warning levels', async (code, expectedIds) => {
@@ -44,6 +46,8 @@ test.each([
   ],
   ['a VMA, whatever its text,', { vma: [createVma()] }, ['vma', 'calling-for-help']],
   ['current news', { news: [createNews()] }, ['information']],
+  ['a shooting', { police: [createPoliceItem({ type: 'Skottlossning' })] }, ['attack']],
+  ['an explosion', { police: [createPoliceItem({ type: 'Explosion' })] }, ['attack']],
   ['an icy road', { roadCondition: [createRoadCondition()] }, ['winter-roads']],
 ])('%s gets its own advice', async (_name, data, expectedIds) => {
   expect(await getAdviceIds(data)).toEqual(expectedIds);

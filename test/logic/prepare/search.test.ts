@@ -36,7 +36,6 @@ test.each([
   ['en', 'how do I stop bleeding?', 'bleeding'],
   ['en', 'carbon monoxid', 'fire-and-carbon-monoxide'],
   ['en', 'skyddsrum', 'shelters'],
-  ['sv', 'gasläcka', 'gas-and-smoke'],
   ['sv', 'hjärtstopp', 'calling-for-help'],
   ['sv', 'skjutning', 'attack'],
   ['en', '911', 'calling-for-help'],

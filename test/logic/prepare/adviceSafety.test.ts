@@ -1,0 +1,60 @@
+// A point can be read or heard alone, so each must carry its own condition.
+import { ACTION_CARDS } from '@/content/actionCards';
+import { ADVICE_SECTIONS } from '@/content/advice';
+import { BUNDLED_ITEMS } from '@/content/checklists';
+import { SIGNALS } from '@/content/signals';
+
+const ALL_POINTS = [
+  ...[...Object.values(ADVICE_SECTIONS), ...Object.values(ACTION_CARDS), ...SIGNALS].flatMap(
+    ({ points }) => points,
+  ),
+  ...BUNDLED_ITEMS.map(({ hint }) => hint),
+];
+
+test.each([
+  ['en', /go inside/i, /outdoors|told otherwise|no other instructions|alarm sounds|posting order/],
+  ['sv', /gå in(omhus)? .*stäng/i, /utomhus|andra instruktioner|när larmet kommer/],
+  ['en', /recovery position/i, /breath\w+ normally/],
+  ['sv', /sidoläge/i, /andas normalt/],
+  ['en', /cut the power|off the (gas and )?electricity/i, /safely/],
+  ['sv', /bryt\w* (du )?strömmen|stäng av gas och el/i, /utan fara/],
+  ['en', /check your fuses/i, /unless water/],
+  ['sv', /kontrollera säkringar/i, /inte om vatten/],
+  ['en', /fallen power line/i, /15 metres/],
+  ['en', /not admit pets|pets may not/i, /guide/i],
+  ['sv', /djur får inte/i, /ledar/i],
+  ['en', /unboiled water/i, /boil notice/],
+  ['en', /pressure dressing/i, /^Only if the bleeding slows/],
+  ['en', /SEK 1,000/, /one week/],
+])('in %s, every point with %s also has %s', (language, instructionPattern, conditionPattern) => {
+  const texts = ALL_POINTS.map((point) => point[language]).filter((text) =>
+    instructionPattern.test(text),
+  );
+  expect(texts).not.toEqual([]);
+  expect(texts.filter((text) => !conditionPattern.test(text))).toEqual([]);
+});
+
+const joinEnglishPoints = ({ points }) => points.map(({ en }) => en).join(' ');
+
+test.each([
+  ['flooding', /Never step into water that may be live/],
+  ['gas-and-smoke', /^If there is a fire or a smell of gas where you are indoors, get out/],
+  ['safe-water', /Boiling does not remove chemicals/],
+  ['thunder', /^Go indoors/],
+  ['nuclear-attack', /Stay under cover and do not try to travel/],
+  ['medicines', /at least a month/],
+  ['vma', /Do not call 112 to ask/],
+])('the section %s says %s', (adviceId, expectedPattern) => {
+  expect(joinEnglishPoints(ADVICE_SECTIONS[adviceId])).toMatch(expectedPattern);
+});
+
+test.each([
+  ['evacuation', /^Leave at once.*Take your phone/],
+  ['vma', /Do not call 112 to ask/],
+])('the card %s says %s', (cardId, expectedPattern) => {
+  expect(joinEnglishPoints(ACTION_CARDS[cardId])).toMatch(expectedPattern);
+});
+
+test('the power-cut section under a storm warning carries the carbon monoxide warning', () => {
+  expect(ADVICE_SECTIONS['power-cut-first-steps'].hasFlameWarning).toBe(true);
+});
