@@ -43,3 +43,9 @@ export async function printInFrame(html: string): Promise<void> {
   frame.onload = () => frame.contentWindow?.print();
   document.body.append(frame);
 }
+
+export function keepScreenAwake(): () => void {
+  // A hidden or headless page is refused the lock, and a page on plain HTTP has no `wakeLock`.
+  const lock = navigator.wakeLock?.request('screen').catch(() => null);
+  return () => void lock?.then((sentinel) => sentinel?.release());
+}

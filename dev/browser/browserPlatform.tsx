@@ -4,14 +4,19 @@ import { FONT_ASSETS } from '@/theme/textStyles';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { loadAsync } from 'expo-font';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, Vibration, View } from 'react-native';
 import { enableScreens } from 'react-native-screens';
 
 import type { DevPlatform } from '../platform';
 import { BrowserDatePicker } from './BrowserDatePicker';
 import { browserFiles } from './browserFiles';
 import { browserNotifications } from './browserNotifications';
-import { browserSpeech, createBrowserScreenReader, printInFrame } from './browserOutput';
+import {
+  browserSpeech,
+  createBrowserScreenReader,
+  keepScreenAwake,
+  printInFrame,
+} from './browserOutput';
 import { BrowserPage } from './BrowserPage';
 import { browserPosition } from './browserPosition';
 import { consumeLaunchOptions } from './launchOptions';
@@ -51,6 +56,8 @@ const services: Services = {
     reportState();
     return () => controller.abort();
   },
+  keepScreenAwake,
+  vibrateDevice: () => Vibration.vibrate(100),
   shareText: async (text) => sharedText.set(text),
   printHtml: printInFrame,
   openUrl: async (url) => void open(url, '_blank', 'noopener'),

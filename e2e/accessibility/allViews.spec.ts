@@ -4,6 +4,7 @@ import { ENGLISH_TEXTS } from '@/i18n/en';
 import { SWEDISH_TEXTS } from '@/i18n/sv';
 
 import { doubleTextSize, findLayoutFaults } from './layoutChecks';
+import { UPPSALA_POSITION } from '../../test/support/items';
 import { expect, test } from '../support/fixtures';
 
 const WCAG_TAGS = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
@@ -71,6 +72,25 @@ function listViews({
       ].map((path) => ({ path: `/prepare${path}` })),
       { path: '/prepare/power-cut', press: [prepare.item.add] },
     ],
+    advice: [
+      ...[
+        '/library',
+        '/library/warnings',
+        '/now/fire',
+        '/now/choking',
+        '/advice/support-lines',
+        '/advice/other-languages',
+      ].map((path) => ({ path: `/prepare${path}` })),
+      { path: '/prepare', query: 'vatten' },
+      { path: '/prepare', query: 'xylophone' },
+      {
+        path: '/prepare/now/cardiac-arrest',
+        hasPosition: true,
+        press: [prepare.beat.start],
+        text: '59.8601',
+      },
+      { path: '/prepare/numbers', hasPosition: true, text: '59.8601' },
+    ],
     household: [
       ...['signals', 'numbers', 'household', 'plan'].map((path) => ({ path: `/prepare/${path}` })),
       { path: '/prepare/plan', press: [prepare.contacts.add, common.save] },
@@ -105,11 +125,28 @@ for (const [locale, colorScheme, texts] of [
       test(`${group}: no axe violation, and no layout fault at 100 % or 200 % text`, async ({
         app,
         page,
+        context,
       }) => {
-        for (const { path, scenario = 'quiet', home, press = [], text } of views) {
+        for (const {
+          path,
+          scenario = 'quiet',
+          home,
+          hasPosition,
+          press = [],
+          query,
+          text,
+        } of views) {
           const viewName = `${path} ${scenario} ${press}`;
+          if (hasPosition) {
+            await context.setGeolocation({
+              latitude: UPPSALA_POSITION.lat,
+              longitude: UPPSALA_POSITION.lon,
+            });
+            await context.grantPermissions(['geolocation']);
+          }
           await app.openPath(path, { scenario, home, hasShelters: group === 'shelters and map' });
           for (const name of press) await findControl(page, name).click();
+          if (query) await page.getByRole('textbox').fill(query);
           if (text) await expect(app.getText(text).first()).toBeVisible({ timeout: 45_000 });
 
           const { violations } = await new AxeBuilder({ page })

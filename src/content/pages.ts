@@ -7,15 +7,24 @@ const createAgencyUrl = (path: string) =>
 const createHomePreparednessUrl = (path: string) =>
   createAgencyUrl(`hemberedskap---preppa-for-en-vecka/${path}`);
 
-/** From the portal's menu of February 2026. No later address is known, so they may have moved. */
+/** These predate the portal's restructuring in 2026. No later address is known. */
 const UNCONFIRMED_PAGES = {
   attack: createPortalUrl('forbered-dig/rad-vid-attacker-med-dodligt-vald'),
+  burns: createPortalUrl('detta-kan-handa/vid-personskador/brannskador'),
   chemicals: createPortalUrl('forbered-dig/kemikalieolyckor'),
   frostbite: createPortalUrl('forbered-dig/vid-personskador/koldskador'),
+  fuel: createPortalUrl('detta-kan-handa/hemberedskap/forvaring-av-brandfarliga-varor'),
   heat: createPortalUrl('forbered-dig/hoga-temperaturer'),
   infection: createPortalUrl('forbered-dig/manniskor-och-smitta'),
   wildfire: createPortalUrl('forbered-dig/gras--och-skogsbrand'),
   winterWeather: createPortalUrl('forbered-dig/storm/vinterovader'),
+  easySwedish: createPortalUrl('om-krisinformation/lattlast'),
+  translatedAttack: createPortalUrl('forbered-dig/terrorism/andra-sprak'),
+  translatedNumbers: createPortalUrl('detta-gor-samhallet/viktiga-telefonnummer'),
+  translatedSourceChecking: createPortalUrl('detta-gor-samhallet/kallkritik'),
+  translatedWildfire: createPortalUrl(
+    'forbered-dig/gras--och-skogsbrand/andra-sprakother-languages',
+  ),
 };
 
 /** The pages that advice links to. Each is about the advice's own subject, never a front page. */
@@ -31,6 +40,10 @@ export const ADVICE_PAGES = {
     'skyddsrum-utrymning-och-varningssystem/viktigt-meddelande-till-allmanheten-vma-och-andra-varningar/utomhusvarning--hesa-fredrik',
   ),
   extraSupport: createHomePreparednessUrl('extra-stod'),
+  hearing: createHomePreparednessUrl('extra-stod/dova-och-horselskadade'),
+  mobility: createHomePreparednessUrl('extra-stod/rorelsehindrad'),
+  sight: createHomePreparednessUrl('extra-stod/blinda-och-synnedsattning'),
+  communication: createHomePreparednessUrl('tillgang-till-kommunikation-i-kris'),
   food: createHomePreparednessUrl('mat/tillgang-till-mat-i-kris'),
   hygiene: createHomePreparednessUrl('vatten/hygien-tvatt-och-toalett'),
   payments: createHomePreparednessUrl('betalningar-och-kontanter-i-kris'),
@@ -50,6 +63,24 @@ export const ADVICE_PAGES = {
   ),
   bleeding: createUntranslatedText(
     'https://www.rodakorset.se/forsta-hjalpen/forsta-hjalpen-instruktioner/blodning/',
+  ),
+  choking: createUntranslatedText('https://www.hlr.nu/sa-har-gor-du-vid-luftvagsstopp/'),
+  cpr: createUntranslatedText(
+    'https://www.rodakorset.se/forsta-hjalpen/forsta-hjalpen-instruktioner/hlr-pa-vuxen/',
+  ),
+  fire: createUntranslatedText('https://serf.se/din-sakerhet/i-hemmet/om-det-brinner/slack-ratt/'),
+  gas: createUntranslatedText(
+    'https://www.gastrikeraddningstjanst.se/din-sakerhet/i-hemmet/gasol/',
+  ),
+  landslides: createUntranslatedText(
+    'https://www.rsgbg.se/hem-och-fritid/besvarligt-vader/ras-och-skred/',
+  ),
+  smokeAlarms: createUntranslatedText(
+    'https://www.boverket.se/sv/byggande/sakerhet/brandskydd/brandvarnare/',
+  ),
+  stroke: createUntranslatedText('https://strokeforbundet.se/akut-testet/'),
+  suspiciousObject: createUntranslatedText(
+    'https://www.krisinformation.se/en/news/2025/january/the-swedish-police-on-the-recent-exposions-in-residential-areas',
   ),
   hypothermia: createUntranslatedText('https://civil.se/tips-rad/nedkylning/'),
   mountains: createUntranslatedText(

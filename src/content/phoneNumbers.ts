@@ -1,8 +1,8 @@
-import type { LocalizedText } from '@/domain/prepare/localizedText';
+import type { PhoneNumber } from './types';
 
 export const EMERGENCY_NUMBER = '112';
 
-export const PHONE_NUMBERS: readonly { number: string; purpose: LocalizedText }[] = [
+export const PHONE_NUMBERS: readonly PhoneNumber[] = [
   {
     number: EMERGENCY_NUMBER,
     purpose: {

@@ -1,7 +1,7 @@
 import type { LocalizedText } from '@/domain/prepare/localizedText';
 import type { SignalPattern } from '@/domain/prepare/sirens';
 
-import type { Advice, AdvicePoint } from './types';
+import type { Advice } from './types';
 
 export interface Signal {
   id: 'vma' | 'emergency-alarm' | 'air-raid' | 'all-clear';
@@ -10,7 +10,7 @@ export interface Signal {
   /** The pattern in words. */
   sound: LocalizedText;
   meaning: LocalizedText;
-  points: readonly AdvicePoint[];
+  points: readonly LocalizedText[];
 }
 
 export const SIGNALS: readonly Signal[] = [
@@ -53,7 +53,6 @@ export const SIGNALS: readonly Signal[] = [
       {
         sv: 'Gå in och lyssna på P4. Har du värnplikt eller civilplikt tar du dig genast till platsen i din krigsplaceringsorder. Är du krigsplacerad på jobbet följer du arbetsgivarens besked.',
         en: 'Go inside and listen to P4. If you are in military or civilian service, leave now for the place named in your posting order. If your posting is at work, do as your employer says.',
-        isSecondary: true,
       },
     ],
   },
@@ -61,17 +60,15 @@ export const SIGNALS: readonly Signal[] = [
     id: 'air-raid',
     name: { sv: 'Flyglarm', en: 'Air raid warning' },
     pattern: { toneSeconds: 2, silenceSeconds: 2, totalSeconds: 60 },
-    sound: { sv: 'Många korta stötar i 1 minut.', en: 'Many short blasts for 1 minute.' },
+    sound: {
+      sv: 'Korta stötar, 2 sekunders ton och 2 sekunders tystnad, i 1 minut.',
+      en: 'Short blasts, 2 seconds on and 2 seconds off, for 1 minute.',
+    },
     meaning: { sv: 'Ett luftangrepp hotar.', en: 'There is a threat of attack from the air.' },
     points: [
       {
         sv: 'Sök genast skydd i närmaste skyddsrum, källare eller annat skyddande utrymme.',
         en: 'Head straight for the closest shelter, cellar or other place that gives cover.',
-      },
-      {
-        sv: 'Varje stöt och varje paus är 2 sekunder.',
-        en: 'Each blast and each pause lasts 2 seconds.',
-        isSecondary: true,
       },
     ],
   },
@@ -88,12 +85,19 @@ export const SIGNALS: readonly Signal[] = [
   },
 ];
 
-export const SIREN_ADVICE: Advice & { keywords: LocalizedText } = {
+export const SIREN_ADVICE: Advice = {
   keywords: {
-    sv: 'Hesa Fredrik siren tyfon tuta larm utomhusvarning test',
-    en: 'Hesa Fredrik siren horn alarm test',
+    sv: 'siren, signal, larm, alarm, Hesa Fredrik, tyfon, tuta, tjuter, ljuder, utomhusvarning, beredskapslarm, faran över, test måndag, högt ljud',
+    en: 'siren, signal, alarm, Hesa Fredrik, horn, hooter, wailing, emergency alarm, all clear, test Monday, loud noise, loud sound',
   },
-  sources: ['mcf', 'krisinformation', 'sosAlarm', 'parliament', 'municipalities'],
+  sources: [
+    'mcf',
+    'krisinformation',
+    'sosAlarm',
+    'parliament',
+    'municipalities',
+    'brochureSummaries',
+  ],
   page: 'sirens',
   points: [
     {

@@ -8,24 +8,33 @@ import type { AdviceSource } from './sources';
 
 export type ContentIcon = keyof typeof Ionicons.glyphMap;
 
-export interface AdvicePoint extends LocalizedText {
-  /** Not confirmed in a Swedish authority's own text, so it is excluded from the credit. */
-  isSecondary?: boolean;
+export interface PhoneNumber {
+  number: string;
+  purpose: LocalizedText;
 }
 
 export interface Advice {
-  points: readonly AdvicePoint[];
+  points: readonly LocalizedText[];
+  /** What people call the topic, separated by commas. A phrase needs all its words in a query. */
+  keywords: LocalizedText;
+  /** Everyone whose advice the points draw on, official or not. */
   sources: readonly AdviceSource[];
   page: AdvicePage;
   /** Required wherever the points mention heating, cooking or candles. */
   hasFlameWarning?: boolean;
+  /** Set only where a life may be in danger, since needless calls block the line. */
+  hasEmergencyCall?: boolean;
+  /** Shows the points as numbered steps, each with its first sentence in large type. */
+  isOrdered?: boolean;
+  /** Set where the advice is to stay inside, which is wrong for the same danger indoors. */
+  isOutdoorDanger?: boolean;
+  phoneNumbers?: readonly PhoneNumber[];
+  links?: readonly { page: AdvicePage; title: LocalizedText; languageNames?: string }[];
 }
 
 export interface AdviceSection extends Advice {
   icon: ContentIcon;
   title: LocalizedText;
-  /** Search terms that the title lacks. */
-  keywords: LocalizedText;
 }
 
 export interface ItemDefinition extends Omit<ChecklistItem, 'guideId'> {

@@ -14,6 +14,8 @@ import { ActionCardScreen } from '@/screens/prepare/ActionCardScreen';
 import { AdviceScreen } from '@/screens/prepare/AdviceScreen';
 import { GuideScreen } from '@/screens/prepare/GuideScreen';
 import { HouseholdScreen } from '@/screens/prepare/HouseholdScreen';
+import { LibraryScreen } from '@/screens/prepare/LibraryScreen';
+import { LibrarySubjectScreen } from '@/screens/prepare/LibrarySubjectScreen';
 import { PhoneNumbersScreen } from '@/screens/prepare/PhoneNumbersScreen';
 import { PlanScreen } from '@/screens/prepare/PlanScreen';
 import { SignalsScreen } from '@/screens/prepare/SignalsScreen';
@@ -60,7 +62,13 @@ export function StackNavigator({ isOnboarded }: { isOnboarded: boolean }) {
             getId={({ params }) => params.guideId}
           />
           <Stack.Screen name="Advice" getComponent={() => AdviceScreen} />
-          <Stack.Screen name="ActionCard" getComponent={() => ActionCardScreen} />
+          <Stack.Screen
+            name="ActionCard"
+            getComponent={() => ActionCardScreen}
+            getId={({ params }) => `${params.cardId}/${params.part}`}
+          />
+          <Stack.Screen name="Library" getComponent={() => LibraryScreen} />
+          <Stack.Screen name="LibrarySubject" getComponent={() => LibrarySubjectScreen} />
           <Stack.Screen name="Signals" getComponent={() => SignalsScreen} />
           <Stack.Screen name="PhoneNumbers" getComponent={() => PhoneNumbersScreen} />
           <Stack.Screen name="Household" getComponent={() => HouseholdScreen} />

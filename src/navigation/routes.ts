@@ -21,7 +21,9 @@ export type RootStackParamList = {
   PlaceFeed: { code: string };
   Guide: { guideId: string; view?: string; itemId?: string };
   Advice: { adviceId: string };
-  ActionCard: { cardId: string };
+  ActionCard: { cardId: string; part?: string };
+  Library: undefined;
+  LibrarySubject: { subjectId: string };
   Signals: undefined;
   PhoneNumbers: undefined;
   Household: undefined;
@@ -61,6 +63,8 @@ export const LINKING: LinkingOptions<RootStackParamList> = {
       Guide: 'prepare/:guideId',
       Advice: 'prepare/advice/:adviceId',
       ActionCard: 'prepare/now/:cardId',
+      Library: 'prepare/library',
+      LibrarySubject: 'prepare/library/:subjectId',
       Signals: 'prepare/signals',
       PhoneNumbers: 'prepare/numbers',
       Household: 'prepare/household',

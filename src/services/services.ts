@@ -63,6 +63,10 @@ export interface Services {
   /** Resolves when text can be drawn. */
   loadFonts(): Promise<void>;
   subscribeToConnectivity(listener: (isOnline: boolean) => void): () => void;
+  /** Stops the screen from locking until the returned function is called. */
+  keepScreenAwake(): () => void;
+  /** One short pulse. */
+  vibrateDevice(): void;
   shareText(text: string): Promise<void>;
   printHtml(html: string): Promise<void>;
   /** Hands a URL to the system: its browser, dialler or maps app. */

@@ -2,10 +2,11 @@ import type { Event } from '@/domain/events/event';
 import { useTranslator } from '@/hooks/useTranslator';
 
 import { Section } from '../layout/Section';
+import { EmergencyRow } from '../prepare/EmergencyRow';
 import { RowCard } from '../ui/Card';
 import { ListRow } from '../ui/ListRow';
 import { Notice } from '../ui/Notice';
-import { EmergencyNumberRow, InformationNumberRow } from '../ui/PhoneNumberRow';
+import { InformationNumberRow } from '../ui/PhoneNumberRow';
 
 export function EventHelp({ event }: { event: Event }) {
   const { t } = useTranslator();
@@ -18,7 +19,7 @@ export function EventHelp({ event }: { event: Event }) {
           subtitle={t('events.detail.radioText')}
         />
         <InformationNumberRow />
-        <EmergencyNumberRow />
+        <EmergencyRow />
       </RowCard>
       {event.kind === 'vma' && <Notice text={t('events.detail.vmaExplanation')} />}
     </Section>

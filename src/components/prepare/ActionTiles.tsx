@@ -1,7 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { ACTION_CARD_IDS } from '@/content/actionCardIds';
+import { CARD_IDS_BY_GROUP, type CardGroup } from '@/content/cards/cardIds';
 import { useTranslator } from '@/hooks/useTranslator';
 import { SPACE } from '@/theme/metrics';
 
@@ -31,13 +32,39 @@ function Tile({ icon, label, spokenLabel, onPress }: TileProps) {
   );
 }
 
+function TileGroup({ group, children }: { group: CardGroup; children?: ReactNode }) {
+  const navigation = useNavigation();
+  const { t } = useTranslator();
+  return (
+    <View style={styles.group}>
+      <Typography variant="label" isMuted headingLevel={3}>
+        {t(`prepare.actionCards.groups.${group}`)}
+      </Typography>
+      <View style={styles.grid}>
+        {CARD_IDS_BY_GROUP[group].map((cardId) => {
+          const name = t(`prepare.actionCards.names.${cardId}`);
+          return (
+            <Tile
+              key={cardId}
+              icon={ACTION_CARD_ICONS[cardId]}
+              label={cardId === 'bleeding' ? t('prepare.actionCards.bleedingTile') : name}
+              spokenLabel={`${t('prepare.actionCards.title')}: ${name}`}
+              onPress={() => navigation.navigate('ActionCard', { cardId })}
+            />
+          );
+        })}
+        {children}
+      </View>
+    </View>
+  );
+}
+
 export function ActionTiles() {
   const navigation = useNavigation();
   const { t } = useTranslator();
-  const title = t('prepare.actionCards.title');
   return (
     <Section
-      title={title}
+      title={t('prepare.actionCards.title')}
       action={{
         icon: 'call',
         label: t('prepare.numbersShort'),
@@ -45,31 +72,21 @@ export function ActionTiles() {
         onPress: () => navigation.navigate('PhoneNumbers'),
       }}
     >
-      <View style={styles.grid}>
-        {ACTION_CARD_IDS.map((cardId) => {
-          const name = t(`prepare.actionCards.names.${cardId}`);
-          return (
-            <Tile
-              key={cardId}
-              icon={ACTION_CARD_ICONS[cardId]}
-              label={cardId === 'bleeding' ? t('prepare.actionCards.bleedingTile') : name}
-              spokenLabel={`${title}: ${name}`}
-              onPress={() => navigation.navigate('ActionCard', { cardId })}
-            />
-          );
-        })}
+      <TileGroup group="outside">
         <Tile
           icon={SIGNALS_ICON}
           label={t('prepare.signals.tile')}
           spokenLabel={`${t('prepare.signals.tile')}: ${t('prepare.signals.title')}`}
           onPress={() => navigation.navigate('Signals')}
         />
-      </View>
+      </TileGroup>
+      <TileGroup group="home" />
     </Section>
   );
 }
 
 const styles = StyleSheet.create({
+  group: { gap: SPACE.sm },
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -SPACE.xs },
   // Three columns, or fewer when large text makes a label wider than a third.
   cell: { flexGrow: 1, minWidth: '33.3%', maxWidth: '100%', padding: SPACE.xs },

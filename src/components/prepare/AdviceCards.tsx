@@ -1,65 +1,51 @@
 import { StyleSheet, View } from 'react-native';
 
 import { ADVICE_SECTIONS, type AdviceId } from '@/content/advice';
-import { FLAME_WARNING } from '@/content/flameWarning';
 import { ADVICE_PAGES } from '@/content/pages';
-import { ADVICE_SOURCES } from '@/content/sources';
 import type { Advice } from '@/content/types';
 import { useTranslator } from '@/hooks/useTranslator';
-import { formatList } from '@/i18n/listFormat';
 import { SPACE } from '@/theme/metrics';
 
+import { AdviceCredit } from './AdviceCredit';
 import { AdvicePoints } from './AdvicePoints';
+import { FlameWarning } from './FlameWarning';
 import { AccordionCard } from '../ui/AccordionCard';
 import { Card, Divider } from '../ui/Card';
-import { Notice } from '../ui/Notice';
-import { Typography } from '../ui/Typography';
+import { PhoneNumberRow } from '../ui/PhoneNumberRow';
 import { WebLinkRow } from '../ui/WebLinkRow';
 
-interface AdviceBodyProps {
-  advice: Advice;
-  isOrdered?: boolean;
-}
-
-function getSiteName(url: string): string {
-  return url.replace(/^https:\/\/(?:www\.)?([^/]+).*$/, '$1');
-}
-
-/** The points of `advice` with their warning, credit and link. */
-function AdviceBody({ advice, isOrdered }: AdviceBodyProps) {
-  const translator = useTranslator();
-  const { t, language } = translator;
-  const url = ADVICE_PAGES[advice.page][language];
-  const sources = formatList(
-    advice.sources.map((source) => ADVICE_SOURCES[source][language]),
-    translator,
-  );
+function AdviceBody({ advice }: { advice: Advice }) {
+  const { language } = useTranslator();
+  const { points, isOrdered, phoneNumbers, links, hasFlameWarning } = advice;
   return (
     <>
-      <AdvicePoints points={advice.points} isOrdered={isOrdered} />
-      {advice.hasFlameWarning && (
-        <Notice
-          tone="severe"
-          icon="flame"
-          title={FLAME_WARNING.title[language]}
-          text={FLAME_WARNING.full[language]}
-        />
+      <AdvicePoints points={points} isOrdered={isOrdered} />
+      {(phoneNumbers || links) && (
+        <View>
+          {phoneNumbers?.map(({ number, purpose }) => (
+            <PhoneNumberRow key={number} number={number} purpose={purpose[language]} />
+          ))}
+          {links?.map(({ page, title, languageNames }) => (
+            <WebLinkRow
+              key={page}
+              url={ADVICE_PAGES[page][language]}
+              title={title[language]}
+              subtitle={languageNames}
+            />
+          ))}
+        </View>
       )}
+      {hasFlameWarning && <FlameWarning />}
       <Divider />
-      <View>
-        <Typography variant="caption" isMuted>
-          {t('prepare.advice.credit', { sources })}
-        </Typography>
-        <WebLinkRow url={url} title={t('prepare.advice.readMore', { site: getSiteName(url) })} />
-      </View>
+      <AdviceCredit advice={advice} />
     </>
   );
 }
 
-export function AdviceCard(props: AdviceBodyProps) {
+export function AdviceCard({ advice }: { advice: Advice }) {
   return (
     <Card style={styles.card}>
-      <AdviceBody {...props} />
+      <AdviceBody advice={advice} />
     </Card>
   );
 }

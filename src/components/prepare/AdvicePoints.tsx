@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import type { AdvicePoint } from '@/content/types';
+import type { LocalizedText } from '@/domain/prepare/localizedText';
 import { useTranslator } from '@/hooks/useTranslator';
 import { RADIUS, SPACE } from '@/theme/metrics';
 import { useColors } from '@/theme/useColors';
@@ -8,7 +8,7 @@ import { useColors } from '@/theme/useColors';
 import { Typography } from '../ui/Typography';
 
 interface AdvicePointsProps {
-  points: readonly AdvicePoint[];
+  points: readonly LocalizedText[];
   /** Shows the points as numbered steps, in larger type. */
   isOrdered?: boolean;
 }
@@ -24,8 +24,19 @@ function StepNumber({ number }: { number: number }) {
   );
 }
 
+/** The first sentence is the action with its condition. A question stays with its answer. */
+function StepText({ text }: { text: string }) {
+  const [action, ...details] = text.split(/(?<=\.) /);
+  return (
+    <View style={styles.text}>
+      <Typography variant="heading">{action}</Typography>
+      {details.length > 0 && <Typography variant="lead">{details.join(' ')}</Typography>}
+    </View>
+  );
+}
+
 export function AdvicePoints({ points, isOrdered }: AdvicePointsProps) {
-  const { t, language } = useTranslator();
+  const { language } = useTranslator();
   const colors = useColors();
   return (
     <View style={{ gap: isOrdered ? SPACE.lg : SPACE.md }}>
@@ -34,21 +45,19 @@ export function AdvicePoints({ points, isOrdered }: AdvicePointsProps) {
           {isOrdered ? (
             <StepNumber number={index + 1} />
           ) : (
-            <Typography aria-hidden color={colors.primary}>
+            <Typography variant="lead" aria-hidden color={colors.primary}>
               •
             </Typography>
           )}
-          <Typography variant={isOrdered ? 'lead' : 'body'} style={styles.text}>
-            {point[language]}
-            {point.isSecondary && '*'}
-          </Typography>
+          {isOrdered ? (
+            <StepText text={point[language]} />
+          ) : (
+            <Typography variant="lead" style={styles.text}>
+              {point[language]}
+            </Typography>
+          )}
         </View>
       ))}
-      {points.some((point) => point.isSecondary) && (
-        <Typography variant="caption" isMuted>
-          {t('prepare.advice.secondaryNote')}
-        </Typography>
-      )}
     </View>
   );
 }
@@ -63,5 +72,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACE.sm,
     borderRadius: RADIUS.round,
   },
-  text: { flex: 1, minWidth: 0 },
+  text: { flex: 1, minWidth: 0, gap: 2 },
 });

@@ -13,16 +13,21 @@ interface ItemLinkRowProps {
   /** Defaults to the name of the item's guide. */
   subtitle?: string;
   tone?: Tone;
+  testID?: string;
 }
 
 /** Opens the item's guide, scrolled to the item. */
-export const ItemLinkRow = memo(function ItemLinkRow({ item, subtitle, tone }: ItemLinkRowProps) {
+export const ItemLinkRow = memo(function ItemLinkRow({
+  item,
+  subtitle,
+  ...rowProps
+}: ItemLinkRowProps) {
   const navigation = useNavigation();
   const { t, language } = useTranslator();
   return (
     <ListRow
+      {...rowProps}
       icon={NEED_ICONS[item.need]}
-      tone={tone}
       title={item.title[language]}
       subtitle={subtitle ?? t(`prepare.guides.names.${item.guideId}`)}
       onPress={() => navigation.navigate('Guide', { guideId: item.guideId, itemId: item.id })}

@@ -6,20 +6,25 @@ import { Section } from '../layout/Section';
 import { Button } from '../ui/Button';
 import { RowCard } from '../ui/Card';
 
-const FIRST_PAGE_SIZE = 5;
 const PAGE_SIZE = 20;
 
 interface PagedRowsProps<Entry> {
   title: string;
   entries: readonly Entry[];
+  firstPageSize?: number;
   /** Must set a `key`. */
   renderRow(entry: Entry): ReactElement;
 }
 
 /** A section that shows its first few rows, and more on request. Empty, it renders nothing. */
-export function PagedRows<Entry>({ title, entries, renderRow }: PagedRowsProps<Entry>) {
+export function PagedRows<Entry>({
+  title,
+  entries,
+  firstPageSize = 5,
+  renderRow,
+}: PagedRowsProps<Entry>) {
   const { t } = useTranslator();
-  const [rowCount, setRowCount] = useState(FIRST_PAGE_SIZE);
+  const [rowCount, setRowCount] = useState(firstPageSize);
   const remainder = entries.length - rowCount;
   if (entries.length === 0) return null;
   return (

@@ -1,6 +1,7 @@
 import { EMERGENCY_NUMBER, PHONE_NUMBERS } from '@/content/phoneNumbers';
 import { useTranslator } from '@/hooks/useTranslator';
 
+import { EmergencyRow } from './EmergencyRow';
 import { RowCard } from '../ui/Card';
 import { PhoneNumberRow } from '../ui/PhoneNumberRow';
 
@@ -8,14 +9,13 @@ export function PhoneNumbers() {
   const { language } = useTranslator();
   return (
     <RowCard>
-      {PHONE_NUMBERS.map(({ number, purpose }) => (
-        <PhoneNumberRow
-          key={number}
-          number={number}
-          purpose={purpose[language]}
-          tone={number === EMERGENCY_NUMBER ? 'extreme' : 'info'}
-        />
-      ))}
+      {PHONE_NUMBERS.map(({ number, purpose }) =>
+        number === EMERGENCY_NUMBER ? (
+          <EmergencyRow key={number} />
+        ) : (
+          <PhoneNumberRow key={number} number={number} purpose={purpose[language]} />
+        ),
+      )}
     </RowCard>
   );
 }

@@ -11,6 +11,7 @@ import { ShareListButton } from './ChecklistActions';
 import { DueSoonSection } from './DueSoonSection';
 import { GuideCard } from './GuideCard';
 import { HouseholdRow } from './HouseholdRow';
+import { LibraryLink } from './LibraryLink';
 import { PhoneNumbers } from './PhoneNumbers';
 import { ReadinessCard } from './ReadinessSection';
 import { Section } from '../layout/Section';
@@ -25,6 +26,7 @@ export const PrepareOverview = memo(function PrepareOverview() {
   return (
     <>
       <ActionTiles />
+      <LibraryLink />
       <DueSoonSection />
       <Section title={t('prepare.progress.title')}>
         <ReadinessCard />

@@ -1,9 +1,10 @@
-import type { ActionCardId } from '@/content/actionCardIds';
+import type { ActionCardId } from '@/content/cards/cardIds';
 import type { GuideId, Need } from '@/domain/prepare/checklist';
 
 import type { IconName } from '../ui/Icon';
 
 export const SIGNALS_ICON: IconName = 'volume-high';
+export const LIBRARY_ICON: IconName = 'library';
 
 export const GUIDE_ICONS: Record<GuideId, IconName> = {
   crisis: 'home',
@@ -16,6 +17,10 @@ export const ACTION_CARD_ICONS: Record<ActionCardId, IconName> = {
   'air-raid': 'airplane',
   'power-cut': 'flash-off',
   evacuation: 'exit',
+  attack: 'walk',
+  'cardiac-arrest': 'heart',
+  choking: 'body',
+  fire: 'flame',
   bleeding: 'bandage',
 };
 

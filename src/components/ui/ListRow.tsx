@@ -20,11 +20,22 @@ interface ListRowProps {
   /** Replaces the chevron of a tappable row. */
   accessory?: ReactNode;
   role?: 'button' | 'link';
+  testID?: string;
   onPress?(): unknown;
 }
 
 export function ListRow(props: ListRowProps) {
-  const { title, subtitle, titleLanguage, icon, tone, accessory, role = 'button', onPress } = props;
+  const {
+    title,
+    subtitle,
+    titleLanguage,
+    icon,
+    tone,
+    accessory,
+    role = 'button',
+    testID,
+    onPress,
+  } = props;
   const colors = useColors();
   const content = (
     <>
@@ -46,7 +57,7 @@ export function ListRow(props: ListRowProps) {
   if (!onPress) return <View style={styles.row}>{content}</View>;
   const label = subtitle ? `${title}, ${subtitle}` : title;
   return (
-    <Touchable role={role} label={label} onPress={onPress} style={styles.row}>
+    <Touchable role={role} label={label} testID={testID} onPress={onPress} style={styles.row}>
       {content}
     </Touchable>
   );

@@ -9,15 +9,16 @@ interface PhoneNumberRowProps {
   number: string;
   purpose: string;
   tone?: Tone;
+  testID?: string;
 }
 
-export function PhoneNumberRow({ number, purpose, tone }: PhoneNumberRowProps) {
+export function PhoneNumberRow({ number, purpose, ...rowProps }: PhoneNumberRowProps) {
   const { t } = useTranslator();
   const { openUrl } = useServices();
   return (
     <ListRow
+      {...rowProps}
       icon="call"
-      tone={tone}
       title={t('common.callNumber', { number })}
       subtitle={purpose}
       onPress={() => openUrl(toPhoneUrl(number))}

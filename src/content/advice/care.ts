@@ -1,49 +1,13 @@
 import type { AdviceSection } from '../types';
 
 export const CARE_SECTIONS = {
-  'extra-support': {
-    icon: 'accessibility',
-    title: {
-      sv: 'Planera för den som behöver extra stöd',
-      en: 'Plan for people who need extra support',
-    },
-    keywords: {
-      sv: 'funktionsnedsättning äldre döv hörsel hemtjänst',
-      en: 'disability elderly deaf hearing care',
-    },
-    sources: ['mcf', 'krisinformation', 'sosAlarm'],
-    page: 'extraSupport',
-    points: [
-      {
-        sv: 'Räkna med att stöd du brukar få kan bli försenat eller se annorlunda ut. Rätten till det finns kvar, och kommunen ansvarar fortfarande för äldreomsorg, vatten, räddningstjänst och skola.',
-        en: 'Expect that your usual support may be delayed or look different. You are still entitled to it, and the municipality is still in charge of elder care, water, rescue services and schools.',
-      },
-      {
-        sv: 'Hör du inte sirenen kan du få VMA i apparna från Krisinformation och SOS Alarm.',
-        en: 'If you cannot hear the siren, the apps from Krisinformation and SOS Alarm can alert you to a VMA.',
-      },
-      {
-        sv: 'Är du döv eller har nedsatt hörsel eller tal når du 112 med texttelefon eller SMS112. Registrera dig för SMS112 i förväg.',
-        en: 'If you are deaf, or your hearing or speech is impaired, contact 112 by text phone or SMS112. Sign up for SMS112 in advance.',
-      },
-      {
-        sv: 'Ta hjälp av bildtelefoni eller texttelefoni för att ringa till exempel 113\u00a013.',
-        en: 'Use a video or text relay service to call numbers like 113\u00a013.',
-      },
-      {
-        sv: 'Packa glasögon, hörapparat, dosett, rollator och andra hjälpmedel. Hjälp den som inte kan packa själv.',
-        en: 'Bring glasses, hearing aids, pill organisers, walkers and other aids. Lend a hand to those who cannot pack for themselves.',
-      },
-      {
-        sv: 'Läs myndighetens broschyr på lätt svenska eller andra språk, eller ta del av den på teckenspråk, som ljud eller i punktskrift.',
-        en: 'Get the official brochure in the form that suits you: Easy Swedish, another language, sign language, audio or braille.',
-      },
-    ],
-  },
   pets: {
     icon: 'paw',
     title: { sv: 'Ta hand om dina husdjur', en: 'Look after your pets' },
-    keywords: { sv: 'djur hund katt foder', en: 'animals dog cat' },
+    keywords: {
+      sv: 'husdjur, djur, hund, katt, valp, kanin, häst, foder, hund skyddsrum, katt skyddsrum, husdjur skyddsrum',
+      en: 'pet, animal, dog, cat, puppy, rabbit, horse, dog shelter, cat shelter, pet shelter',
+    },
     sources: ['mcf'],
     page: 'pets',
     points: [
@@ -72,8 +36,11 @@ export const CARE_SECTIONS = {
   children: {
     icon: 'happy',
     title: { sv: 'Prata med barn', en: 'Talk with children' },
-    keywords: { sv: 'unga föräldrar rädd Bris', en: 'kids parents scared Bris' },
-    sources: ['krisinformation', 'municipalities'],
+    keywords: {
+      sv: 'barn prata, barn rädda, barn oroliga, barn förklara, barn ledsna, barn gråter, barn frågar, Lilla Krisinfo',
+      en: 'children talk, children scared, children afraid, children worried, children explain, child talk, child scared, child afraid, child worried, child explain, kids talk, kids scared, kids afraid, kids worried, kids explain, Lilla Krisinfo',
+    },
+    sources: ['krisinformation', 'municipalities', 'independentGuides'],
     page: 'brochure',
     points: [
       {
@@ -95,14 +62,16 @@ export const CARE_SECTIONS = {
       {
         sv: 'Barn och unga kan ringa Bris på 116\u00a0111 för att få stöd.',
         en: 'Children and teenagers can call Bris on 116\u00a0111 for support.',
-        isSecondary: true,
       },
     ],
   },
   worry: {
     icon: 'heart',
     title: { sv: 'Hantera oro', en: 'Cope with worry' },
-    keywords: { sv: 'ångest stress rädsla orolig', en: 'anxiety stress fear worried afraid' },
+    keywords: {
+      sv: 'oro, orolig, ångest, panik, panikattack, panikångest, stress, rädd, rädsla, livrädd, kan inte sova',
+      en: 'worry, anxiety, anxious, panic, panicking, panic attack, anxiety attack, stress, fear, afraid, scared, frightened, terrified, cannot sleep',
+    },
     sources: ['mcf'],
     page: 'supportLines',
     points: [
@@ -114,6 +83,85 @@ export const CARE_SECTIONS = {
       {
         sv: 'Begränsa nyhetsflödet till vad du orkar med. Träffa andra och gör sådant du mår bra av.',
         en: 'Limit the news to what you can cope with. See other people and do what makes you feel good.',
+      },
+    ],
+  },
+  infants: {
+    icon: 'nutrition',
+    title: { sv: 'Ordna mat och blöjor till spädbarn', en: 'Feed and care for an infant' },
+    keywords: {
+      sv: 'modersmjölksersättning, ersättning, välling, barnmat, amma, amning, nappflaska, blöjor, mat bebis, mat spädbarn, mata nyfödd, mat baby',
+      en: 'formula, baby food, feed baby, feed infant, feed newborn, baby milk, breastfeeding, nappies, diapers',
+    },
+    sources: ['mcf', 'healthcareGuide', 'childHealthHandbook', 'nappyMaker'],
+    page: 'food',
+    points: [
+      {
+        sv: 'Före 4–6 månaders ålder ska barnet bara få bröstmjölk eller modersmjölksersättning.',
+        en: 'Before the age of 4–6 months, give a baby only breast milk or formula.',
+      },
+      {
+        sv: 'Använd bara fabrikstillverkad ersättning, aldrig hemgjord eller komjölk. Den finns också färdigblandad.',
+        en: 'Use only factory-made formula, never a home-made mix or cow’s milk. You can also buy it ready to drink.',
+      },
+      {
+        sv: 'Blanda ersättning precis som det står på paketet, eftersom fel styrka kan skada barnet. Håll flaskorna rena.',
+        en: 'Mix formula exactly as the pack says, since the wrong strength can harm the baby. Keep the bottles clean.',
+      },
+      {
+        sv: 'Ha ersättning, välling, gröt eller barnmat för minst en vecka, och rent vatten att blanda med.',
+        en: 'Have formula, gruel, porridge or baby food for at least a week, and clean water to mix it with.',
+      },
+      {
+        sv: 'Räkna med 6–10 blöjor per dygn till en nyfödd.',
+        en: 'Allow 6–10 nappies a day for a newborn.',
+      },
+    ],
+  },
+  'support-lines': {
+    icon: 'chatbubbles',
+    title: { sv: 'Ring en stödlinje', en: 'Call a support line' },
+    keywords: {
+      sv: 'stödlinje, hjälplinje, krisstöd, någon prata, självmord, självmordstankar, vill dö, vill inte leva, ta livet, mår dåligt, deprimerad, ensam, psykolog, präst, Bris',
+      en: 'support line, helpline, hotline, crisis line, someone talk, suicide, suicidal, kill myself, want die, mental health, depressed, lonely, counselling, priest, Bris',
+    },
+    sources: ['sosAlarm', 'independentGuides'],
+    page: 'supportLines',
+    phoneNumbers: [
+      {
+        number: '90390',
+        purpose: {
+          sv: 'Hjälplinjen: professionellt stöd för vuxna, dygnet runt.',
+          en: 'Hjälplinjen: professional support for adults, day and night.',
+        },
+      },
+      {
+        number: '90101',
+        purpose: {
+          sv: 'Självmordslinjen: vid tankar på självmord eller oro för någon, dygnet runt.',
+          en: 'Självmordslinjen: for thoughts of suicide or worry about someone, day and night.',
+        },
+      },
+      {
+        number: '116 111',
+        purpose: {
+          sv: 'Bris: för dig upp till 18 år. Gratis och anonymt, dygnet runt.',
+          en: 'Bris: for anyone up to 18. Free and anonymous, day and night.',
+        },
+      },
+      {
+        number: '020-85 20 00',
+        purpose: {
+          sv: 'Föräldralinjen: vid oro för ett barn. Måndag–torsdag 10–15, torsdag även 19–21.',
+          en: 'Föräldralinjen: if you are worried about a child. Monday–Thursday 10–15, Thursday also 19–21.',
+        },
+      },
+    ],
+    points: [
+      { sv: 'Ring 112 om någons liv är i fara.', en: 'Call 112 if someone’s life is in danger.' },
+      {
+        sv: 'För akut krisstöd på natten, klockan 21–06: ring 112 och be att få tala med jourhavande präst.',
+        en: 'For urgent crisis support at night, 21–06, call 112 and ask for the duty priest.',
       },
     ],
   },

@@ -7,13 +7,17 @@ export const DANGER_SECTIONS = {
       sv: 'Skydda dig mot utsläpp och rök utomhus',
       en: 'Protect yourself from fumes and smoke outdoors',
     },
-    keywords: { sv: 'kemikalieolycka gasmoln giftig', en: 'chemical toxic cloud' },
+    keywords: {
+      sv: 'kemikalieolycka, kemikalier, utsläpp, gas utsläpp, gasmoln, giftmoln, ammoniak, klor, gas ute, gas utomhus, rök ute, rök utomhus, brandrök ute, brandrök utomhus, giftig rök, fabrik brinner, andats in rök',
+      en: 'chemical, chemical leak, gas cloud, toxic cloud, ammonia, chlorine, gas outside, gas outdoors, smoke outside, smoke outdoors, fumes outside, fumes outdoors, toxic smoke, factory fire, inhaled smoke',
+    },
     sources: ['krisinformation', 'rescueServices', 'careHandbook'],
     page: 'chemicals',
+    isOutdoorDanger: true,
     points: [
       {
-        sv: 'Brinner det eller luktar det gas där du är inomhus ska du ta dig ut. Råden här gäller när faran finns utomhus.',
-        en: 'If there is a fire or a smell of gas where you are indoors, get out. This advice is for a danger that is outdoors.',
+        sv: 'Brinner det eller luktar det gas inne i din bostad ska du ta dig ut. Råden här gäller när faran finns utomhus.',
+        en: 'If there is a fire or a smell of gas inside your own home, get out. This advice is for a danger that is outdoors.',
       },
       {
         sv: 'Vid ett utsläpp eller rök utomhus: gå in och stäng dörrar, fönster och ventiler. Följ det VMA som sänds och lyssna på P4.',
@@ -37,8 +41,8 @@ export const DANGER_SECTIONS = {
     icon: 'nuclear',
     title: { sv: 'Agera vid en kärnkraftsolycka', en: 'Respond to a nuclear power accident' },
     keywords: {
-      sv: 'strålning radioaktiv jod jodtabletter',
-      en: 'radiation radioactive iodine plant',
+      sv: 'kärnkraft, kärnkraftverk, kärnkraftsolycka, strålning, radioaktiv, jod, jodtabletter, härdsmälta, Forsmark, Ringhals, Oskarshamn',
+      en: 'nuclear, nuclear accident, nuclear plant, nuclear power, radiation, radioactive, iodine, meltdown, reactor, Forsmark, Ringhals, Oskarshamn',
     },
     sources: ['radiationAuthority', 'krisinformation', 'countyBoards'],
     page: 'nuclearAccident',
@@ -68,67 +72,37 @@ export const DANGER_SECTIONS = {
       en: 'Run, hide and tell in an attack, shooting or explosion',
     },
     keywords: {
-      sv: 'terror terrorattack dödligt våld skottlossning skjutning explosion',
-      en: 'explosion terror terrorism deadly violence shooting',
+      sv: 'attentat, pågående attack, terror, terrorist, terrorattack, terrordåd, dödligt våld, skottlossning, skjutning, skolskjutning, skjuter, skott, vapen, pistol, gevär, beväpnad, kniv, knivattack, gärningsman, gisslan, explosion, sprängning, smäll, small, gömma',
+      en: 'terror, terrorism, terrorist, under attack, violence, shooting, shooter, shots, shots fired, gun, gunshot, gunfire, gunman, armed man, knife, hostage, explosion, blast, bang, hide',
     },
     sources: ['mcf', 'krisinformation'],
     page: 'attack',
+    isOrdered: true,
+    hasEmergencyCall: true,
     points: [
       {
-        sv: 'Fly. Lämna platsen snabbt, få med dig andra och undvik folksamlingar.',
-        en: 'Run. Leave fast, get others to follow, and keep clear of crowds.',
+        sv: 'Fly från platsen. Skynda dig, få med dig andra och undvik folksamlingar.',
+        en: 'Run from the scene. Leave fast, get others to follow, and keep clear of crowds.',
       },
       {
         sv: 'Sök skydd om du inte kan fly. Lås in dig, huka dig ner och var tyst. Stäng av mobilens ljud och vibration.',
         en: 'Hide if you cannot get away. Lock yourself in, get down and keep quiet. Turn off your phone’s sound and vibration.',
       },
       {
-        sv: 'Larma. Ring 112 och berätta var du är, vad som har hänt, hur många angriparna är, hur de ser ut, vilka vapen de har och var de sågs sist. Varna och hjälp andra.',
-        en: 'Tell. Call 112 and say where you are, what has happened, how many attackers there are, what they look like, how they are armed and where they were last seen. Warn other people and help them.',
+        sv: 'Larma genom att ringa 112. Berätta var du är, vad som har hänt, hur många angriparna är, hur de ser ut, vilka vapen de har och var de sågs sist. Varna och hjälp andra.',
+        en: 'Tell the police: call 112. Say where you are, what has happened, how many attackers there are, what they look like, how they are armed and where they were last seen. Warn other people and help them.',
       },
       {
-        sv: 'Ring inte till någon som kanske gömmer sig, och belasta inte nätet med onödiga samtal.',
-        en: 'Do not phone anyone who might be in hiding, and keep the network free of unnecessary calls.',
+        sv: 'Ring inte till någon som kanske gömmer sig. Belasta inte nätet med onödiga samtal.',
+        en: 'Do not phone anyone who might be in hiding. Keep the network free of unnecessary calls.',
       },
       {
-        sv: 'Ha inget i händerna när polisen kommer, och gör som de säger.',
-        en: 'Hold nothing in your hands when the police come, and do as they say.',
+        sv: 'Ha inget i händerna när polisen kommer. Gör som de säger.',
+        en: 'Hold nothing in your hands when the police come. Do as they say.',
       },
       {
-        sv: 'Var beredd på att fler attacker kan följa, och sprid inget obekräftat. Gör det till en vana att se var nödutgångarna finns.',
-        en: 'Be prepared for another attack, and pass on nothing that is unconfirmed. In everyday life, notice where the emergency exits are.',
-      },
-    ],
-  },
-  bleeding: {
-    icon: 'bandage',
-    title: { sv: 'Stoppa en svår blödning', en: 'Stop severe bleeding' },
-    keywords: {
-      sv: 'blod blöder sår första hjälpen tryckförband skadad',
-      en: 'blood wound first aid dressing injured',
-    },
-    sources: ['redCross'],
-    page: 'bleeding',
-    points: [
-      {
-        sv: 'Tryck direkt mot såret. Tryck mycket hårt och med raka armar om det behövs. Använd en tröja eller annat tyg om du har.',
-        en: 'Push directly on the wound. If you have to, lock your arms and push very hard. A T-shirt or any cloth helps.',
-      },
-      {
-        sv: 'Få personen att ligga ner medan du trycker. Ring 112 eller be någon annan ringa.',
-        en: 'Get the person to lie down while you press. Call 112, or tell someone else to call.',
-      },
-      {
-        sv: 'Så länge det blöder kraftigt: fortsätt trycka och gör som larmoperatören säger.',
-        en: 'For as long as it bleeds heavily, keep pressing and do as the operator says.',
-      },
-      {
-        sv: 'Bara om blödningen avtar: lägg ett tryckförband. Blöder det igenom låter du det sitta, lägger på mer och trycker igen.',
-        en: 'Only if the bleeding slows, put on a pressure dressing. If blood soaks through, leave it on, add more and press again.',
-      },
-      {
-        sv: 'Håll personen varm med något både under och över. Stanna tills hjälpen är framme.',
-        en: 'Keep the person warm, with something under and over them. Stay until help arrives.',
+        sv: 'Var beredd på att fler attacker kan följa. Sprid inget obekräftat.',
+        en: 'Be prepared for another attack. Pass on nothing that is unconfirmed.',
       },
     ],
   },
@@ -136,8 +110,8 @@ export const DANGER_SECTIONS = {
     icon: 'thermometer',
     title: { sv: 'Undvik att sprida smitta', en: 'Avoid spreading infection' },
     keywords: {
-      sv: 'pandemi epidemi virus sjukdom',
-      en: 'pandemic epidemic virus infectious disease',
+      sv: 'smitta, pandemi, epidemi, virus, sjukdom, influensa, covid, corona, tvätta händerna',
+      en: 'infection, pandemic, epidemic, virus, contagious, disease, flu, covid, wash hands',
     },
     sources: ['informationsverige'],
     page: 'infection',
@@ -157,6 +131,36 @@ export const DANGER_SECTIONS = {
       {
         sv: 'Hosta och nys i armvecket eller en näsduk. Rör inte ögon, näsa eller mun.',
         en: 'Catch coughs and sneezes in your elbow or a tissue. Do not touch your eyes, nose or mouth.',
+      },
+    ],
+  },
+  'suspicious-object': {
+    icon: 'hand-left',
+    title: {
+      sv: 'Håll avstånd till ett misstänkt föremål',
+      en: 'Keep away from a suspicious object',
+    },
+    keywords: {
+      sv: 'misstänkt föremål, misstänkt väska, misstänkt paket, konstigt föremål, konstigt paket, farligt föremål, granat, handgranat, bomb, bombhot, sprängladdning, sprängmedel, odetonerad, ammunition',
+      en: 'suspicious, suspicious bag, strange object, strange package, unattended bag, grenade, bomb, bomb threat, explosive device, unexploded, ammunition',
+    },
+    sources: ['police', 'krisinformation', 'newsReports'],
+    page: 'suspiciousObject',
+    isOrdered: true,
+    hasEmergencyCall: true,
+    points: [
+      {
+        sv: 'Rör aldrig något som kan vara en granat eller en bomb. Vibrationer eller vind kan räcka för att utlösa den.',
+        en: 'Never touch anything that may be a grenade or a bomb. Vibration or wind can be enough to set it off.',
+      },
+      {
+        sv: 'Gå därifrån och håll andra borta. Splitter kan flyga flera hundra meter.',
+        en: 'Move away, and keep others away. Fragments can fly several hundred metres.',
+      },
+      { sv: 'Ring 112 genast.', en: 'Call 112 at once.' },
+      {
+        sv: 'Efter en explosion: gå inte in i området förrän polisen har kontrollerat det. Det kan finnas laddningar som inte har exploderat.',
+        en: 'After an explosion, stay out of the area until the police have checked it. There may be devices that have not gone off.',
       },
     ],
   },

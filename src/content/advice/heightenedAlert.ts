@@ -8,10 +8,10 @@ export const HEIGHTENED_ALERT_SECTIONS = {
       en: 'Follow instructions at heightened alert',
     },
     keywords: {
-      sv: 'krig krigsfara skärpt högsta beredskapslarm invasion',
-      en: 'war increased highest emergency alarm invasion',
+      sv: 'krig, krigsfara, höjd beredskap, skärpt beredskap, högsta beredskap, invasion, Sverige anfalls, Sverige angrips, Ryssland',
+      en: 'war, heightened alert, increased alert, highest alert, state of alert, invasion, invaded, Sweden attacked, Russia',
     },
-    sources: ['mcf', 'krisinformation'],
+    sources: ['mcf', 'krisinformation', 'brochureSummaries'],
     page: 'brochure',
     points: [
       {
@@ -33,7 +33,6 @@ export const HEIGHTENED_ALERT_SECTIONS = {
       {
         sv: 'Tro inte på uppgifter om att motståndet ska upphöra. De är falska, för Sverige ger aldrig upp vid ett angrepp.',
         en: 'Do not believe any claim that resistance is over. It is false, because Sweden will never surrender to an attack.',
-        isSecondary: true,
       },
     ],
   },
@@ -41,8 +40,8 @@ export const HEIGHTENED_ALERT_SECTIONS = {
     icon: 'people',
     title: { sv: 'Känn till din totalförsvarsplikt', en: 'Know your total defence duty' },
     keywords: {
-      sv: 'totalförsvar värnplikt civilplikt krigsplacering Nato',
-      en: 'conscription military civilian wartime posting NATO defense',
+      sv: 'totalförsvar, totalförsvarsplikt, värnplikt, civilplikt, tjänsteplikt, krigsplacering, krigsplacerad, inkallad, mobilisering, Nato',
+      en: 'total defence, total defense, conscription, drafted, called up, military, civilian service, wartime posting, mobilisation, NATO',
     },
     sources: ['mcf', 'krisinformation'],
     page: 'brochure',
@@ -68,8 +67,8 @@ export const HEIGHTENED_ALERT_SECTIONS = {
   'air-raid': {
     icon: 'airplane',
     title: { sv: 'Sök skydd vid luftangrepp', en: 'Take cover in an air raid' },
-    keywords: { sv: 'flyglarm flyganfall bomb robot drönare', en: 'air attack bomb missile drone' },
-    sources: ['mcf'],
+    keywords: { sv: 'flyglarm, luftangrepp, flyganfall', en: 'air raid, air attack, air strike' },
+    sources: ['mcf', 'brochureSummaries'],
     page: 'shelters',
     points: [
       {
@@ -79,17 +78,14 @@ export const HEIGHTENED_ALERT_SECTIONS = {
       {
         sv: 'Hinner du inte dit: ta skydd inomhus, helst i ett rum utan fönster. Ett garage skyddar också, och en mur ger visst skydd.',
         en: 'If you cannot get there in time, take cover indoors, ideally in a windowless room. A garage protects you too, and a wall gives some cover.',
-        isSecondary: true,
       },
       {
         sv: 'Är du ute och inte hinner undan: lägg dig ner, helst i en grop eller ett dike.',
         en: 'If you are in the open and out of time, get flat on the ground, preferably in a ditch or a dip.',
-        isSecondary: true,
       },
       {
         sv: 'Stanna i skydd tills du hör signalen Faran över. Hjälp sedan dem som är skadade eller instängda.',
         en: 'Stay under cover until you hear the all clear. Then help anyone who is injured or trapped.',
-        isSecondary: true,
       },
       {
         sv: 'Ta i förväg reda på var närmaste skyddsrum ligger, hemma och där du är på dagarna.',
@@ -100,8 +96,11 @@ export const HEIGHTENED_ALERT_SECTIONS = {
   shelters: {
     icon: 'business',
     title: { sv: 'Hitta och använd ett skyddsrum', en: 'Find and use a shelter' },
-    keywords: { sv: 'bunker skylt', en: 'bunker bomb sign' },
-    sources: ['mcf', 'krisinformation'],
+    keywords: {
+      sv: 'skyddsrum, bunker, bombskydd, skyddsrum fullt',
+      en: 'shelter, bunker, bomb shelter, air raid shelter',
+    },
+    sources: ['mcf', 'krisinformation', 'landlords', 'brochureSummaries'],
     page: 'shelters',
     points: [
       {
@@ -115,7 +114,6 @@ export const HEIGHTENED_ALERT_SECTIONS = {
       {
         sv: 'Leta efter en orange skylt med blå triangel och texten SKYDDSRUM. Vid höjd beredskap har alla som behöver skydd rätt att komma in.',
         en: 'Look for an orange square with a blue triangle, marked SKYDDSRUM. At heightened alert, everyone in need of protection is entitled to go in.',
-        isSecondary: true,
       },
       {
         sv: 'Ett VMA i fredstid är ingen uppmaning att gå till ett skyddsrum. Skyddsrum är till för krig och kan annars användas till annat. Vid höjd beredskap ska de vara klara inom 48 timmar.',
@@ -138,7 +136,10 @@ export const HEIGHTENED_ALERT_SECTIONS = {
   'shelter-bag': {
     icon: 'bag-handle',
     title: { sv: 'Packa för skyddsrummet', en: 'Pack for the shelter' },
-    keywords: { sv: 'väska packlista', en: 'bag packing list' },
+    keywords: {
+      sv: 'packa, packlista, väska, packa skyddsrum, ta med skyddsrum',
+      en: 'pack, packing list, pack shelter, bring shelter, take shelter bag',
+    },
     sources: ['mcf', 'krisinformation'],
     page: 'shelters',
     points: [
@@ -167,16 +168,15 @@ export const HEIGHTENED_ALERT_SECTIONS = {
       en: 'Take cover from nuclear, chemical or biological weapons',
     },
     keywords: {
-      sv: 'atombomb radioaktivt nedfall strålning kemiska biologiska',
-      en: 'atomic bomb weapons radioactive fallout radiation',
+      sv: 'kärnvapen, kärnvapenkrig, atombomb, nedfall, radioaktivt nedfall, kemiska vapen, biologiska vapen, stridsgas, nervgas',
+      en: 'nuclear bomb, nuclear weapon, nuclear attack, nuclear war, nuclear explosion, nuke, atomic bomb, fallout, chemical weapon, chemical attack, biological weapon, nerve gas',
     },
-    sources: ['radiationAuthority'],
+    sources: ['radiationAuthority', 'brochureSummaries', 'newsReports'],
     page: 'nuclearWeapons',
     points: [
       {
         sv: 'Sök skydd på samma sätt som vid luftangrepp om kärnvapen eller kemiska eller biologiska vapen används. Ett skyddsrum skyddar bäst.',
         en: 'If nuclear, chemical or biological weapons are used, take cover as you would in an air raid. A shelter protects best.',
-        isSecondary: true,
       },
       {
         sv: 'Efter en kärnvapenexplosion: ta dig till ett skyddsrum eller en källare med tjocka väggar innan det radioaktiva nedfallet kommer, och var beredd att stanna i flera dygn. De första är viktigast, eftersom strålningen avtar snabbt.',
@@ -189,7 +189,6 @@ export const HEIGHTENED_ALERT_SECTIONS = {
       {
         sv: 'Håll dig borta från fönster och följ myndigheternas besked. Jodtabletter är inte aktuella vid nedfall från kärnvapen.',
         en: 'Keep back from windows and do as the authorities say. Fallout from a nuclear weapon is no reason to take iodine tablets.',
-        isSecondary: true,
       },
     ],
   },
@@ -197,10 +196,10 @@ export const HEIGHTENED_ALERT_SECTIONS = {
     icon: 'exit',
     title: { sv: 'Var redo att utrymma', en: 'Be ready to evacuate' },
     keywords: {
-      sv: 'utrymning evakuering lämna hemmet väska packlista',
-      en: 'evacuation leave home bag packing list',
+      sv: 'utrymning, evakuering, flyktväska, krisväska, packa utrymning, packa evakuering',
+      en: 'evacuation, go bag, grab bag, emergency bag, pack evacuation',
     },
-    sources: ['mcf'],
+    sources: ['mcf', 'brochureSummaries'],
     page: 'shelters',
     points: [
       {
@@ -210,7 +209,6 @@ export const HEIGHTENED_ALERT_SECTIONS = {
       {
         sv: 'Ge dig av genast när du får besked att utrymma, till exempel i ett VMA. Följ instruktionerna och lyssna på P4. Den som inte klarar sig själv kan få hjälp att ta sig iväg.',
         en: 'Leave at once when you are told to evacuate, for instance by a VMA. Follow the instructions and listen to P4. Help is available for those who cannot leave unaided.',
-        isSecondary: true,
       },
       {
         sv: 'För några timmar eller ett dygn: ta med mobil och laddare, id-handling, medicin, hjälpmedel, varma kläder och något att äta och dricka.',

@@ -5,8 +5,8 @@ export const HOME_SECTIONS = {
     icon: 'home',
     title: { sv: 'Klara dig själv i en vecka', en: 'Manage on your own for a week' },
     keywords: {
-      sv: 'hemberedskap krislåda prepping grunder',
-      en: 'home preparedness kit prepping basics',
+      sv: 'hemberedskap, krislåda, krisberedskap, prepping, preppa, förbereda, klara vecka, ha hemma, 72 timmar, komma igång',
+      en: 'preparedness, emergency kit, survival kit, prepping, supplies, how prepare, one week, 72 hours, get started',
     },
     sources: ['mcf', 'krisinformation'],
     page: 'homePreparedness',
@@ -36,10 +36,10 @@ export const HOME_SECTIONS = {
   },
   'storing-water': {
     icon: 'water',
-    title: { sv: 'Lagra dricksvatten', en: 'Store drinking water' },
+    title: { sv: 'Lagra vatten hemma', en: 'Store drinking water' },
     keywords: {
-      sv: 'vatten liter dunk vattenbrist vattenavbrott',
-      en: 'litres liters containers shortage',
+      sv: 'vatten, dricksvatten, lagra vatten, förvara vatten, mycket vatten, liter vatten, vattendunk, vattenbrist, vattenavbrott, vattentank, nödvatten, inget vatten, vattnet slut, vattnet avstängt',
+      en: 'water, store water, much water, litres water, liters water, water container, water shortage, water tank, no water, water off, water cut, bottled water, no water tap',
     },
     sources: ['mcf', 'krisinformation'],
     page: 'water',
@@ -74,10 +74,10 @@ export const HOME_SECTIONS = {
     icon: 'beaker',
     title: { sv: 'Gör vatten säkert att dricka', en: 'Make water safe to drink' },
     keywords: {
-      sv: 'koka kokning kokningsrekommendation rena förorenat',
-      en: 'boil notice purify contaminated',
+      sv: 'koka vatten, koka dricksvatten, rena vatten, rena dricksvatten, rent vatten, koka, kokning, kokningsrekommendation, kokpåbud, vattenrening, reningstabletter, vattenfilter, kranvatten, dricka vatten, förorenat, smutsigt vatten, brunt vatten, vatten luktar, vatten smakar, bakterier, parasiter, sjövatten, regnvatten, smälta snö, dricka snö, otjänligt',
+      en: 'boil, boil water, treat water, purify, purify water, purification, clean water, safe water, safe drink, tap water, filter water, disinfect water, contaminated, contaminated water, dirty water, brown water, water smells, water tastes, bacteria, parasites, lake water, river water, rainwater, melt snow',
     },
-    sources: ['mcf', 'krisinformation', 'municipalities'],
+    sources: ['mcf', 'krisinformation', 'municipalities', 'newsReports', 'independentGuides'],
     page: 'water',
     hasFlameWarning: true,
     points: [
@@ -110,7 +110,10 @@ export const HOME_SECTIONS = {
   'storing-food': {
     icon: 'restaurant',
     title: { sv: 'Bygg upp ett matförråd', en: 'Build up a food store' },
-    keywords: { sv: 'mat konserver kalorier bäst före', en: 'tins calories best before pantry' },
+    keywords: {
+      sv: 'mat, matförråd, livsmedel, konserver, kalorier, bäst före, skafferi, lagra mat, bunkra, torrvaror, äta',
+      en: 'food, store food, tins, canned, calories, best before, expired food, pantry, stockpile, groceries, eat',
+    },
     sources: ['foodAgency', 'mcf'],
     page: 'food',
     points: [
@@ -144,10 +147,10 @@ export const HOME_SECTIONS = {
     icon: 'cash',
     title: { sv: 'Ha flera sätt att betala', en: 'Have more than one way to pay' },
     keywords: {
-      sv: 'pengar kontanter betalning kort swish',
-      en: 'money cash payments cards swish',
+      sv: 'pengar, kontanter, betala, betalning, bankkort, kortet, kortbetalning, Swish, bankomat, uttagsautomat, bank',
+      en: 'money, cash, pay, payment, card, Swish, ATM, cash machine, bank',
     },
-    sources: ['mcf'],
+    sources: ['mcf', 'newsReports'],
     page: 'payments',
     points: [
       {
@@ -157,7 +160,6 @@ export const HOME_SECTIONS = {
       {
         sv: 'Ett riktmärke är cirka 1\u00a0000 kronor per vuxen för en vecka, i blandade valörer. Anpassa summan efter hushållets behov.',
         en: 'A rule of thumb is around SEK 1,000 per adult for one week, in a mix of denominations. Adjust it to your household’s needs.',
-        isSecondary: true,
       },
       {
         sv: 'Sprid riskerna med konton i olika banker, kort från olika kortnätverk och en mobiltjänst som Swish.',
@@ -174,8 +176,8 @@ export const HOME_SECTIONS = {
     icon: 'trash',
     title: { sv: 'Ordna toalett utan vatten', en: 'Manage the toilet without water' },
     keywords: {
-      sv: 'hygien avlopp spola bajs kiss nödtoalett',
-      en: 'hygiene sewage flush poo pee loo',
+      sv: 'toalett, toa, wc, hygien, avlopp, spola, bajsa, kissa, nödtoalett, toalett utan vatten',
+      en: 'toilet, loo, wc, bathroom, hygiene, sewage, flush, poo, poop, pee, toilet without water',
     },
     sources: ['mcf'],
     page: 'hygiene',
@@ -201,7 +203,10 @@ export const HOME_SECTIONS = {
   medicines: {
     icon: 'medical',
     title: { sv: 'Ha medicin för minst en månad', en: 'Keep at least a month of medicine' },
-    keywords: { sv: 'läkemedel recept apotek', en: 'medication prescription pharmacy drugs' },
+    keywords: {
+      sv: 'medicin, läkemedel, recept, apotek, tabletter',
+      en: 'medicine, medication, meds, prescription, pharmacy, pills',
+    },
     sources: ['healthBoard', 'mcf', 'krisinformation'],
     page: 'homePreparedness',
     points: [
@@ -216,6 +221,33 @@ export const HOME_SECTIONS = {
       {
         sv: 'Rådet gäller inte receptfria varor, korta kurer, doser som håller på att ställas in, läkemedel med bestämt uttagsintervall, dospåsar eller livsmedel på recept.',
         en: 'This does not apply to non-prescription products, short treatments, doses that are not yet settled, medicines collected at fixed intervals, dose bags or food on prescription.',
+      },
+    ],
+  },
+  'private-well': {
+    icon: 'water',
+    title: {
+      sv: 'Ordna vatten om du har egen brunn',
+      en: 'Keep the water coming from a private well',
+    },
+    keywords: {
+      sv: 'brunn, egen brunn, brunnsvatten, vattenpump, handpump, hydrofor',
+      en: 'well water, private well, own well, my well, our well, well pump, water pump, hand pump, borehole',
+    },
+    sources: ['mcf', 'municipalities'],
+    page: 'water',
+    points: [
+      {
+        sv: 'Har du egen brunn stannar pumpen så fort strömmen går. Lagra därför dricksvatten hemma.',
+        en: 'With a private well, the pump stops as soon as the power goes. So keep drinking water stored at home.',
+      },
+      {
+        sv: 'Planera hur du får upp vatten utan el: med hink, handpump eller elverk. Kör aldrig ett bränsledrivet elverk inomhus.',
+        en: 'Plan how to draw water without mains power: a bucket, a hand pump or a generator. Never run a fuel-powered generator indoors.',
+      },
+      {
+        sv: 'Låt analysera vattnet efter en översvämning eller något annat som kan ha påverkat brunnen.',
+        en: 'Have the water tested after a flood or anything else that may have affected the well.',
       },
     ],
   },

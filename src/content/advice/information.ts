@@ -5,8 +5,8 @@ export const INFORMATION_SECTIONS = {
     icon: 'megaphone',
     title: { sv: 'Gör så här vid VMA', en: 'Act on a VMA' },
     keywords: {
-      sv: 'viktigt meddelande till allmänheten varning larm',
-      en: 'important public service announcement warning alert',
+      sv: 'VMA, viktigt meddelande, text-tv',
+      en: 'VMA, important announcement, public announcement, teletext',
     },
     sources: ['mcf', 'krisinformation', 'parliament', 'sosAlarm'],
     page: 'vma',
@@ -40,7 +40,10 @@ export const INFORMATION_SECTIONS = {
   'se-alert': {
     icon: 'phone-portrait',
     title: { sv: 'Få varningar med SE-Alert', en: 'Get warnings through SE-Alert' },
-    keywords: { sv: 'mobil varningssystem cell broadcast', en: 'mobile cell broadcast' },
+    keywords: {
+      sv: 'SE-Alert, varningssystem, cell broadcast, varning mobilen, larm mobilen, mobilen tjuter, telefonen tjuter, varning sms',
+      en: 'SE-Alert, cell broadcast, phone alert, phone warning, phone alarm, warning text',
+    },
     sources: ['mcf', 'krisinformation'],
     page: 'vma',
     points: [
@@ -62,8 +65,8 @@ export const INFORMATION_SECTIONS = {
     icon: 'radio',
     title: { sv: 'Hitta bekräftad information', en: 'Find confirmed information' },
     keywords: {
-      sv: 'radio P4 frekvens trygghetspunkt nyheter MSB MCF broschyr',
-      en: 'radio P4 frequency safety point news MSB MCF brochure',
+      sv: 'radio, P4, frekvens, trygghetspunkt, nyheter, information, MSB, MCF, broschyr, vad händer, vad har hänt',
+      en: 'radio, P4, frequency, safety point, news, information, MSB, MCF, brochure, what happened, what is going on',
     },
     sources: ['mcf', 'krisinformation'],
     page: 'radio',
@@ -90,11 +93,12 @@ export const INFORMATION_SECTIONS = {
     icon: 'call',
     title: { sv: 'Ring efter hjälp', en: 'Call for help' },
     keywords: {
-      sv: '112 nödnummer telefon telefonnummer ambulans polis brandkår förgiftning hjärtstopp explosion brinner',
-      en: '112 emergency number phone telephone ambulance police poisoning 911 999 heart explosion',
+      sv: 'hjälp, nödnummer, nödsamtal, nödläge, SOS, telefonnummer, ringa, ambulans, polis, brandkår, räddningstjänst, sjukhus, läkare, inte fram 112, inte ringa, 112 fungerar inte, 112 funkar inte, ingen täckning, telefonen fungerar inte, telefonen funkar inte, förgiftning, förgiftad, gift, svalt, överdos, hjärtinfarkt, hjärtattack, bröstsmärta, ont bröstet, kramper, epilepsi, allergisk reaktion, astma, astmaanfall, svårt andas, trafikolycka, bilolycka, krock, elstöt, inbrott, mobilen funkar inte, mobilen fungerar inte, hundbett, biten hund',
+      en: 'help, emergency number, emergency call, SOS, 911, 999, phone number, call, ambulance, police, fire brigade, fire department, hospital, doctor, cannot call, cannot reach 112, 112 not working, no signal, no coverage, no reception, phone not working, poison, swallowed, overdose, heart attack, chest pain, seizure, allergic reaction, anaphylaxis, asthma, asthma attack, trouble breathing, car crash, car accident, electric shock, burglar, chest hurts, dog bite',
     },
-    sources: ['sosAlarm', 'krisinformation', 'mcf', 'healthcareGuide'],
+    sources: ['sosAlarm', 'krisinformation', 'mcf', 'healthcareGuide', 'independentGuides'],
     page: 'phoneNumbers',
+    hasEmergencyCall: true,
     points: [
       {
         sv: 'Ring 112 bara vid akut fara för liv, egendom eller miljö. Berätta vad som har hänt, var det är och vilket nummer du ringer från. Du kan tala engelska eller få tolk.',
@@ -109,8 +113,8 @@ export const INFORMATION_SECTIONS = {
         en: 'Emergency call not getting through? Remove the SIM card and try 112 again. The phone can then use whichever network is working.',
       },
       {
-        sv: 'Fungerar ingen telefon: ta dig till närmaste brandstation. Där kan det finnas en nödtelefon.',
-        en: 'If no phone works, make your way to the nearest fire station. There may be an emergency phone there.',
+        sv: 'Utan täckning från någon operatör går det inte att ringa 112 med mobilen. Fungerar ingen telefon: ta dig till närmaste brandstation. Där kan det finnas en nödtelefon.',
+        en: 'Without coverage from any operator, a mobile cannot reach 112. If no phone works, make your way to the nearest fire station. There may be an emergency phone there.',
       },
       {
         sv: 'Ring 113\u00a013 för att få eller lämna information om en större olycka eller kris. Från utländsk mobil är numret +46 77 33 113 13.',
@@ -123,7 +127,6 @@ export const INFORMATION_SECTIONS = {
       {
         sv: 'Med utländsk telefon eller från utlandet når du 1177 på +46 771 11 77 00 och polisen på +46 77 114 14 00.',
         en: 'On a foreign phone or from another country, reach 1177 on +46 771 11 77 00 and the police on +46 77 114 14 00.',
-        isSecondary: true,
       },
     ],
   },
@@ -131,8 +134,8 @@ export const INFORMATION_SECTIONS = {
     icon: 'eye',
     title: { sv: 'Genomskåda falsk information', en: 'See through false information' },
     keywords: {
-      sv: 'desinformation källkritik rykten propaganda',
-      en: 'disinformation fake news rumours propaganda',
+      sv: 'desinformation, källkritik, rykte, propaganda, falsk, falska nyheter, fejk, sant, påverkan',
+      en: 'disinformation, misinformation, fake, fake news, false, rumour, rumor, propaganda, hoax, true',
     },
     sources: ['krisinformation', 'municipalities'],
     page: 'brochure',
@@ -155,8 +158,8 @@ export const INFORMATION_SECTIONS = {
     icon: 'lock-closed',
     title: { sv: 'Skydda dig digitalt', en: 'Stay secure online' },
     keywords: {
-      sv: 'lösenord nätfiske bedrägeri cyberattack it-säkerhet BankID',
-      en: 'digital security password phishing fraud scam cyber BankID',
+      sv: 'lösenord, nätfiske, bedrägeri, bluff, lurad, cyberattack, hackad, it-säkerhet, it-attack, BankID',
+      en: 'password, phishing, fraud, scam, cyber, cyberattack, hacked, online security, BankID',
     },
     sources: ['krisinformation', 'municipalities'],
     page: 'brochure',
@@ -180,6 +183,65 @@ export const INFORMATION_SECTIONS = {
       {
         sv: 'Har du blivit lurad? Byt inloggningsuppgifter, spärra kortet och gör en polisanmälan.',
         en: 'Have you been tricked? Change your login details, have the card blocked and report it to the police.',
+      },
+    ],
+  },
+  'other-languages': {
+    icon: 'language',
+    title: {
+      sv: 'Läs råden på andra språk och lätt svenska',
+      en: 'Read advice in other languages and easy Swedish',
+    },
+    keywords: {
+      sv: 'språk, lättläst, lätt svenska, översättning, tolk, engelska, arabiska, persiska, farsi, dari, somaliska, tigrinja, ukrainska, ryska, polska, finska, spanska, turkiska, samiska, suomi, soomaali, polski, español, українська, русский, العربية, عربي, فارسی',
+      en: 'language, easy Swedish, not speak Swedish, translation, interpreter, English, Arabic, Persian, Farsi, Dari, Somali, Tigrinya, Ukrainian, Russian, Polish, Finnish, Spanish, Turkish, Sami',
+    },
+    sources: ['mcf', 'krisinformation', 'sosAlarm'],
+    page: 'phoneNumbers',
+    links: [
+      {
+        page: 'easySwedish',
+        title: { sv: 'Krisinformation på lätt svenska', en: 'Crisis information in easy Swedish' },
+        languageNames: 'Lättläst',
+      },
+      {
+        page: 'brochure',
+        title: { sv: 'Om krisen eller kriget kommer', en: 'In case of crisis or war' },
+        languageNames:
+          'Lätt svenska, English, Suomi, Meänkieli, Sámegiella, Romani, Polski, Soomaali, Українська, العربية, فارسی',
+      },
+      {
+        page: 'translatedNumbers',
+        title: { sv: 'Viktiga telefonnummer', en: 'Important phone numbers' },
+        languageNames: 'Español, Soomaali, Tigrinya, Русский, العربية, فارسی',
+      },
+      {
+        page: 'translatedAttack',
+        title: { sv: 'Råd vid attentat', en: 'Advice for an attack' },
+        languageNames: 'Lätt svenska, Polski, Soomaali, Українська, العربية, فارسی',
+      },
+      {
+        page: 'translatedSourceChecking',
+        title: { sv: 'Källkritik', en: 'Checking sources' },
+        languageNames:
+          'Español, Polski, Soomaali, Tigrinya, Türkçe, Русский, Українська, العربية, فارسی',
+      },
+      {
+        page: 'translatedWildfire',
+        title: {
+          sv: 'Gräs- och skogsbrand, på 15 språk',
+          en: 'Grass and forest fires, in 15 languages',
+        },
+      },
+    ],
+    points: [
+      {
+        sv: 'På 112 kan du tala engelska eller få tolk. På 113\u00a013 kan du tala engelska.',
+        en: 'On 112 you can speak English or get an interpreter. On 113\u00a013 you can speak English.',
+      },
+      {
+        sv: 'Myndigheterna har råd på många språk. Länkarna kräver internet, så läs dem i förväg.',
+        en: 'The authorities give advice in many languages. The links need the internet, so read them in advance.',
       },
     ],
   },

@@ -5,10 +5,17 @@ export const POWER_CUT_SECTIONS = {
     icon: 'flash-off',
     title: { sv: 'Börja här när strömmen går', en: 'Start here when the power goes' },
     keywords: {
-      sv: 'ström strömavbrott elavbrott el säkring propp',
-      en: 'power cut outage blackout electricity fuse',
+      sv: 'strömavbrott, elavbrott, säkring, propp, jordfelsbrytare, elbolag',
+      en: 'power cut, outage, blackout, fuse, breaker, power company',
     },
-    sources: ['krisinformation', 'mcf', 'utilities', 'municipalities', 'electricalSafetyBoard'],
+    sources: [
+      'krisinformation',
+      'mcf',
+      'utilities',
+      'municipalities',
+      'electricalSafetyBoard',
+      'foreignAdvice',
+    ],
     page: 'powerCut',
     hasFlameWarning: true,
     points: [
@@ -23,7 +30,6 @@ export const POWER_CUT_SECTIONS = {
       {
         sv: 'Stäng av spis och ugn, så att de inte orsakar brand när strömmen kommer tillbaka.',
         en: 'Turn off the hob and oven, so that they cannot cause a fire when the power comes back.',
-        isSecondary: true,
       },
       {
         sv: 'Stäng kranarna och stäng av diskmaskin, tvättmaskin och annat som kan vänta, så att elnätet inte överbelastas efteråt. Dra ur känslig elektronik och låt en lampa stå på.',
@@ -42,8 +48,8 @@ export const POWER_CUT_SECTIONS = {
       en: 'Expect to lose more than the lights',
     },
     keywords: {
-      sv: 'strömavbrott mobilnät internet ladda',
-      en: 'power cut outage mobile network internet charge',
+      sv: 'mobilnät, internet, bredband, wifi, nätet nere, teleavbrott',
+      en: 'mobile network, internet, broadband, wifi, network down',
     },
     sources: ['krisinformation', 'mcf', 'energyAgency'],
     page: 'powerCut',
@@ -66,10 +72,10 @@ export const POWER_CUT_SECTIONS = {
     icon: 'bed',
     title: { sv: 'Håll värmen', en: 'Keep warm' },
     keywords: {
-      sv: 'värme kyla kallt frysa kamin element',
-      en: 'warmth heating cold heater radiator',
+      sv: 'värme, hålla värmen, hålla varm, ingen värme, uppvärmning, fjärrvärme, värmepump, kyla, kallt, iskallt, fryser, kamin, element, sovsäck',
+      en: 'warm, warmth, heating, no heating, cold, freezing, heater, radiator, fireplace, wood stove, sleeping bag',
     },
-    sources: ['mcf', 'krisinformation'],
+    sources: ['mcf', 'krisinformation', 'newsReports'],
     page: 'warmth',
     hasFlameWarning: true,
     points: [
@@ -100,14 +106,16 @@ export const POWER_CUT_SECTIONS = {
       {
         sv: 'Vid −20\u00a0°C ute kan ett hus kylas ner till +5\u00a0°C på mellan ett halvt och två dygn, beroende på hur gammalt det är.',
         en: 'When it is −20\u00a0°C outdoors, a house may cool to +5\u00a0°C within half a day to two days, according to how old it is.',
-        isSecondary: true,
       },
     ],
   },
   'frozen-pipes': {
     icon: 'construct',
     title: { sv: 'Ta hand om frusna rör', en: 'Deal with frozen pipes' },
-    keywords: { sv: 'vattenledning läcka rörmokare', en: 'plumbing leak burst' },
+    keywords: {
+      sv: 'rör frusit, frusna rör, rör fryser, rör sprucket, vattnet frusit, vattenledning, vattenläcka, rörmokare',
+      en: 'pipes, frozen pipes, pipes freezing, burst pipe, water leak, plumbing, plumber',
+    },
     sources: ['mcf'],
     page: 'warmth',
     points: [
@@ -118,57 +126,12 @@ export const POWER_CUT_SECTIONS = {
       { sv: 'Tina aldrig rör med öppen låga.', en: 'Never use a naked flame to thaw a pipe.' },
     ],
   },
-  'fire-and-carbon-monoxide': {
-    icon: 'flame',
-    title: { sv: 'Undvik brand och kolmonoxid', en: 'Prevent fire and carbon monoxide' },
-    keywords: {
-      sv: 'koloxid os förgiftning ljus elverk aggregat brandvarnare',
-      en: 'poisoning candles generator smoke alarm CO',
-    },
-    sources: ['mcf', 'krisinformation', 'poisonsCentre', 'foodAgency', 'municipalities'],
-    page: 'warmth',
-    points: [
-      {
-        sv: 'Vädra regelbundet när du använder ljus eller kamin, för lågor förbrukar syre. Släck dem innan du somnar.',
-        en: 'Air the room regularly when you use candles or a heater, because flames use up oxygen. Put them out before you go to sleep.',
-      },
-      {
-        sv: 'Eldriven ventilation står stilla under avbrottet.',
-        en: 'Ventilation that runs on electricity does not work during the cut.',
-        isSecondary: true,
-      },
-      {
-        sv: 'Ställ ljus långt från gardiner och annat brännbart, och värmeljus glest i brandsäkra hållare.',
-        en: 'Stand candles far from curtains and other flammable things. Tea lights need fireproof holders and room between them.',
-      },
-      {
-        sv: 'Testa brandvarnaren, ha en brandsläckare och var försiktig med bränsle.',
-        en: 'Test the smoke alarm, keep an extinguisher and take care with fuel.',
-      },
-      {
-        sv: 'Elda bara med torr, obehandlad ved. Spjället ska vara öppet, skorstenen fungera och ventilationen vara god.',
-        en: 'Burn nothing but dry, untreated wood. The damper must be open, the chimney sound and the room well ventilated.',
-      },
-      {
-        sv: 'Använd aldrig grill eller bränsledrivet elverk inomhus. Koppla aldrig elverket till ett vägguttag, och värm aldrig rummet med en gasspis.',
-        en: 'Never use a grill or a fuel-powered generator inside. Never plug the generator into a wall socket, and never use a gas cooker as a heater.',
-      },
-      {
-        sv: 'Var vaksam på huvudvärk och illamående, och senare förvirring, kräkningar och medvetslöshet. Kolmonoxid är dödlig och varken syns, luktar eller smakar. Den kommer ofta från grillar, gasolkaminer och felaktig vedeldning.',
-        en: 'Watch for headache and nausea, followed by confusion, vomiting and loss of consciousness. Carbon monoxide is deadly, and you cannot see, smell or taste it. It often comes from grills, LPG heaters and wood that is burned wrongly.',
-      },
-      {
-        sv: 'Gå genast ut i friska luften om du misstänker giftig gas. Ring 112 vid fara för liv eller hälsa.',
-        en: 'Go out into fresh air immediately if you think there is poisonous gas. Call 112 if life or health is in danger.',
-      },
-    ],
-  },
   cooking: {
     icon: 'restaurant',
     title: { sv: 'Laga mat utan el', en: 'Cook without electricity' },
     keywords: {
-      sv: 'matlagning stormkök campingkök grill',
-      en: 'cooking camping stove grill food',
+      sv: 'laga mat, värma mat, koka mat, matlagning, stormkök, campingkök, spritkök, gasolkök, Trangia, grill',
+      en: 'cook, cook food, heat food, camping stove, Trangia, grill, barbecue',
     },
     sources: ['mcf', 'foodAgency'],
     page: 'food',
@@ -191,8 +154,11 @@ export const POWER_CUT_SECTIONS = {
   'fridge-and-freezer': {
     icon: 'cube',
     title: { sv: 'Rädda maten i kyl och frys', en: 'Save the food in the fridge and freezer' },
-    keywords: { sv: 'kylskåp kylvaror tinad', en: 'refrigerator chilled thawed' },
-    sources: ['foodAgency', 'mcf'],
+    keywords: {
+      sv: 'kylskåp, kyl, kylen, frys, frysen, kylvaror, frysvaror, tinat, mat kylen, mat frysen, maten dålig',
+      en: 'fridge, freezer, refrigerator, thawed, defrosted, frozen food, food spoiled, food fridge, food freezer',
+    },
+    sources: ['foodAgency', 'mcf', 'newsReports'],
     page: 'food',
     points: [
       {
@@ -214,17 +180,14 @@ export const POWER_CUT_SECTIONS = {
       {
         sv: 'Anteckna när avbrottet började och håll kylen stängd. Ha 4\u00a0°C i den till vardags, och en termometer som fungerar utan el.',
         en: 'Write down when the power went and leave the fridge closed. Normally run it at 4\u00a0°C, with a thermometer that works without electricity.',
-        isSecondary: true,
       },
       {
         sv: 'Det mesta i kylen brukar klara 4–7 timmar. Har du nedsatt immunförsvar ska du inte lita på att titta, lukta och smaka.',
         en: 'Most of what is in the fridge tends to last 4–7 hours. If your immune system is weakened, do not rely on looking, smelling and tasting.',
-        isSecondary: true,
       },
       {
         sv: 'Släng fisk, skaldjur, kött och matrester om det har gått över 10 timmar och kylen är rumsvarm.',
         en: 'Throw out meat, fish, shellfish and leftovers if over 10 hours have passed and the fridge is as warm as the room.',
-        isSecondary: true,
       },
     ],
   },
@@ -234,7 +197,10 @@ export const POWER_CUT_SECTIONS = {
       sv: 'Starta försiktigt när strömmen är tillbaka',
       en: 'Restart gently when the power is back',
     },
-    keywords: { sv: 'efter strömavbrott', en: 'after power cut returns' },
+    keywords: {
+      sv: 'efter strömavbrott, strömmen tillbaka, elen tillbaka',
+      en: 'after power cut, power back, power returns, electricity back',
+    },
     sources: ['utilities', 'municipalities'],
     page: 'powerCut',
     points: [
@@ -245,6 +211,34 @@ export const POWER_CUT_SECTIONS = {
       {
         sv: 'Gå runt och se att ingen apparat står på och att ingen kran är öppen.',
         en: 'Walk round and make sure that no appliance is running and no tap is open.',
+      },
+    ],
+  },
+  'saving-battery': {
+    icon: 'battery-half',
+    title: { sv: 'Spara på mobilens batteri', en: 'Save your phone’s battery' },
+    keywords: {
+      sv: 'spara batteri, batteri, ladda mobil, ladda telefon, ladda, mobil dör, mobil dö, telefon dör, urladdad, powerbank, strömsparläge, flygplansläge, spara ström mobil',
+      en: 'save battery, battery, charge, charge phone, phone dying, phone dead, power bank, power saving, flight mode, airplane mode, phone die',
+    },
+    sources: ['mcf', 'foreignAdvice'],
+    page: 'communication',
+    points: [
+      {
+        sv: 'Sänk skärmens ljusstyrka och slå på strömsparläget.',
+        en: 'Dim the screen and turn on power saving.',
+      },
+      {
+        sv: 'Stäng av wifi när du inte använder det.',
+        en: 'Switch off Wi-Fi when you are not using it.',
+      },
+      {
+        sv: 'I flygplansläge kan du missa varningar, eftersom samtal och sms inte kommer fram.',
+        en: 'In flight mode you can miss warnings, since calls and texts do not get through.',
+      },
+      {
+        sv: 'Ha en laddad powerbank och en billaddare. Har kommunen öppnat en trygghetspunkt går det kanske att ladda där.',
+        en: 'Keep a charged power bank and a car charger. If the municipality has opened a safety point, you may be able to charge there.',
       },
     ],
   },

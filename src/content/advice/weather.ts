@@ -4,7 +4,10 @@ export const WEATHER_SECTIONS = {
   'warning-levels': {
     icon: 'warning',
     title: { sv: 'Förstå vädervarningens nivå', en: 'Understand weather warning levels' },
-    keywords: { sv: 'SMHI väder gul orange röd klass', en: 'SMHI yellow orange red class' },
+    keywords: {
+      sv: 'SMHI, vädervarning, väder, gul varning, orange varning, röd varning, varningsnivå, klass varning',
+      en: 'SMHI, weather, weather warning, yellow warning, orange warning, amber warning, red warning, warning level',
+    },
     sources: ['rescueServices', 'municipalities'],
     page: 'weatherWarnings',
     points: [
@@ -29,8 +32,11 @@ export const WEATHER_SECTIONS = {
   storm: {
     icon: 'flag',
     title: { sv: 'Skydda dig vid storm', en: 'Stay safe in a storm' },
-    keywords: { sv: 'vind blåst oväder orkan elledning', en: 'wind gale hurricane power line' },
-    sources: ['rescueServices', 'krisinformation', 'mcf', 'electricalSafetyBoard'],
+    keywords: {
+      sv: 'storm, vind, blåst, blåser, oväder, orkan, kuling, elledning, kraftledning, nedfallen ledning, ledning marken, träd fallit, träd vält, träd ledning, träd vägen',
+      en: 'storm, wind, windy, gale, hurricane, power line, fallen line, fallen cable, cable ground, fallen tree, tree down, tree fell, tree road',
+    },
+    sources: ['rescueServices', 'krisinformation', 'mcf', 'electricalSafetyBoard', 'foreignAdvice'],
     page: 'extremeWeather',
     points: [
       {
@@ -48,7 +54,6 @@ export const WEATHER_SECTIONS = {
       {
         sv: 'Håll dig minst 15 meter från nedfallna elledningar och träd som ligger mot dem. De kan vara strömförande och livsfarliga. Anmäl dem till elnätsbolaget, eller till 112 om du inte vet vilket det är.',
         en: 'Stay at least 15 metres from a fallen power line or a tree that lies against one. It may carry a deadly current. Tell the grid company, or 112 if you do not know which one it is.',
-        isSecondary: true,
       },
     ],
   },
@@ -58,7 +63,10 @@ export const WEATHER_SECTIONS = {
       sv: 'Skydda dig vid skyfall och översvämning',
       en: 'Stay safe in heavy rain and flooding',
     },
-    keywords: { sv: 'regn höga flöden högvatten ras jordskred', en: 'flood cloudburst high water' },
+    keywords: {
+      sv: 'översvämning, översvämmad, svämmar, skyfall, regn, höga flöden, högvatten, vatten källare, vatten stiger, vatten forsar, vatten kommer in, vatten rinner in, vatten golvet, vatten vägen, sandsäckar',
+      en: 'flood, floodwater, cloudburst, rain, high water, water basement, water cellar, water rising, water coming in, water floor, water road, sandbags',
+    },
     sources: ['krisinformation', 'rescueServices', 'electricalSafetyBoard'],
     page: 'flooding',
     points: [
@@ -92,63 +100,16 @@ export const WEATHER_SECTIONS = {
       },
     ],
   },
-  'winter-roads': {
-    icon: 'car',
-    title: { sv: 'Ta dig fram i snö och halka', en: 'Travel safely in snow and ice' },
-    keywords: {
-      sv: 'snöstorm snöoväder vinter väglag trafik bil',
-      en: 'snowstorm blizzard winter slippery roads driving',
-    },
-    sources: ['krisinformation', 'municipalities'],
-    page: 'winterWeather',
-    points: [
-      {
-        sv: 'Avstå från resan om myndigheterna avråder. Kolla annars prognos och trafikläge och räkna med mycket längre restid och långa stopp. Vägar kan stängas och kollektivtrafik ställas in.',
-        en: 'Do not travel if the authorities advise against it. Otherwise look at the forecast and traffic news, and count on a much slower journey with long stops. Roads may shut and public transport may be cancelled.',
-      },
-      {
-        sv: 'Kör med vinterdäck och anpassa körningen efter väglaget.',
-        en: 'Drive on winter tyres and adapt to the state of the road.',
-      },
-      {
-        sv: 'Ha varma kläder, filtar, mat, dryck och mobil med i bilen.',
-        en: 'Have warm clothes, blankets, food, drink and a phone with you in the car.',
-      },
-      {
-        sv: 'Håll längre avstånd än vanligt. Lägg dig långt till höger i en kö så att plogbilar och räddningsfordon kommer fram.',
-        en: 'Stay further back than usual. If traffic stops, pull well over to the right to let snowploughs and emergency vehicles through.',
-        isSecondary: true,
-      },
-      { sv: 'Använd broddar när du går.', en: 'Wear ice grips when you walk.' },
-    ],
-  },
-  frostbite: {
-    icon: 'snow',
-    title: { sv: 'Ta hand om en köldskada', en: 'Treat frostbite' },
-    keywords: { sv: 'kyla kallt förfrysning köld', en: 'cold freezing wind chill' },
-    sources: ['krisinformation'],
-    page: 'frostbite',
-    points: [
-      {
-        sv: 'Blir huden blek, kall och utan känsel: värm den direkt, hud mot hud.',
-        en: 'If skin turns pale, cold and numb, warm it against other skin right away.',
-      },
-      {
-        sv: 'Massera inte köldskadad hud, och värm den inte med något uppvärmt föremål.',
-        en: 'Do not rub frostbitten skin, and do not hold anything heated against it.',
-      },
-      {
-        sv: 'Tina en djup köldskada bara om kroppsdelen kan hållas varm tills du får vård.',
-        en: 'Deep frostbite should be thawed only when you can keep that body part warm all the way to medical care.',
-      },
-    ],
-  },
   wildfire: {
     icon: 'bonfire',
     title: { sv: 'Agera vid gräs- och skogsbrand', en: 'Respond to grass and forest fires' },
-    keywords: { sv: 'brand brandrisk eld eldningsförbud rök', en: 'wildfire fire ban smoke' },
+    keywords: {
+      sv: 'skogsbrand, gräsbrand, markbrand, brandrisk, eldningsförbud, brinner skogen, brand skogen, rök skogen, brinner gräset, elda ute, rök skogsbrand',
+      en: 'wildfire, bushfire, forest fire, grass fire, woods fire, fire ban, fire risk, campfire, wildfire smoke',
+    },
     sources: ['krisinformation', 'municipalities'],
     page: 'wildfire',
+    isOutdoorDanger: true,
     points: [
       {
         sv: 'Ring 112 om en brand sprider sig och berätta var det brinner.',
@@ -172,10 +133,10 @@ export const WEATHER_SECTIONS = {
     icon: 'sunny',
     title: { sv: 'Håll dig sval i en värmebölja', en: 'Keep cool in a heatwave' },
     keywords: {
-      sv: 'hetta höga temperaturer värmeslag',
-      en: 'heat hot high temperatures heatstroke',
+      sv: 'värmebölja, hetta, varmt, värmeslag, solsting, höga temperaturer, uttorkning, svalka',
+      en: 'heatwave, heat stroke, heatstroke, sunstroke, hot, extreme heat, high temperatures, dehydration, overheated',
     },
-    sources: ['krisinformation', 'publicHealthAgency', 'municipalities'],
+    sources: ['krisinformation', 'publicHealthAgency', 'municipalities', 'redCross', 'minDoktor'],
     page: 'heat',
     points: [
       {
@@ -197,14 +158,16 @@ export const WEATHER_SECTIONS = {
       {
         sv: 'Ring 112 vid het och torr hud, förvirring, kräkningar eller svimning. Värmeslag är livsfarligt. Flytta personen till skugga och kyl ner. Ge dryck bara till den som kan dricka själv.',
         en: 'Call 112 if someone has hot, dry skin, is confused, vomits or faints. Heatstroke is life-threatening. Get them into the shade and cool them down. Offer a drink only if they can manage it themselves.',
-        isSecondary: true,
       },
     ],
   },
   thunder: {
     icon: 'thunderstorm',
     title: { sv: 'Sök skydd vid åska', en: 'Take cover in a thunderstorm' },
-    keywords: { sv: 'blixt åskväder blixtnedslag', en: 'lightning thunderstorm' },
+    keywords: {
+      sv: 'åska, blixt, blixtrar, åskväder, blixtnedslag',
+      en: 'thunder, lightning, thunderstorm',
+    },
     sources: ['krisinformation', 'electricalSafetyBoard', 'newsReports'],
     page: 'thunder',
     points: [
@@ -230,47 +193,32 @@ export const WEATHER_SECTIONS = {
       },
     ],
   },
-  mountains: {
-    icon: 'trail-sign',
-    title: { sv: 'Var säker i fjällen', en: 'Stay safe in the mountains' },
-    keywords: { sv: 'fjäll lavin kalfjäll', en: 'avalanche hiking' },
-    sources: [
-      'smhi',
-      'mountainSafetyCouncil',
-      'environmentAgency',
-      'krisinformation',
-      'touristAssociation',
-      'newsReports',
-    ],
-    page: 'mountains',
+  landslides: {
+    icon: 'trending-down',
+    title: { sv: 'Se upp för ras och skred', en: 'Watch out for landslides' },
+    keywords: {
+      sv: 'ras, skred, jordskred, jordras, lerskred, slukhål, sprickor mark, marken rör, marken sjunker, slänt',
+      en: 'landslide, mudslide, rockfall, sinkhole, cracks ground, ground moving, ground sinking, erosion',
+    },
+    sources: ['krisinformation', 'municipalities', 'rescueServices'],
+    page: 'landslides',
+    hasEmergencyCall: true,
     points: [
       {
-        sv: 'Fjällvarningar gäller ovanför trädgränsen. Vid gul varning bör du inte ge dig ut om du är ovan. Vid orange avråds alla starkt från att ge sig ut.',
-        en: 'Mountain warnings apply above the tree line. At yellow, do not set out if you are inexperienced. At orange, everyone is strongly advised not to go.',
+        sv: 'Ring 112 vid akut fara för ras eller skred. Ser du varningstecken ska du meddela kommunen.',
+        en: 'Call 112 if a landslide is an immediate danger. If you see warning signs, report them to the municipality.',
       },
       {
-        sv: 'Slår vädret om när du är på fjället: ta dig snabbt ner i skyddad terräng. I nöd når du fjällräddningen på 112.',
-        en: 'If the weather turns while you are out, get down to sheltered ground quickly. In an emergency, call 112 for mountain rescue.',
+        sv: 'Varningstecken är plötsliga sprickor eller sättningar i marken, träd eller stolpar som börjar luta och färska ras i slänter mot vattendrag.',
+        en: 'Warning signs are sudden cracks or sinking in the ground, trees or poles that begin to lean, and newly eroded banks along a river or stream.',
       },
       {
-        sv: 'Läs den lokala prognosen före turen. Berätta vart du ska och när du är tillbaka för någon som kan slå larm.',
-        en: 'Read the local forecast before you go. Leave your route and return time with someone who can raise the alarm.',
+        sv: 'Andra tecken är brott på ledningar i marken och dörrar eller fönster som plötsligt kärvar. Ett skred kan också komma utan förvarning.',
+        en: 'Other signs are broken pipes or cables underground, and doors or windows that suddenly stick. A slide can also come without warning.',
       },
       {
-        sv: 'Klä dig i flera lager som tål vind och väta, ta med karta och kompass och följ markerade leder. De är dragna för att undvika lavinterräng.',
-        en: 'Wear layers that keep out wind and wet, take a map and compass, and follow marked trails. They are laid out to avoid avalanche terrain.',
-      },
-      {
-        sv: 'Kolla Lavinprognoser.se på vintern. Faran är störst i läsluttningar som lutar 25–45 grader, och ökar vid kraftigt snöfall, snödrev och snabbt stigande temperatur. Laviner går även när faran är låg.',
-        en: 'In winter, check Lavinprognoser.se. The danger is greatest on lee slopes of 25–45 degrees, and grows with heavy snowfall, drifting and fast warming. Avalanches happen even when the danger is low.',
-      },
-      {
-        sv: 'Gå aldrig på eller under en hängdriva. I lavinterräng behöver du sändare, sond, spade och lavinryggsäck, och du måste kunna använda dem.',
-        en: 'Never walk on or under a cornice. In avalanche terrain you need a transceiver, probe, shovel and avalanche backpack, and must know how to use them.',
-      },
-      {
-        sv: 'Går en lavin: ta dig mot kanten och högre terräng. Den går inte att springa ifrån.',
-        en: 'If an avalanche starts, make for its edge and higher ground. You cannot outrun it.',
+        sv: 'Var extra uppmärksam när vattnet sjunker undan efter kraftigt regn. Då ökar risken.',
+        en: 'Be extra watchful as the water goes down after heavy rain. That is when the risk grows.',
       },
     ],
   },

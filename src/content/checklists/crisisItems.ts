@@ -3,6 +3,7 @@ import type { ItemDefinition } from '../types';
 export const CRISIS_ITEMS: readonly ItemDefinition[] = [
   {
     id: 'drinking-water',
+    keywords: { sv: 'vatten', en: 'water' },
     need: 'water',
     title: { sv: 'Dricksvatten', en: 'Drinking water' },
     hint: {
@@ -107,7 +108,7 @@ export const CRISIS_ITEMS: readonly ItemDefinition[] = [
   },
   {
     id: 'nappies',
-    keywords: 'diapers',
+    keywords: { en: 'diapers' },
     need: 'hygiene',
     title: { sv: 'Blöjor', en: 'Nappies' },
     hint: { sv: 'Butikerna kan bli utan varor i en kris.', en: 'Shops may run out in a crisis.' },

@@ -46,7 +46,7 @@ export const POWER_CUT_ITEMS: readonly ItemDefinition[] = [
   },
   {
     id: 'torch',
-    keywords: 'flashlight',
+    keywords: { en: 'flashlight' },
     need: 'light',
     title: { sv: 'Ficklampa och pannlampa', en: 'Torch and head torch' },
     hint: {
@@ -92,6 +92,7 @@ export const POWER_CUT_ITEMS: readonly ItemDefinition[] = [
   },
   {
     id: 'help-points',
+    keywords: { sv: 'var finns hjälp', en: 'where get help' },
     need: 'safety',
     title: { sv: 'Ta reda på var hjälpen finns', en: 'Find out where to get help' },
     hint: {

@@ -32,8 +32,8 @@ export interface ChecklistItem {
   title: LocalizedText;
   /** Why or how. Own items have none. */
   hint?: LocalizedText;
-  /** Synonyms for the search, in any language. */
-  keywords?: string;
+  /** Synonyms for the search, separated by commas. */
+  keywords?: Partial<LocalizedText>;
   amountKind?: AmountKind;
   condition?: HouseholdCondition;
   /** Ticking the item suggests a check after this interval. */

@@ -12,7 +12,9 @@ export function useSpeech() {
   useFocusEffect(useCallback(() => () => speech.stopSpeaking(), [speech]));
 
   async function toggleSpeech({ text, language }: { text: string; language: Language }) {
-    if (isSpeaking) return speech.stopSpeaking();
+    // Also ends a reading that another button started, which would otherwise be queued ahead.
+    speech.stopSpeaking();
+    if (isSpeaking) return;
     setIsSpeaking(true);
     await speech.speakText(text, language).finally(() => setIsSpeaking(false));
   }

@@ -1,31 +1,24 @@
-import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
+import { type StaticScreenProps, useFocusEffect, useNavigation } from '@react-navigation/native';
+import { useCallback } from 'react';
 
 import { StackScreen } from '@/components/layout/ScrollScreen';
 import { Section } from '@/components/layout/Section';
-import { AdviceAccordions, AdviceCard } from '@/components/prepare/AdviceCards';
+import { AdviceAccordions } from '@/components/prepare/AdviceCards';
+import { AdviceCredit } from '@/components/prepare/AdviceCredit';
+import { CprFooter } from '@/components/prepare/CprFooter';
+import { EmergencyFooter } from '@/components/prepare/EmergencyFooter';
+import { FlameWarning } from '@/components/prepare/FlameWarning';
 import { MissingGuide } from '@/components/prepare/MissingGuide';
 import { PageHeader } from '@/components/prepare/PageHeader';
+import { PartLinks } from '@/components/prepare/PartLinks';
 import { ACTION_CARD_ICONS } from '@/components/prepare/prepareIcons';
+import { StepsCard } from '@/components/prepare/StepsCard';
 import { Button } from '@/components/ui/Button';
-import { ACTION_CARD_IDS } from '@/content/actionCardIds';
-import { ACTION_CARDS } from '@/content/actionCards';
-import { EMERGENCY_NUMBER } from '@/content/phoneNumbers';
-import { toPhoneUrl } from '@/domain/text/phoneUrl';
+import { ACTION_CARDS } from '@/content/cards';
+import { ACTION_CARD_IDS, type ActionCardId } from '@/content/cards/cardIds';
+import { usePartScroll } from '@/hooks/prepare/usePartScroll';
 import { useServices } from '@/hooks/useRuntime';
 import { useTranslator } from '@/hooks/useTranslator';
-
-function EmergencyCallButton() {
-  const { t } = useTranslator();
-  const { openUrl } = useServices();
-  return (
-    <Button
-      appearance="destructive"
-      icon="call"
-      label={t('common.callNumber', { number: EMERGENCY_NUMBER })}
-      onPress={() => openUrl(toPhoneUrl(EMERGENCY_NUMBER))}
-    />
-  );
-}
 
 function FindShelterButton() {
   const navigation = useNavigation();
@@ -39,23 +32,55 @@ function FindShelterButton() {
   );
 }
 
-export function ActionCardScreen({ route }: StaticScreenProps<{ cardId: string }>) {
-  const { t } = useTranslator();
-  const cardId = ACTION_CARD_IDS.find((id) => id === route.params.cardId.toLowerCase());
-  if (!cardId) return <MissingGuide />;
+function renderFooter(cardId: ActionCardId) {
+  if (cardId === 'cardiac-arrest') return <CprFooter />;
+  if (cardId === 'air-raid') return <FindShelterButton />;
+  return ACTION_CARDS[cardId].hasEmergencyCall && <EmergencyFooter />;
+}
+
+function ActionCard({ cardId, initialPartId }: { cardId: ActionCardId; initialPartId?: string }) {
+  const { t, language } = useTranslator();
+  const { keepScreenAwake } = useServices();
+  const { scrollRef, scrollToPart, handlePartLayout, setTitleView } = usePartScroll(initialPartId);
   const card = ACTION_CARDS[cardId];
-  const shelterButton = cardId === 'air-raid' && <FindShelterButton />;
+  const { heading, parts, isFirstAid } = card;
+  useFocusEffect(
+    useCallback(() => (isFirstAid ? keepScreenAwake() : undefined), [isFirstAid, keepScreenAwake]),
+  );
+
   return (
-    <StackScreen footer={card.hasEmergencyCall ? <EmergencyCallButton /> : shelterButton}>
+    <StackScreen ref={scrollRef} footer={renderFooter(cardId)}>
       <PageHeader
         icon={ACTION_CARD_ICONS[cardId]}
         title={t(`prepare.actionCards.names.${cardId}`)}
         summary={cardId === 'vma' ? t('events.vmaName') : undefined}
-      />
-      <AdviceCard advice={card} isOrdered />
+      >
+        {parts && <PartLinks parts={parts} onSelect={scrollToPart} />}
+      </PageHeader>
+      <StepsCard title={heading?.[language] ?? t('prepare.actionCards.title')} steps={card} />
+      {parts?.map((part) => (
+        <StepsCard
+          key={part.id}
+          title={part.title[language]}
+          steps={part}
+          titleRef={(view) => setTitleView(part.id, view)}
+          onLayout={(event) => handlePartLayout(part.id, event)}
+        />
+      ))}
+      {card.hasFlameWarning && <FlameWarning />}
+      <AdviceCredit advice={card} />
       <Section title={t('prepare.actionCards.related')}>
         <AdviceAccordions adviceIds={card.relatedAdviceIds} />
       </Section>
     </StackScreen>
+  );
+}
+
+export function ActionCardScreen({ route }: StaticScreenProps<{ cardId: string; part?: string }>) {
+  const cardId = ACTION_CARD_IDS.find((id) => id === route.params.cardId.toLowerCase());
+  return cardId ? (
+    <ActionCard cardId={cardId} initialPartId={route.params.part} />
+  ) : (
+    <MissingGuide />
   );
 }

@@ -2,6 +2,7 @@ import type { StaticScreenProps } from '@react-navigation/native';
 
 import { StackScreen } from '@/components/layout/ScrollScreen';
 import { AdviceCard } from '@/components/prepare/AdviceCards';
+import { EmergencyFooter } from '@/components/prepare/EmergencyFooter';
 import { MissingGuide } from '@/components/prepare/MissingGuide';
 import { PageHeader } from '@/components/prepare/PageHeader';
 import { ADVICE_IDS, ADVICE_SECTIONS } from '@/content/advice';
@@ -13,7 +14,7 @@ export function AdviceScreen({ route }: StaticScreenProps<{ adviceId: string }>)
   if (!adviceId) return <MissingGuide />;
   const section = ADVICE_SECTIONS[adviceId];
   return (
-    <StackScreen>
+    <StackScreen footer={section.hasEmergencyCall && <EmergencyFooter />}>
       <PageHeader icon={section.icon} title={section.title[language]} />
       <AdviceCard advice={section} />
     </StackScreen>

@@ -10,7 +10,9 @@ export function PhoneNumbersScreen() {
     <StackScreen>
       <PageHeader icon="call" title={t('prepare.numbers')} />
       <PhoneNumbers />
-      <AdviceAccordions adviceIds={['calling-for-help', 'extra-support']} />
+      <AdviceAccordions
+        adviceIds={['calling-for-help', 'hearing', 'support-lines', 'other-languages']}
+      />
     </StackScreen>
   );
 }

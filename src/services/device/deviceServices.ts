@@ -6,7 +6,7 @@ import { getLocales } from 'expo-localization';
 import { printAsync } from 'expo-print';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { createElement } from 'react';
-import { AccessibilityInfo, Appearance, Share } from 'react-native';
+import { AccessibilityInfo, Appearance, Share, Vibration } from 'react-native';
 
 import { FONT_ASSETS } from '@/theme/textStyles';
 
@@ -16,6 +16,7 @@ import { deviceBackground } from './deviceBackground';
 import { DeviceBrowserView } from './DeviceBrowserView';
 import { DeviceDatePicker } from './DeviceDatePicker';
 import { deviceFiles } from './deviceFiles';
+import { keepScreenAwake } from './deviceKeepAwake';
 import { DeviceMapView } from './DeviceMapView';
 import { deviceNotifications } from './deviceNotifications';
 import { devicePosition } from './devicePosition';
@@ -23,6 +24,8 @@ import { deviceSpeech } from './deviceSpeech';
 
 /** iOS rejects with this code when the user closes the print dialog. */
 const PRINT_CANCELLED_CODE = 'ERR_PRINT_INCOMPLETE';
+/** Applies to Android. On iOS the length is fixed. */
+const VIBRATION_MS = 100;
 
 export function createDeviceServices(): Services {
   return {
@@ -51,6 +54,9 @@ export function createDeviceServices(): Services {
       NetInfo.configure({ reachabilityShouldRun: () => false });
       return NetInfo.addEventListener(({ isConnected }) => listener(isConnected !== false));
     },
+    keepScreenAwake: () => keepScreenAwake(),
+    // Not haptics, which iOS turns off in Low Power Mode.
+    vibrateDevice: () => Vibration.vibrate(VIBRATION_MS),
     async shareText(message) {
       await Share.share({ message });
     },

@@ -1,4 +1,5 @@
 import { maxSpeechInputLength, speak, stop } from 'expo-speech';
+import { Platform } from 'react-native';
 
 import { LANGUAGE_TAGS } from '@/domain/text/language';
 
@@ -15,7 +16,8 @@ export const deviceSpeech: SpeechService = {
     new Promise((resolve, reject) => {
       splitIntoUtterances(text).forEach((utterance, index, utterances) =>
         speak(utterance, {
-          language: LANGUAGE_TAGS[language],
+          // Android does not parse a region, and would fall back to the phone's default voice.
+          language: Platform.OS === 'android' ? language : LANGUAGE_TAGS[language],
           onDone: index === utterances.length - 1 ? () => resolve() : undefined,
           onStopped: () => resolve(),
           onError: reject,

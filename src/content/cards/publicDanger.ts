@@ -1,17 +1,12 @@
-import type { ActionCardId } from './actionCardIds';
-import type { AdviceId } from './advice';
-import { DANGER_SECTIONS } from './advice/danger';
-import type { Advice } from './types';
+import type { ActionCard } from './types';
+import { DANGER_SECTIONS } from '../advice/danger';
 
-/** A "Do this now" card. Its points are steps, in order. */
-interface ActionCard extends Advice {
-  relatedAdviceIds: readonly AdviceId[];
-  /** Set only where calling 112 is one of the steps, since needless calls block the line. */
-  hasEmergencyCall?: boolean;
-}
-
-export const ACTION_CARDS: Record<ActionCardId, ActionCard> = {
+export const PUBLIC_DANGER_CARDS = {
   vma: {
+    keywords: {
+      sv: 'VMA, viktigt meddelande, varning allmänheten',
+      en: 'VMA, important announcement, public announcement, public warning, emergency alert',
+    },
     sources: ['mcf', 'krisinformation', 'sosAlarm'],
     page: 'vma',
     relatedAdviceIds: ['vma', 'gas-and-smoke', 'calling-for-help'],
@@ -35,7 +30,11 @@ export const ACTION_CARDS: Record<ActionCardId, ActionCard> = {
     ],
   },
   'air-raid': {
-    sources: ['mcf'],
+    keywords: {
+      sv: 'flyglarm, luftangrepp, flyganfall, flygattack, bombning, bombplan, robot, robotanfall, missil, drönare, drönarattack, raket, beskjutning, stridsflyg, ta skydd, söka skydd',
+      en: 'air raid, air strike, air attack, airstrike, bombing, bomber, missile, drone, rocket, shelling, take cover',
+    },
+    sources: ['mcf', 'brochureSummaries'],
     page: 'shelters',
     relatedAdviceIds: ['shelters', 'shelter-bag', 'pets', 'bleeding'],
     points: [
@@ -46,65 +45,37 @@ export const ACTION_CARDS: Record<ActionCardId, ActionCard> = {
       {
         sv: 'Hinner du inte dit? Ta skydd inomhus, helst i ett rum utan fönster.',
         en: 'No time to get there? Take cover indoors, ideally in a windowless room.',
-        isSecondary: true,
       },
       {
         sv: 'Är du ute och hinner inte in? Lägg dig ner, helst i en grop eller ett dike.',
         en: 'Outside, with no time to get in? Lie flat, preferably in a ditch or a dip.',
-        isSecondary: true,
       },
       {
         sv: 'Stanna i skydd tills du hör signalen Faran över. Hjälp sedan skadade och instängda.',
         en: 'Stay under cover until you hear the all clear. Then help anyone injured or trapped.',
-        isSecondary: true,
-      },
-    ],
-  },
-  'power-cut': {
-    sources: ['krisinformation', 'mcf', 'utilities', 'electricalSafetyBoard'],
-    page: 'powerCut',
-    relatedAdviceIds: [
-      'fire-and-carbon-monoxide',
-      'keeping-warm',
-      'cooking',
-      'fridge-and-freezer',
-      'calling-for-help',
-    ],
-    hasFlameWarning: true,
-    points: [
-      {
-        sv: 'Se om grannarna har ström. Kontrollera säkringar och jordfelsbrytare, men inte om vatten har trängt in.',
-        en: 'See if the neighbours have power. Check your fuses and residual-current device, unless water has got in.',
-      },
-      { sv: 'Tappa upp vatten medan det går.', en: 'Run water into containers while you can.' },
-      { sv: 'Stäng av spis och ugn.', en: 'Turn off the hob and oven.', isSecondary: true },
-      {
-        sv: 'Håll frysen stängd. Samlas i ett rum om det blir kallt.',
-        en: 'Leave the freezer shut. If it gets cold, move everyone into one room.',
-      },
-      {
-        sv: 'Lyssna på P4 om avbrottet är stort. Bilradion fungerar.',
-        en: 'Listen to P4 if the cut is widespread. The radio in a car will do.',
       },
     ],
   },
   evacuation: {
-    sources: ['mcf'],
+    keywords: {
+      sv: 'utrymning, utrymma, evakuering, evakuera, lämna hemmet, lämna huset, lämna bostaden, lämna området, lämna stan, måste fly, ge oss av',
+      en: 'evacuation, evacuate, leave home, leave house, leave area, leave town, have to leave, flee',
+    },
+    sources: ['mcf', 'brochureSummaries'],
     page: 'shelters',
     relatedAdviceIds: ['evacuation', 'extra-support', 'pets'],
     points: [
       {
         sv: 'Ge dig av genast när du får besked att utrymma. Följ instruktionerna och lyssna på P4.',
         en: 'Leave at once when you are told to evacuate. Follow the instructions and listen to P4.',
-        isSecondary: true,
       },
       {
-        sv: 'Ta med mobil och laddare, id-handling, medicin, hjälpmedel, varma kläder och något att äta och dricka.',
-        en: 'Take your phone and charger, ID, medicines, personal aids, warm clothes, and some food and drink.',
+        sv: 'Ta med mobil, id-handling och medicin. Ta också laddare, hjälpmedel, varma kläder och något att äta och dricka.',
+        en: 'Take your phone, ID and medicines. Also take a charger, personal aids, warm clothes, and some food and drink.',
       },
       {
-        sv: 'Gäller det ett större område eller mer än ett dygn? Ta också radio, bankkort, kontanter och viktiga papper, om du hinner.',
-        en: 'Is it a large area, or for more than a day? Add a radio, bank cards, cash and important papers, if there is time.',
+        sv: 'Ta med mer bara om du hinner. Gäller det ett större område eller mer än ett dygn behöver du radio, bankkort, kontanter och viktiga papper.',
+        en: 'Take more only if there is time. For a large area or more than a day, you need a radio, bank cards, cash and important papers.',
       },
       {
         sv: 'Förklara för barn och äldre vad som händer. Ta med husdjuren.',
@@ -116,9 +87,8 @@ export const ACTION_CARDS: Record<ActionCardId, ActionCard> = {
       },
     ],
   },
-  bleeding: {
-    ...DANGER_SECTIONS.bleeding,
-    relatedAdviceIds: ['calling-for-help'],
-    hasEmergencyCall: true,
+  attack: {
+    ...DANGER_SECTIONS.attack,
+    relatedAdviceIds: ['bleeding', 'suspicious-object', 'support-lines'],
   },
-};
+} satisfies Record<string, ActionCard>;
