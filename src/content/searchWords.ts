@@ -14,8 +14,8 @@ export const POSITION_KEYWORDS: LocalizedText = {
 };
 
 export const PLAN_KEYWORDS: LocalizedText = {
-  sv: 'plan, krisplan, familjeplan, kontakter, anhöriga, telefonlista, skriva ut',
-  en: 'plan, emergency plan, family plan, contacts, emergency contacts, relatives, print',
+  sv: 'plan, krisplan, familjeplan, kontakter, anhöriga, telefonlista, skriva ut, får inte tag, nå familjen',
+  en: 'plan, emergency plan, family plan, contacts, emergency contacts, relatives, print, cannot get hold, reach family',
 };
 
 export const PLAN_FIELD_KEYWORDS: Partial<Record<PlanField, LocalizedText>> = {

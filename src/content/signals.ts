@@ -87,8 +87,8 @@ export const SIGNALS: readonly Signal[] = [
 
 export const SIREN_ADVICE: Advice = {
   keywords: {
-    sv: 'siren, signal, larm, alarm, Hesa Fredrik, tyfon, tuta, tjuter, ljuder, utomhusvarning, beredskapslarm, faran över, test måndag, högt ljud',
-    en: 'siren, signal, alarm, Hesa Fredrik, horn, hooter, wailing, emergency alarm, all clear, test Monday, loud noise, loud sound',
+    sv: 'siren, signal, larm, alarm, Hesa Fredrik, tyfon, tuta, tjuter, ljuder, utomhusvarning, beredskapslarm, faran över, test måndag, högt ljud, vad låter, låter ute',
+    en: 'siren, signal, alarm, Hesa Fredrik, horn, hooter, wailing, emergency alarm, all clear, test Monday, noise, loud sound',
   },
   sources: [
     'mcf',

@@ -7,6 +7,9 @@ import { useColors } from '@/theme/useColors';
 
 import { Typography } from '../ui/Typography';
 
+/** At 200 % this makes the action as large as its detail, and keeps most words on one line. */
+const MAX_ACTION_SCALE = 1.7;
+
 interface AdvicePointsProps {
   points: readonly LocalizedText[];
   /** Shows the points as numbered steps, in larger type. */
@@ -29,7 +32,9 @@ function StepText({ text }: { text: string }) {
   const [action, ...details] = text.split(/(?<=\.) /);
   return (
     <View style={styles.text}>
-      <Typography variant="heading">{action}</Typography>
+      <Typography variant="heading" maxFontSizeMultiplier={MAX_ACTION_SCALE}>
+        {action}
+      </Typography>
       {details.length > 0 && <Typography variant="lead">{details.join(' ')}</Typography>}
     </View>
   );

@@ -5,7 +5,7 @@ export const CARE_SECTIONS = {
     icon: 'paw',
     title: { sv: 'Ta hand om dina husdjur', en: 'Look after your pets' },
     keywords: {
-      sv: 'husdjur, djur, hund, katt, valp, kanin, häst, foder, hund skyddsrum, katt skyddsrum, husdjur skyddsrum',
+      sv: 'husdjur, djur, hund, katt, valp, kanin, häst, foder, hund skyddsrum, katt skyddsrum, husdjur skyddsrum, hund evakuering, katt evakuering',
       en: 'pet, animal, dog, cat, puppy, rabbit, horse, dog shelter, cat shelter, pet shelter',
     },
     sources: ['mcf'],
@@ -37,8 +37,8 @@ export const CARE_SECTIONS = {
     icon: 'happy',
     title: { sv: 'Prata med barn', en: 'Talk with children' },
     keywords: {
-      sv: 'barn prata, barn rädda, barn oroliga, barn förklara, barn ledsna, barn gråter, barn frågar, Lilla Krisinfo',
-      en: 'children talk, children scared, children afraid, children worried, children explain, child talk, child scared, child afraid, child worried, child explain, kids talk, kids scared, kids afraid, kids worried, kids explain, Lilla Krisinfo',
+      sv: 'barn prata, barn rädda, barn oroliga, barn förklara, barn ledsna, barn gråter, barn frågar, Lilla Krisinfo, barn berätta',
+      en: 'children talk, children scared, children afraid, children worried, children explain, Lilla Krisinfo, children tell, children anxious, children crying',
     },
     sources: ['krisinformation', 'municipalities', 'independentGuides'],
     page: 'brochure',
@@ -90,8 +90,8 @@ export const CARE_SECTIONS = {
     icon: 'nutrition',
     title: { sv: 'Ordna mat och blöjor till spädbarn', en: 'Feed and care for an infant' },
     keywords: {
-      sv: 'modersmjölksersättning, ersättning, välling, barnmat, amma, amning, nappflaska, blöjor, mat bebis, mat spädbarn, mata nyfödd, mat baby',
-      en: 'formula, baby food, feed baby, feed infant, feed newborn, baby milk, breastfeeding, nappies, diapers',
+      sv: 'modersmjölksersättning, ersättning, välling, barnmat, amma, amning, nappflaska, blöjor, mat bebis, mata nyfödd',
+      en: 'formula, baby food, feed baby, baby milk, breastfeeding, nappies, diapers',
     },
     sources: ['mcf', 'healthcareGuide', 'childHealthHandbook', 'nappyMaker'],
     page: 'food',

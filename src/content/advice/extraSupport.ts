@@ -39,7 +39,7 @@ export const EXTRA_SUPPORT_SECTIONS = {
       en: 'Do not rely on a care alarm alone in a power cut',
     },
     keywords: {
-      sv: 'trygghetslarm, larmknapp, larmarmband, trygghetstelefon, larm hemtjänst, larm funkar inte, larm fungerar inte',
+      sv: 'trygghetslarm, larmknapp, larmarmband, trygghetstelefon, larm hemtjänst, larm funkar inte',
       en: 'care alarm, personal alarm, safety alarm, medical alarm, alarm button, elderly alarm, panic button, pendant, alarm not working',
     },
     sources: ['municipalities', 'mcf', 'newsReports'],

@@ -35,8 +35,8 @@ export const FIRE_AND_GAS_SECTIONS = {
     icon: 'flame',
     title: { sv: 'Undvik brand och kolmonoxid', en: 'Prevent fire and carbon monoxide' },
     keywords: {
-      sv: 'kolmonoxid, koloxid, kolos, os, kolmonoxidförgiftning, avgaser, stearinljus, värmeljus, levande ljus, elverk, aggregat, generator, grilla inne, grilla inomhus, elda inne, huvudvärk, yr kamin, illamående',
-      en: 'carbon monoxide, monoxide, CO, fumes, candles, generator, grill indoors, grill inside, barbecue indoors, bbq inside, headache, dizzy heater, nausea',
+      sv: 'kolmonoxid, koloxid, kolos, os, kolmonoxidförgiftning, avgaser, stearinljus, värmeljus, levande ljus, elverk, aggregat, generator, grilla inne, grilla inomhus, elda inne, huvudvärk, yr kamin, illamående, yr, yrsel, mår illa kamin',
+      en: 'carbon monoxide, monoxide, CO, fumes, candles, generator, grill indoors, grill inside, barbecue indoors, bbq inside, headache, dizzy heater, nausea, dizzy, sick heater, sick stove',
     },
     sources: [
       'mcf',

@@ -5,8 +5,8 @@ export const FIRST_AID_SECTIONS = {
     icon: 'thermometer',
     title: { sv: 'Hjälp någon som är nedkyld', en: 'Help someone with hypothermia' },
     keywords: {
-      sv: 'nedkyld, nedkylning, hypotermi, huttrar, skakar köld, genomfrusen, frysa ihjäl, genom isen, kallt vatten ramlat',
-      en: 'hypothermia, shivering, very cold person, freezing death, through ice, fell cold water',
+      sv: 'nedkyld, nedkylning, hypotermi, huttrar, skakar köld, genomfrusen, frysa ihjäl, genom isen, kallt vatten ramlat, isvak, blöt kall, nerkyld',
+      en: 'hypothermia, shivering, very cold person, freezing death, through ice, fell cold water, cold wet, cold confused',
     },
     sources: ['civilDefenceAssociation', 'firstAidTrainers'],
     page: 'hypothermia',
@@ -39,8 +39,8 @@ export const FIRST_AID_SECTIONS = {
     icon: 'bandage',
     title: { sv: 'Stoppa en svår blödning', en: 'Stop severe bleeding' },
     keywords: {
-      sv: 'blödning, blod, blöder, förblöder, sår, skärsår, skurit, skar, tryckförband, skadad, knivhuggen, knivskuren, skjuten, skottskada, tourniquet',
-      en: 'bleeding, blood, wound, gash, deep cut, bad cut, cut myself, cut hand, cut finger, cut arm, cut leg, cut head, injured, stabbed, been shot, got shot, gunshot wound, haemorrhage, tourniquet',
+      sv: 'blödning, blod, blöder, förblöder, sår, skärsår, skurit, skar, tryckförband, skadad, knivhuggen, knivskuren, skjuten, skottskada, tourniquet, huggit, sågat, pulsåder',
+      en: 'bleeding, blood, wound, gash, deep cut, bad cut, cut myself, cut hand, cut finger, cut arm, cut leg, cut head, injured, stabbed, been shot, got shot, gunshot wound, haemorrhage, tourniquet, artery, laceration',
     },
     sources: ['redCross'],
     page: 'bleeding',
@@ -97,8 +97,8 @@ export const FIRST_AID_SECTIONS = {
     icon: 'flame',
     title: { sv: 'Ta hand om en brännskada', en: 'Treat a burn' },
     keywords: {
-      sv: 'brännskada, brännsår, bränt, bränd, brände, bränna, skållad, skållning, blåsor, kokande vatten på, hett vatten, frätskada',
-      en: 'burn, burnt, scald, blister, boiling water on, spilled boiling, spilled hot',
+      sv: 'brännskada, brännsår, bränt, bränd, brände, bränna, skållad, skållning, blåsor, kokande vatten på, hett vatten, frätskada, spillde hett, spillde kokande, hett kaffe, hett te, het olja, varm platta',
+      en: 'burn, burnt, scald, blister, boiling water on, spilled boiling, spilled hot, hot coffee, hot tea, hot oil, touched hot',
     },
     sources: ['krisinformation', 'pharmacy'],
     page: 'burns',
@@ -131,8 +131,8 @@ export const FIRST_AID_SECTIONS = {
     icon: 'alert-circle',
     title: { sv: 'Känn igen en stroke', en: 'Recognise a stroke' },
     keywords: {
-      sv: 'stroke, slaganfall, hjärnblödning, propp hjärnan, sluddrar, mungipa, sned mun, hänger ansiktet, förlamad',
-      en: 'stroke, face drooping, slurred, paralysed, arm weak',
+      sv: 'stroke, slaganfall, hjärnblödning, propp hjärnan, sluddrar, mungipa, sned mun, hänger ansiktet, förlamad, pratar konstigt, sned munnen, svag arm',
+      en: 'stroke, face drooping, slurred, paralysed, arm weak, speech strange, numb side',
     },
     sources: ['strokeAssociation', 'newsReports'],
     page: 'stroke',

@@ -40,8 +40,8 @@ export const HEIGHTENED_ALERT_SECTIONS = {
     icon: 'people',
     title: { sv: 'Känn till din totalförsvarsplikt', en: 'Know your total defence duty' },
     keywords: {
-      sv: 'totalförsvar, totalförsvarsplikt, värnplikt, civilplikt, tjänsteplikt, krigsplacering, krigsplacerad, inkallad, mobilisering, Nato',
-      en: 'total defence, total defense, conscription, drafted, called up, military, civilian service, wartime posting, mobilisation, NATO',
+      sv: 'totalförsvar, totalförsvarsplikt, värnplikt, civilplikt, tjänsteplikt, krigsplacering, krigsplacerad, inkallad, mobilisering, Nato, kriga, måste strida, lumpen',
+      en: 'total defence, total defense, conscription, drafted, called up, military, civilian service, wartime posting, mobilisation, NATO, have to fight, army',
     },
     sources: ['mcf', 'krisinformation'],
     page: 'brochure',

@@ -38,8 +38,8 @@ export const HOME_SECTIONS = {
     icon: 'water',
     title: { sv: 'Lagra vatten hemma', en: 'Store drinking water' },
     keywords: {
-      sv: 'vatten, dricksvatten, lagra vatten, förvara vatten, mycket vatten, liter vatten, vattendunk, vattenbrist, vattenavbrott, vattentank, nödvatten, inget vatten, vattnet slut, vattnet avstängt',
-      en: 'water, store water, much water, litres water, liters water, water container, water shortage, water tank, no water, water off, water cut, bottled water, no water tap',
+      sv: 'vatten, dricksvatten, lagra vatten, förvara vatten, mycket vatten, liter vatten, vattendunk, vattenbrist, vattenavbrott, vattentank, nödvatten, inget vatten, vattnet slut, vattnet avstängt, inget kranen, kranen torr, vattnet borta',
+      en: 'water, store water, much water, litres water, liters water, water container, water shortage, water tank, no water, water off, water cut, bottled water, no water tap, nothing tap, tap dry, water outage',
     },
     sources: ['mcf', 'krisinformation'],
     page: 'water',
@@ -74,8 +74,8 @@ export const HOME_SECTIONS = {
     icon: 'beaker',
     title: { sv: 'Gör vatten säkert att dricka', en: 'Make water safe to drink' },
     keywords: {
-      sv: 'koka vatten, koka dricksvatten, rena vatten, rena dricksvatten, rent vatten, koka, kokning, kokningsrekommendation, kokpåbud, vattenrening, reningstabletter, vattenfilter, kranvatten, dricka vatten, förorenat, smutsigt vatten, brunt vatten, vatten luktar, vatten smakar, bakterier, parasiter, sjövatten, regnvatten, smälta snö, dricka snö, otjänligt',
-      en: 'boil, boil water, treat water, purify, purify water, purification, clean water, safe water, safe drink, tap water, filter water, disinfect water, contaminated, contaminated water, dirty water, brown water, water smells, water tastes, bacteria, parasites, lake water, river water, rainwater, melt snow',
+      sv: 'koka vatten, koka dricksvatten, rena vatten, rena dricksvatten, rent vatten, koka, kokning, kokningsrekommendation, kokpåbud, vattenrening, desinficera vatten, reningstabletter, vattenfilter, kranvatten, dricka vatten, förorenat, smutsigt vatten, brunt vatten, vatten luktar, vatten smakar, bakterier, parasiter, sjövatten, regnvatten, smälta snö, dricka snö, otjänligt, grumligt, dricka sjön, dricka bäck',
+      en: 'boil, boil water, treat water, purify, purify water, purification, clean water, safe water, safe drink, tap water, filter water, disinfect water, contaminated, contaminated water, dirty water, brown water, water smells, water tastes, bacteria, parasites, lake water, river water, rainwater, melt snow, drinkable, cloudy water, drink snow, sterilise water',
     },
     sources: ['mcf', 'krisinformation', 'municipalities', 'newsReports', 'independentGuides'],
     page: 'water',

@@ -41,7 +41,7 @@ export const INFORMATION_SECTIONS = {
     icon: 'phone-portrait',
     title: { sv: 'Få varningar med SE-Alert', en: 'Get warnings through SE-Alert' },
     keywords: {
-      sv: 'SE-Alert, varningssystem, cell broadcast, varning mobilen, larm mobilen, mobilen tjuter, telefonen tjuter, varning sms',
+      sv: 'SE-Alert, varningssystem, cell broadcast, varning mobilen, larm mobilen, mobilen tjuter, varning sms',
       en: 'SE-Alert, cell broadcast, phone alert, phone warning, phone alarm, warning text',
     },
     sources: ['mcf', 'krisinformation'],
@@ -65,8 +65,8 @@ export const INFORMATION_SECTIONS = {
     icon: 'radio',
     title: { sv: 'Hitta bekräftad information', en: 'Find confirmed information' },
     keywords: {
-      sv: 'radio, P4, frekvens, trygghetspunkt, nyheter, information, MSB, MCF, broschyr, vad händer, vad har hänt',
-      en: 'radio, P4, frequency, safety point, news, information, MSB, MCF, brochure, what happened, what is going on',
+      sv: 'radio, P4, frekvens, trygghetspunkt, nyheter, information, MSB, MCF, broschyr, vad händer, vad har hänt, kanal, lyssna',
+      en: 'radio, P4, frequency, safety point, news, information, MSB, MCF, brochure, what happened, what is going on, channel, updates',
     },
     sources: ['mcf', 'krisinformation'],
     page: 'radio',
@@ -93,8 +93,8 @@ export const INFORMATION_SECTIONS = {
     icon: 'call',
     title: { sv: 'Ring efter hjälp', en: 'Call for help' },
     keywords: {
-      sv: 'hjälp, nödnummer, nödsamtal, nödläge, SOS, telefonnummer, ringa, ambulans, polis, brandkår, räddningstjänst, sjukhus, läkare, inte fram 112, inte ringa, 112 fungerar inte, 112 funkar inte, ingen täckning, telefonen fungerar inte, telefonen funkar inte, förgiftning, förgiftad, gift, svalt, överdos, hjärtinfarkt, hjärtattack, bröstsmärta, ont bröstet, kramper, epilepsi, allergisk reaktion, astma, astmaanfall, svårt andas, trafikolycka, bilolycka, krock, elstöt, inbrott, mobilen funkar inte, mobilen fungerar inte, hundbett, biten hund',
-      en: 'help, emergency number, emergency call, SOS, 911, 999, phone number, call, ambulance, police, fire brigade, fire department, hospital, doctor, cannot call, cannot reach 112, 112 not working, no signal, no coverage, no reception, phone not working, poison, swallowed, overdose, heart attack, chest pain, seizure, allergic reaction, anaphylaxis, asthma, asthma attack, trouble breathing, car crash, car accident, electric shock, burglar, chest hurts, dog bite',
+      sv: 'hjälp, nödnummer, nödsamtal, nödläge, SOS, telefonnummer, ringa, ambulans, polis, brandkår, räddningstjänst, sjukhus, läkare, inte fram 112, inte ringa, 112 fungerar inte, ingen täckning, telefonen fungerar inte, förgiftning, förgiftad, gift, svalt, överdos, hjärtinfarkt, hjärtattack, bröstsmärta, ont bröstet, kramper, epilepsi, allergisk reaktion, astma, astmaanfall, svårt andas, trafikolycka, bilolycka, krock, elstöt, inbrott, hundbett, biten hund, ingen mottagning, inget nät, brutit, ramlat, slagit huvudet',
+      en: 'help, emergency number, emergency call, SOS, 911, 999, phone number, call, ambulance, police, fire brigade, fire department, hospital, doctor, cannot call, cannot reach 112, 112 not working, no signal, no coverage, no reception, phone not working, poison, swallowed, overdose, heart attack, chest pain, seizure, allergic reaction, anaphylaxis, asthma, asthma attack, trouble breathing, car crash, car accident, electric shock, burglar, chest hurts, dog bite, no service, broken bone, broken leg, broken arm, hit head',
     },
     sources: ['sosAlarm', 'krisinformation', 'mcf', 'healthcareGuide', 'independentGuides'],
     page: 'phoneNumbers',
@@ -193,8 +193,8 @@ export const INFORMATION_SECTIONS = {
       en: 'Read advice in other languages and easy Swedish',
     },
     keywords: {
-      sv: 'språk, lättläst, lätt svenska, översättning, tolk, engelska, arabiska, persiska, farsi, dari, somaliska, tigrinja, ukrainska, ryska, polska, finska, spanska, turkiska, samiska, suomi, soomaali, polski, español, українська, русский, العربية, عربي, فارسی',
-      en: 'language, easy Swedish, not speak Swedish, translation, interpreter, English, Arabic, Persian, Farsi, Dari, Somali, Tigrinya, Ukrainian, Russian, Polish, Finnish, Spanish, Turkish, Sami',
+      sv: 'språk, lättläst, lätt svenska, inte svenska, översättning, tolk, engelska, arabiska, persiska, farsi, dari, somaliska, tigrinja, ukrainska, ryska, polska, finska, spanska, turkiska, samiska, suomi, soomaali, polski, español, українська, русский, العربية, عربي, فارسی',
+      en: 'language, easy Swedish, not speak Swedish, not understand Swedish, translation, interpreter, English, Arabic, Persian, Farsi, Dari, Somali, Tigrinya, Ukrainian, Russian, Polish, Finnish, Spanish, Turkish, Sami',
     },
     sources: ['mcf', 'krisinformation', 'sosAlarm'],
     page: 'phoneNumbers',

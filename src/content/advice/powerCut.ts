@@ -155,8 +155,8 @@ export const POWER_CUT_SECTIONS = {
     icon: 'cube',
     title: { sv: 'Rädda maten i kyl och frys', en: 'Save the food in the fridge and freezer' },
     keywords: {
-      sv: 'kylskåp, kyl, kylen, frys, frysen, kylvaror, frysvaror, tinat, mat kylen, mat frysen, maten dålig',
-      en: 'fridge, freezer, refrigerator, thawed, defrosted, frozen food, food spoiled, food fridge, food freezer',
+      sv: 'kylskåp, kyl, kylen, frys, frysen, kylvaror, frysvaror, tinat, mat kylen, mat frysen, maten dålig, mjölk, kött, mat håller, mat förstörd, slänga mat, mat strömavbrott',
+      en: 'fridge, freezer, refrigerator, thawed, defrosted, frozen food, food spoiled, food fridge, food freezer, milk, meat, leftovers, food bad, food power cut, food outage',
     },
     sources: ['foodAgency', 'mcf', 'newsReports'],
     page: 'food',
@@ -218,7 +218,7 @@ export const POWER_CUT_SECTIONS = {
     icon: 'battery-half',
     title: { sv: 'Spara på mobilens batteri', en: 'Save your phone’s battery' },
     keywords: {
-      sv: 'spara batteri, batteri, ladda mobil, ladda telefon, ladda, mobil dör, mobil dö, telefon dör, urladdad, powerbank, strömsparläge, flygplansläge, spara ström mobil',
+      sv: 'spara batteri, batteri, ladda mobil, ladda, mobil dör, mobil dö, urladdad, powerbank, strömsparläge, flygplansläge, spara ström mobil',
       en: 'save battery, battery, charge, charge phone, phone dying, phone dead, power bank, power saving, flight mode, airplane mode, phone die',
     },
     sources: ['mcf', 'foreignAdvice'],

@@ -34,8 +34,8 @@ export const TRAVEL_SECTIONS = {
     icon: 'car-sport',
     title: { sv: 'Klara dig i en insnöad bil', en: 'Cope when stuck in a car in snow' },
     keywords: {
-      sv: 'insnöad, fast bil, fastnat bil, kört fast, fast snö, fastnat snö, snödriva, bilen diket, sova bilen, motorstopp, avgasrör',
-      en: 'snowed in, snowbound, stuck car, stuck snow, trapped car, stranded, snowdrift, car ditch, sleep car, car broke down, exhaust pipe',
+      sv: 'insnöad, fast bil, fastnat bil, kört fast, fast snö, fastnat snö, snödriva, bilen diket, sova bilen, motorstopp, avgasrör, bil startar inte, bilkö snö',
+      en: 'snowed in, snowbound, stuck car, stuck snow, trapped car, stranded, snowdrift, car ditch, sleep car, car broke down, exhaust pipe, trapped snow, car not start',
     },
     sources: ['driversPortal', 'foreignAdvice', 'sosAlarm', 'newsReports'],
     page: 'winterWeather',

@@ -64,8 +64,8 @@ export const WEATHER_SECTIONS = {
       en: 'Stay safe in heavy rain and flooding',
     },
     keywords: {
-      sv: 'översvämning, översvämmad, svämmar, skyfall, regn, höga flöden, högvatten, vatten källare, vatten stiger, vatten forsar, vatten kommer in, vatten rinner in, vatten golvet, vatten vägen, sandsäckar',
-      en: 'flood, floodwater, cloudburst, rain, high water, water basement, water cellar, water rising, water coming in, water floor, water road, sandbags',
+      sv: 'översvämning, översvämmad, svämmar, skyfall, regn, höga flöden, högvatten, vatten källare, vatten stiger, vatten forsar, vatten kommer in, vatten rinner in, vatten golvet, vatten vägen, sandsäckar, vatten lägenhet rinner, ån stiger, älven stiger, ösregn',
+      en: 'flood, floodwater, cloudburst, rain, high water, water basement, water rising, water coming in, water floor, water road, sandbags, river overflowing, river rising, under water, downpour',
     },
     sources: ['krisinformation', 'rescueServices', 'electricalSafetyBoard'],
     page: 'flooding',

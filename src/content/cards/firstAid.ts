@@ -9,8 +9,8 @@ const CPR_LINK = {
 export const FIRST_AID_CARDS = {
   'cardiac-arrest': {
     keywords: {
-      sv: 'hjärtstopp, HLR, hjärt-lungräddning, hjärtlungräddning, hjärtstillestånd, hjärtmassage, hjärtat stannat, återupplivning, kompressioner, inblåsningar, mun mot mun, andas inte, ingen andning, slutat andas, andas konstigt, ingen puls, medvetslös, livlös, avsvimmad, svimmat, okontaktbar, inte kontaktbar, vaknar inte, reagerar inte, svarar inte, rör sig inte, kollapsat, föll ihop, fallit ihop, ramlat ihop, segnat, drunknat',
-      en: 'cardiac arrest, CPR, resuscitation, heart stopped, compressions, rescue breaths, mouth to mouth, not breathing, stopped breathing, gasping, no pulse, no heartbeat, unconscious, unresponsive, not responding, not moving, not waking, lifeless, collapsed, passed out, fainted, drowned, not answering',
+      sv: 'hjärtstopp, HLR, hjärt-lungräddning, hjärtlungräddning, hjärtstillestånd, hjärtmassage, hjärtat stannat, återupplivning, kompressioner, inblåsningar, mun mot mun, andas inte, ingen andning, slutat andas, andas konstigt, ingen puls, medvetslös, livlös, avsvimmad, svimmat, okontaktbar, inte kontaktbar, vaknar inte, reagerar inte, svarar inte, rör sig inte, kollapsat, föll ihop, fallit ihop, ramlat ihop, segnat, drunknat, går inte väcka, får inte kontakt, hjärtat slår inte',
+      en: 'cardiac arrest, CPR, resuscitation, heart stopped, compressions, rescue breaths, mouth to mouth, not breathing, stopped breathing, gasping, no pulse, no heartbeat, unconscious, unresponsive, not responding, not moving, not waking, lifeless, collapsed, passed out, fainted, drowned, not answering, heart not beating',
     },
     sources: [
       'redCross',
@@ -57,8 +57,8 @@ export const FIRST_AID_CARDS = {
         title: { sv: 'HLR på barn och spädbarn', en: 'CPR on a child or baby' },
         shortTitle: { sv: 'Barn', en: 'Child' },
         keywords: {
-          sv: 'barn HLR, barn hjärtstopp, barn andas inte, barn slutat andas, barn medvetslös, barn livlös, barn vaknar inte, bebis HLR, bebis hjärtstopp, bebis andas inte, bebis slutat andas, bebis medvetslös, bebis livlös, bebis vaknar inte, spädbarn HLR, spädbarn hjärtstopp, spädbarn andas inte, spädbarn slutat andas, spädbarn medvetslös, spädbarn livlös, spädbarn vaknar inte',
-          en: 'child CPR, child cardiac arrest, child not breathing, child stopped breathing, child unconscious, child unresponsive, child not waking, baby CPR, baby cardiac arrest, baby not breathing, baby stopped breathing, baby unconscious, baby unresponsive, baby not waking, infant CPR, infant cardiac arrest, infant not breathing, infant stopped breathing, infant unconscious, infant unresponsive, infant not waking, toddler CPR, toddler cardiac arrest, toddler not breathing, toddler stopped breathing, toddler unconscious, toddler unresponsive, toddler not waking, kid CPR, kid cardiac arrest, kid not breathing, kid stopped breathing, kid unconscious, kid unresponsive, kid not waking',
+          sv: 'barn HLR, barn hjärtstopp, barn andas inte, barn slutat andas, barn medvetslös, barn livlös, barn vaknar inte, bebis HLR, bebis hjärtstopp, bebis andas inte, bebis slutat andas, bebis medvetslös, bebis livlös, bebis vaknar inte',
+          en: 'child CPR, child cardiac arrest, child not breathing, child stopped breathing, child unconscious, child unresponsive, child not waking, baby CPR, baby cardiac arrest, baby not breathing, baby stopped breathing, baby unconscious, baby unresponsive, baby not waking',
         },
         points: [
           {
@@ -133,8 +133,8 @@ export const FIRST_AID_CARDS = {
   },
   choking: {
     keywords: {
-      sv: 'satt halsen, sätter halsen, fastnat halsen, fast halsen, något halsen, vrångstrupen, luftvägsstopp, kvävs, kvävning, kväva, storknar, får inte luft, ingen luft, kan inte andas, blå ansiktet, Heimlich, buktryck, ryggslag, mat halsen, köttbit halsen, godis halsen',
-      en: 'choking, stuck throat, something throat, airway, cannot breathe, no air, suffocating, turning blue, Heimlich, abdominal thrusts, back blows, food throat, swallowed cannot breathe',
+      sv: 'satt halsen, sätter halsen, fastnat halsen, fast halsen, något halsen, vrångstrupen, luftvägsstopp, kvävs, kvävning, kväva, storknar, får inte luft, ingen luft, kan inte andas, blå ansiktet, Heimlich, buktryck, ryggslag, mat halsen, köttbit halsen, godis halsen, svalt inte andas, kippar',
+      en: 'choking, stuck throat, something throat, airway, cannot breathe, no air, suffocating, turning blue, Heimlich, abdominal thrusts, back blows, food throat, swallowed cannot breathe, swallowed not breathing, gagging',
     },
     sources: ['krisinformation', 'resuscitationCouncil', 'firstAidTrainers', 'parentingSites'],
     page: 'choking',
@@ -176,8 +176,8 @@ export const FIRST_AID_CARDS = {
         title: { sv: 'Spädbarn under 1 år som satt i halsen', en: 'A choking baby under 1' },
         shortTitle: { sv: 'Spädbarn under 1 år', en: 'Baby under 1' },
         keywords: {
-          sv: 'bebis satt halsen, bebis halsen, bebis kvävs, bebis luftvägsstopp, bebis får inte luft, spädbarn satt halsen, spädbarn halsen, spädbarn kvävs, spädbarn luftvägsstopp, spädbarn får inte luft, baby satt halsen, baby halsen, baby kvävs, baby luftvägsstopp, baby får inte luft',
-          en: 'baby choking, baby stuck throat, baby turning blue, infant choking, infant stuck throat, infant turning blue, newborn choking, newborn stuck throat, newborn turning blue',
+          sv: 'bebis satt halsen, bebis halsen, bebis kvävs, bebis luftvägsstopp, bebis får inte luft',
+          en: 'baby choking, baby stuck throat, baby turning blue',
         },
         points: [
           {

@@ -4,7 +4,7 @@ export const HOME_CARDS = {
   fire: {
     keywords: {
       sv: 'brand, brinner, eld, eldsvåda, lågor, rök, ryker, rökfylld, brandrök, släcka, luktar rök, luktar bränt, rök inne, rök inomhus, rök lägenhet, rök kök, rök huset, brand lägenhet, brand hus, brinner lägenhet, brinner hus, brinner hemma, brandlarm, brandvarnare tjuter, brandvarnare larmar, använda brandsläckare, gas brinner, rök källare, rök sovrum',
-      en: 'fire, flames, blaze, smoke, smoking, smell smoke, smell burning, is burning, something burning, house burning, house fire, flat fire, apartment fire, building fire, kitchen fire, smoke inside, smoke indoors, smoke flat, smoke apartment, smoke house, smoke kitchen, smoke room, fire alarm, smoke alarm going off, use extinguisher, gas fire, smoke basement, smoke bedroom',
+      en: 'fire, flames, blaze, smoke, smoking, smell smoke, smell burning, is burning, something burning, house burning, house fire, flat fire, building fire, kitchen fire, smoke inside, smoke indoors, smoke flat, smoke house, smoke kitchen, smoke room, fire alarm, smoke alarm going off, use extinguisher, gas fire, smoke basement, smoke bedroom',
     },
     sources: ['rescueServices', 'municipalities', 'landlords'],
     page: 'fire',
@@ -97,8 +97,8 @@ export const HOME_CARDS = {
   },
   'power-cut': {
     keywords: {
-      sv: 'strömavbrott, elavbrott, strömlös, ström, el, elen, elektricitet, ingen ström, ingen el, strömmen gick, strömmen gått, strömmen borta, mörkt, kolsvart, slocknat',
-      en: 'power cut, power out, power outage, power failure, power gone, power off, no power, no electricity, lost power, power, electricity, outage, blackout, lights out, dark',
+      sv: 'strömavbrott, elavbrott, strömlös, ström, el, elen, elektricitet, ingen ström, ingen el, strömmen gick, strömmen gått, strömmen borta, mörkt, kolsvart, slocknat, släckt, lampor fungerar inte, inget lyse, ström försvann, ström bruten',
+      en: 'power cut, power out, power outage, power failure, power gone, power off, no power, no electricity, lost power, power, electricity, outage, blackout, lights out, dark, lights not working, no lights, power down',
     },
     sources: ['krisinformation', 'mcf', 'utilities', 'electricalSafetyBoard', 'foreignAdvice'],
     page: 'powerCut',

@@ -31,8 +31,8 @@ export const PUBLIC_DANGER_CARDS = {
   },
   'air-raid': {
     keywords: {
-      sv: 'flyglarm, luftangrepp, flyganfall, flygattack, bombning, bombplan, robot, robotanfall, missil, drönare, drönarattack, raket, beskjutning, stridsflyg, ta skydd, söka skydd',
-      en: 'air raid, air strike, air attack, airstrike, bombing, bomber, missile, drone, rocket, shelling, take cover',
+      sv: 'flyglarm, luftangrepp, flyganfall, flygattack, bombning, bomber faller, bombplan, robot, robotanfall, missil, drönare, drönarattack, raket, beskjutning, stridsflyg, ta skydd, söka skydd',
+      en: 'air raid, air strike, air attack, airstrike, bombing, being bombed, bombs falling, bomber, missile, drone, rocket, shelling, take cover',
     },
     sources: ['mcf', 'brochureSummaries'],
     page: 'shelters',

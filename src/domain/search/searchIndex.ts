@@ -62,14 +62,18 @@ function indexDocument<Target>(
   return { ...document, termWeights, phrases, contraryStems };
 }
 
-/** The query words that form any of `phrases`, in any order. */
-function findPhraseWords(phrases: readonly string[][], words: readonly QueryWord[]): QueryWord[] {
-  return phrases.flatMap((phrase) => {
-    const phraseWords = phrase.map((term) =>
-      words.find(({ matches }) => matches.has(term) && matches.get(term) !== 'part'),
-    );
-    return phraseWords.every((word) => word !== undefined) ? phraseWords : [];
-  });
+/** Returns a function that lists the query words that form any of its `phrases`, in any order. */
+function createPhraseMatcher(words: readonly QueryWord[]) {
+  const wordsByTerm = new Map<string, QueryWord>();
+  for (const word of words) {
+    for (const [term, kind] of word.matches) if (kind !== 'part') wordsByTerm.set(term, word);
+  }
+  const isInQuery = (term: string) => wordsByTerm.has(term);
+  return (phrases: readonly string[][]) =>
+    phrases
+      .filter((phrase) => phrase.every(isInQuery))
+      .flat()
+      .flatMap((term) => wordsByTerm.get(term) ?? []);
 }
 
 function scoreWord(word: QueryWord, termWeights: Map<string, number>, mayBeKeyword: boolean) {
@@ -106,11 +110,11 @@ function scoreDocument(
 
   const isNamed = phraseWords.length > 0 || bestWeight >= KEYWORD_WEIGHT;
   if (isNamed) return totalScore * (isUrgent ? URGENCY_FACTOR : 1);
-  // In running text a shared stem is too often chance, as with "halsen" and "hälsa".
+  // Running text answers only a lookup of exact words. A question shares some with it by chance.
   const isCovered =
     bestWeight >= TITLE_WEIGHT
       ? matchCount > missCount
-      : words.every((word) => word.isStopWord || termWeights.has(word.text));
+      : words.every((word) => termWeights.has(word.text));
   return isCovered ? totalScore : 0;
 }
 
@@ -133,9 +137,10 @@ export function createSearch<Target>(
   return function searchDocuments(query: string): SearchResult<Target> {
     const words = parseQuery(query);
     const stems = new Set(words.map(({ text }) => getStem(text, language)));
+    const findPhraseWords = createPhraseMatcher(words);
     const candidates = indexedDocuments.map((document) => ({
       document,
-      phraseWords: findPhraseWords(document.phrases, words),
+      phraseWords: findPhraseWords(document.phrases),
       isContrary: document.contraryStems.some((stem) => stems.has(stem)),
     }));
     const claimedWords = new Set(

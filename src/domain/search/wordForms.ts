@@ -34,6 +34,24 @@ const STOP_WORDS: Record<Language, Set<string>> = {
     when where wheres which who why will with would you your`),
 };
 
+/** Interchangeable words, so that a keyword phrase needs only one of them. */
+const SYNONYM_GROUPS: Record<Language, string[]> = {
+  sv: [
+    'mobil telefon mobiltelefon',
+    'fungerar funkar',
+    'bebis spadbarn baby nyfodd',
+    'barn son dotter',
+  ],
+  en: [
+    'phone cellphone',
+    'baby infant newborn',
+    'child children kid toddler son daughter',
+    'flat apartment',
+    'cellar basement',
+    'tap faucet',
+  ],
+};
+
 /** Digit groups are joined, so that "113 13" and "11313" are the same word. */
 export function splitWords(text: string): string[] {
   return (
@@ -48,14 +66,33 @@ export function isStopWord(word: string, language: Language): boolean {
   return STOP_WORDS[language].has(word) || NEGATIONS[language].has(word);
 }
 
-export function getStem(word: string, language: Language): string {
+function removeInflection(word: string, language: Language): string {
   if (NEGATIONS[language].has(word)) return NEGATION_STEM;
   // Marked, so that "vad" is not the stem of "väder".
   if (STOP_WORDS[language].has(word)) return `=${word}`;
   if (language === 'en') return stemEnglish(word);
-  // Snowball misreads the definite endings of "larmet", "radion" and "sirenen".
-  return stemSwedish(word.replace(/(..[^h])et$|(...[ao])n$|(..en)(?:en|er|erna)$/, '$1$2$3'))
+  // Snowball misreads these endings.
+  const baseForm = word
+    .replace(/(...(?:[aeo]n|et))(?:e[nrt]|erna)$/, '$1') // "sirenen" and "explosioner"
+    .replace(/(..[^h])et$|(...[ao])n$/, '$1$2'); // "larmet" and "radion"
+  return stemSwedish(baseForm)
     .replace(/mm$/, 'm') // "skyddsrummet" and "skyddsrum"
     .replace(/ttn$/, 'tt') // "vattnet" and "vatten"
     .replace(/(...)el$/, '$1l'); // "nyckel" and "nycklar"
+}
+
+function mapSynonymStems(language: Language): Map<string, string> {
+  return new Map(
+    SYNONYM_GROUPS[language].flatMap((group) =>
+      group.split(' ').map((word) => [removeInflection(word, language), group]),
+    ),
+  );
+}
+
+const SYNONYM_STEMS = { sv: mapSynonymStems('sv'), en: mapSynonymStems('en') };
+
+/** Equal for a word's inflections and synonyms. */
+export function getStem(word: string, language: Language): string {
+  const stem = removeInflection(word, language);
+  return SYNONYM_STEMS[language].get(stem) ?? stem;
 }

@@ -2,6 +2,7 @@ import fc from 'fast-check';
 
 import { ADVICE_SECTIONS } from '@/content/advice';
 import { BUNDLED_ITEMS } from '@/content/checklists';
+import { getStem } from '@/domain/search/wordForms';
 import { LANGUAGES } from '@/domain/text/language';
 import { saveContact, updatePlan } from '@/redux/slices/prepareSlice';
 import { searchPrepare, selectSearch } from '@/services/prepare/prepareSearch';
@@ -72,8 +73,8 @@ const combinePhrases = (...lists) =>
     queries.flatMap((query) => list.map((phrase) => `${query} ${phrase}`)),
   );
 
-const INDOOR_DANGER_QUERIES = [
-  ...combinePhrases(
+const INDOOR_DANGER_QUERIES = {
+  sv: combinePhrases(
     [
       'brand',
       'det brinner',
@@ -100,7 +101,7 @@ const INDOOR_DANGER_QUERIES = [
     ],
     ['', 'vad gör jag', 'ska jag stanna inne', 'ska vi vara ute'],
   ),
-  ...combinePhrases(
+  en: combinePhrases(
     [
       'fire',
       'flames',
@@ -125,13 +126,13 @@ const INDOOR_DANGER_QUERIES = [
     ],
     ['', 'what do I do', 'should I stay inside', 'should we go outside'],
   ),
-];
+};
 
 test.each(LANGUAGES)(
   'in %s, every indoor fire or gas query leads with a topic that says to get out',
   (language) => {
     const safeIds = ['fire', 'gas-smell', 'fire-and-carbon-monoxide'];
-    const unsafeQueries = INDOOR_DANGER_QUERIES.filter((query) => {
+    const unsafeQueries = INDOOR_DANGER_QUERIES[language].filter((query) => {
       const [hit] = findHits(query, language);
       return !safeIds.includes(hit?.id) || hit.part?.id === 'stairwell';
     });
@@ -270,4 +271,16 @@ describe("the user's own data", () => {
     app.tickItem('torch');
     expect(selectSearch(app.getRootState(), 'en')).toBe(searchDocuments);
   });
+});
+
+test.each([
+  'siren sirenen sirener sirenerna',
+  'explosion explosionen explosioner',
+  'telefon telefonen mobil mobilen',
+  'larm larmet larmen',
+  'vatten vattnet',
+  'skyddsrum skyddsrummet',
+  'lagenhet lagenheten',
+])('the Swedish words "%s" share a stem', (words) => {
+  expect(new Set(words.split(' ').map((word) => getStem(word, 'sv'))).size).toBe(1);
 });
