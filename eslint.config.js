@@ -8,7 +8,8 @@ const LAYERS = [
   ['screens'],
   ['components'],
   ['hooks'],
-  ['redux', 'services'],
+  ['services'],
+  ['redux'],
   ['content', 'i18n', 'theme'],
   ['domain'],
 ];

@@ -1,6 +1,8 @@
+import { SOURCE_IDS } from '@/domain/events/event';
 import { updateSettings } from '@/redux/slices/settingsSlice';
 import type { BackgroundService } from '@/services/alerts/alertServices';
 import { yieldToEventLoop } from '@/services/async/timeSlicing';
+import { createSourceStorage } from '@/services/events/sourceStorage';
 import type { HttpFetch } from '@/services/http/httpClient';
 import { createRuntime } from '@/services/runtime';
 import type { FileService } from '@/services/storage/fileService';
@@ -13,12 +15,12 @@ import { createSourceServer } from './sources/sourceServer';
 
 type BackgroundTask = Parameters<BackgroundService['defineTask']>[0];
 
-/** Stores the made-up shelter register under its own name, so that it never passes for real. */
+/** Stores made-up shelters and events under their own names, so that they never pass for real. */
 function isolateFiles(files: FileService): FileService {
   return {
     openBundledFile: files.openBundledFile,
     openStoredFile: (name) => files.openStoredFile(`demo-${name}`),
-    writeStoredFile: (name, bytes) => files.writeStoredFile(`demo-${name}`, bytes),
+    writeStoredFile: (name, content) => files.writeStoredFile(`demo-${name}`, content),
     deleteStoredFile: (name) => files.deleteStoredFile(`demo-${name}`),
   };
 }
@@ -26,15 +28,21 @@ function isolateFiles(files: FileService): FileService {
 /** Builds the app's runtime with stand-ins for the sources and for push. */
 export async function createDevEnvironment(platform: DevPlatform) {
   const { services, launchOptions } = platform;
-  const scenario = await startScenario(services.storage, launchOptions.scenario);
+  const { scenario, isNewScenario } = await startScenario(services.storage, launchOptions.scenario);
+  const files = scenario.name === 'live' ? services.files : isolateFiles(services.files);
+  if (isNewScenario) {
+    await Promise.all(
+      SOURCE_IDS.map((id) => createSourceStorage({ ...services, files }, id).removeSource()),
+    );
+  }
   const server = createSourceServer(buildScenarioData(scenario.name, scenario.startTime));
   if (launchOptions.hasShelters === false) server.setFault('shelterList', 'hang');
   const push = createLocalPushService(services.storage);
 
   let isOnline = true;
-  services.subscribeToConnectivity((value) => (isOnline = value));
+  services.subscribeToConnectivity((connectivity) => (isOnline = connectivity.isOnline));
   const standInFetch: HttpFetch = async (url, request) => {
-    // A real reply never arrives within the same task.
+    // A real response never arrives within the same task.
     await yieldToEventLoop();
     if (!isOnline) throw new TypeError('Network request failed');
     return server.fetch(url, request);
@@ -44,7 +52,8 @@ export async function createDevEnvironment(platform: DevPlatform) {
   const runtime = createRuntime({
     ...services,
     push,
-    ...(scenario.name !== 'live' && { fetch: standInFetch, files: isolateFiles(services.files) }),
+    files,
+    fetch: scenario.name === 'live' ? services.fetch : standInFetch,
     config: { ...services.config, trafficApiKey: services.config.trafficApiKey ?? 'placeholder' },
     // A real device token needs a push vendor, and the local service accepts any token.
     notifications: {

@@ -1,6 +1,8 @@
+import { HOUR_MS, MINUTE_MS } from '@/domain/time/durations';
+
 import { expect, test } from './support/fixtures';
 import { SERVER_ERROR } from '../dev/sources/sourceServer';
-import { createVma } from '../test/support/items';
+import { createVma, createWarning, START_TIME } from '../test/support/items';
 
 const CALM_TEXT = 'No active warnings for your area';
 const CANNOT_CHECK_TEXT = "Can't check for warnings right now";
@@ -65,8 +67,64 @@ test('a hanging portal gives "Checking…" and then the radio advice', async ({
   await page.clock.fastForward(10_000);
 
   await expect(app.banner).toContainText(CANNOT_CHECK_TEXT);
-  await expect(app.banner).toContainText('Listen to Sveriges Radio P4');
+  await expect(app.banner).not.toContainText('P4');
   await expect(app.getText('No VMA or crisis news')).toHaveCount(0);
+  await page.clock.runFor('03:10');
+  await expect(app.banner).toContainText('Listen to Sveriges Radio P4');
+});
+
+test('one failed check ends calm, and says that there is no VMA', async ({ app, sources }) => {
+  await app.openPath('/', { scenario: 'live' });
+  await expect(app.banner).toContainText(CALM_TEXT);
+  sources.setFault('weather', { status: 503, body: '' });
+  await app.pressButton('Check now');
+
+  await expect(app.banner).toContainText(/Can't check.*Last checked 13:00.*No VMA for your area/);
+  await expect(app.getText('No weather warning')).toHaveCount(0);
+});
+
+test('a phone clock an hour ahead does not hide a red warning', async ({ app, sources }) => {
+  const trueTime = START_TIME - HOUR_MS;
+  const endTime = trueTime + 50 * MINUTE_MS;
+  sources.setClock(() => trueTime);
+  sources.updateData({ weather: [createWarning({ level: 'RED', time: trueTime, endTime })] });
+  await app.openPath('/', { scenario: 'live' });
+  await expect(app.banner).toContainText(/Weather warning – red.*Storm gusts/);
+});
+
+test('a widened VMA says that its area is uncertain, in the words of the issuer', async ({
+  app,
+  sources,
+}) => {
+  sources.updateData({ vma: [createVma({ areas: ['Malmö kommun', 'Norra hamnen'] })] });
+  await app.openPath('/', { scenario: 'live', home: '1281' });
+  await expect(app.banner).toContainText(
+    'The area is uncertain. The issuer wrote: Malmö kommun, Norra hamnen',
+  );
+  await expect(app.getText(/Near you|All of Sweden|VMA: Lund/)).toHaveCount(0);
+});
+
+test('a withdrawn VMA is first marked, and then leaves a line below a calm banner', async ({
+  app,
+  page,
+  sources,
+}) => {
+  sources.updateData({ vma: [createVma()] });
+  await app.openPath('/', { scenario: 'live' });
+  await expect(app.banner).toContainText('Gå in');
+  sources.updateData({ vma: [] });
+  await app.pressButton('Check now');
+  await expect(app.banner).toContainText('No longer listed');
+
+  await page.clock.fastForward('01:00');
+  await expect(app.banner).toContainText(CALM_TEXT);
+  await expect(app.getText('VMA no longer in force: Uppsala kommun')).toBeVisible();
+});
+
+test('"+2 more" opens all three alerts', async ({ app }) => {
+  await app.openPath('/', { scenario: 'storm' });
+  await app.pressButton('+2 more');
+  await expect(app.eventRows).toHaveText([/Wind/, /Mycket besvärligt/, /Vägen avstängd/]);
 });
 
 test('a restart while the portal is down shows the last VMA and its age', async ({
@@ -113,6 +171,7 @@ test('reconnecting polls at once', async ({ app, context, sources }) => {
   await expect(app.banner).toContainText(CALM_TEXT);
   await context.setOffline(true);
   await expect(app.getText('Offline – updated 13:00')).toBeVisible();
+  await expect(app.banner).toContainText(CANNOT_CHECK_TEXT);
   sources.updateData({ vma: [createVma()] });
   await context.setOffline(false);
   await expect(app.banner).toContainText('Giftig rök i Uppsala');

@@ -1,4 +1,4 @@
-/** Recorded replies and open data, kept beside the repository because they are not ours. */
+/** Recorded responses and open data, kept beside the repository because they are not ours. */
 export const REFERENCE_DIRECTORY = '../shared';
 
 /** Separate from assets/data, so that testing never replaces a release's fresh snapshot. */

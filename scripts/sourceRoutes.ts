@@ -18,9 +18,9 @@ export async function routeToSourceServer(target: Page | BrowserContext, server:
       body: request.postData() ?? '',
     };
     requests.push(entry);
-    const reply = await server.answerRequest(entry.url, entry).catch(() => null);
-    if (!reply) return route.abort();
-    return route.fulfill({ ...reply, headers: { ...reply.headers, ...CORS_HEADERS } });
+    const response = await server.answerRequest(entry.url, entry).catch(() => null);
+    if (!response) return route.abort();
+    return route.fulfill({ ...response, headers: { ...response.headers, ...CORS_HEADERS } });
   });
   return requests;
 }

@@ -1,4 +1,4 @@
-// `npm run test:recordings`: the readers on real recorded replies, and geography on real data.
+// `npm run test:recordings`: the readers on real recorded responses, and geography on real data.
 import { existsSync } from 'node:fs';
 
 import { RECORDED_DATA_DIRECTORY, REFERENCE_DIRECTORY } from './recordingPaths';

@@ -5,23 +5,17 @@ import { Provider as StoreProvider } from 'react-redux';
 
 import { AppearanceProvider } from '@/components/layout/AppearanceProvider';
 import { AppFrame } from '@/components/layout/AppFrame';
-import { useQueryEnvironment } from '@/hooks/useQueryEnvironment';
 import { RuntimeContext } from '@/hooks/useRuntime';
 import { LaunchSequence } from '@/navigation/LaunchSequence';
+import { createErrorLogger } from '@/services/diagnostics/errorLog';
 import type { Runtime } from '@/services/runtime';
 
 export function App({ runtime }: { runtime: Runtime }) {
-  const queryClient = useQueryEnvironment(runtime.services);
-
   const [isReady, setIsReady] = useState(false);
   useEffect(() => {
     // Without its fonts the app still works, in the system's typeface.
-    const whenFontsLoaded = runtime.services.loadFonts().catch(() => undefined);
-    void Promise.all([runtime.whenReady, whenFontsLoaded]).then(() => {
-      // The background task may have created the runtime hours before the app was opened.
-      runtime.clock.set(Date.now());
-      setIsReady(true);
-    });
+    const whenFontsLoaded = runtime.services.loadFonts().catch(createErrorLogger('Load fonts'));
+    void Promise.all([runtime.whenReady, whenFontsLoaded]).then(() => setIsReady(true));
   }, [runtime]);
   // The splash screen stays until the first view is drawn.
   if (!isReady) return null;
@@ -29,7 +23,7 @@ export function App({ runtime }: { runtime: Runtime }) {
   return (
     <RuntimeContext value={runtime}>
       <StoreProvider store={runtime.store}>
-        <QueryClientProvider client={queryClient}>
+        <QueryClientProvider client={runtime.queryClient}>
           <SafeAreaProvider initialMetrics={initialWindowMetrics}>
             <AppearanceProvider>
               <AppFrame>

@@ -10,7 +10,8 @@ export const browserFiles: FileService = {
     return asset && fetch(asset.uri);
   },
   openStoredFile: async (name) => (await (await openCache()).match(`/${name}`)) ?? null,
-  writeStoredFile: async (name, bytes) => (await openCache()).put(`/${name}`, new Response(bytes)),
+  writeStoredFile: async (name, content) =>
+    (await openCache()).put(`/${name}`, new Response(content)),
   async deleteStoredFile(name) {
     await (await openCache()).delete(`/${name}`);
   },

@@ -1,4 +1,5 @@
 import { readAppConfig } from '@/services/device/appConfig';
+import { subscribeToForeground } from '@/services/device/appState';
 import type { Services } from '@/services/services';
 import { FONT_ASSETS } from '@/theme/textStyles';
 import AsyncStorage from '@react-native-async-storage/async-storage';
@@ -48,9 +49,11 @@ const services: Services = {
   getLanguageTag: () => navigator.language,
   // A browser redraws text when a font arrives, so it need not wait.
   loadFonts: async () => void loadAsync(FONT_ASSETS).catch(console.warn),
+  subscribeToForeground,
+  // The preview stands for a phone on a mobile network.
   subscribeToConnectivity(listener) {
     const controller = new AbortController();
-    const reportState = () => listener(navigator.onLine);
+    const reportState = () => listener({ isOnline: navigator.onLine, isMetered: true });
     addEventListener('online', reportState, { signal: controller.signal });
     addEventListener('offline', reportState, { signal: controller.signal });
     reportState();

@@ -1,6 +1,4 @@
-import { SOURCE_IDS } from '@/domain/events/event';
 import { HOUR_MS } from '@/domain/time/durations';
-import { getCacheKeys } from '@/services/events/eventCache';
 import { type KeyValueStorage, readCachedJson } from '@/services/storage/keyValueStorage';
 import { z } from 'zod/v3';
 
@@ -19,22 +17,18 @@ const storedSchema = z.object({
 
 type ScenarioRun = z.output<typeof storedSchema>;
 
-/** Runs before the app reads its cache, which is cleared when the scenario changes. */
 export async function startScenario(
   storage: KeyValueStorage,
   requestedName: ScenarioName | undefined,
-): Promise<ScenarioRun> {
+): Promise<{ scenario: ScenarioRun; isNewScenario: boolean }> {
   const previous = await readCachedJson(storage, STORAGE_KEY, storedSchema);
   const name = requestedName ?? previous?.nextName ?? previous?.name ?? 'everyday';
   const isCurrent =
     previous?.name === name && Date.now() - previous.startTime < MAX_SCENARIO_AGE_MS;
   const run = { name, startTime: isCurrent ? previous.startTime : Date.now() };
 
-  if (previous?.name !== name) {
-    await storage.multiRemove(SOURCE_IDS.flatMap((id) => Object.values(getCacheKeys(id))));
-  }
   await storage.setItem(STORAGE_KEY, JSON.stringify(run));
-  return run;
+  return { scenario: run, isNewScenario: previous !== null && previous.name !== name };
 }
 
 /** Takes effect at the next launch. */

@@ -5,16 +5,26 @@ import { answerShelterAddresses, answerShelterList } from './shelterStandIn';
 import { EMPTY_SOURCE_DATA, type SourceData } from './sourceData';
 import { createTrafficStandIn } from './trafficStandIn';
 
-interface StandInReply {
+interface StandInResponse {
   status: number;
   body: string;
   headers?: Record<string, string>;
 }
 
 type Endpoint = keyof SourceData | 'shelterList' | 'shelterAddresses';
-type Fault = 'hang' | 'disconnect' | StandInReply;
+type Fault = 'hang' | 'disconnect' | StandInResponse;
 
-export const SERVER_ERROR: StandInReply = { status: 500, body: 'Internal Server Error' };
+export const SERVER_ERROR: StandInResponse = { status: 500, body: 'Internal Server Error' };
+
+export function toFetchResponse({ status, body, headers }: StandInResponse) {
+  const stream = new ReadableStream<Uint8Array>({
+    start(controller) {
+      controller.enqueue(new TextEncoder().encode(body));
+      controller.close();
+    },
+  });
+  return { status, headers: new Headers(headers), body: stream };
+}
 
 function findEndpoint(url: string, { body = '' }: HttpRequest): Endpoint | undefined {
   const isEnglish = url.includes('language=en');
@@ -41,6 +51,7 @@ export function createSourceServer(initialData: Partial<SourceData> = {}) {
   };
   const faults = new Map<Endpoint, Fault | null>();
   let data = EMPTY_SOURCE_DATA;
+  let getServerTime: (() => number) | undefined;
 
   function updateData(changes: Partial<SourceData>): void {
     data = { ...data, ...changes };
@@ -48,7 +59,7 @@ export function createSourceServer(initialData: Partial<SourceData> = {}) {
     if (changes.roadCondition) trafficStandIns.roadCondition.replaceObjects(changes.roadCondition);
   }
 
-  async function answerRequest(url: string, request: HttpRequest): Promise<StandInReply> {
+  async function buildResponse(url: string, request: HttpRequest): Promise<StandInResponse> {
     const endpoint = findEndpoint(url, request);
     if (!endpoint) throw new TypeError(`No stand-in answers url=${url}`);
 
@@ -60,8 +71,8 @@ export function createSourceServer(initialData: Partial<SourceData> = {}) {
     if (endpoint === 'shelterList') return { status: 200, body: answerShelterList(url) };
     if (endpoint === 'shelterAddresses') return { status: 200, body: answerShelterAddresses(url) };
     if (endpoint === 'traffic' || endpoint === 'roadCondition') {
-      const reply = trafficStandIns[endpoint].answerQuery(request.body ?? '');
-      return { status: 200, body: JSON.stringify(reply) };
+      const result = trafficStandIns[endpoint].answerQuery(request.body ?? '');
+      return { status: 200, body: JSON.stringify(result) };
     }
     const body = JSON.stringify(data[endpoint]);
     const etag = `"${hashText(body)}"`;
@@ -69,16 +80,23 @@ export function createSourceServer(initialData: Partial<SourceData> = {}) {
     return isUnchanged ? { status: 304, body: '' } : { status: 200, body, headers: { ETag: etag } };
   }
 
-  const fetch: HttpFetch = async (url, request) => {
-    const { status, body, headers } = await answerRequest(url, request);
-    return { status, headers: new Headers(headers), text: async () => body };
-  };
+  async function answerRequest(url: string, request: HttpRequest): Promise<StandInResponse> {
+    const response = await buildResponse(url, request);
+    if (!getServerTime) return response;
+    const headers = { Date: new Date(getServerTime()).toUTCString(), ...response.headers };
+    return { ...response, headers };
+  }
+
+  const fetch: HttpFetch = async (url, request) =>
+    toFetchResponse(await answerRequest(url, request));
 
   updateData(initialData);
   return {
     fetch,
     answerRequest,
     updateData,
+    /** Without a clock, responses have no Date header. */
+    setClock: (getTime: () => number) => void (getServerTime = getTime),
     setFault: (endpoint: Endpoint, fault: Fault | null) => void faults.set(endpoint, fault),
   };
 }

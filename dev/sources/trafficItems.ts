@@ -9,6 +9,8 @@ const DEVIATION_CODES = {
   roadwork: ['Vägarbete', 'MaintenanceWorks', 'Vägarbete', 'roadworks', 'roadwork'],
   closure: ['Trafikmeddelande', 'RoadOrCarriagewayOrLaneManagement', 'Vägen avstängd', 'roadClosed', 'roadClosed'],
   fallenTrees: ['Hinder', 'EnvironmentalObstruction', 'Nedfallna träd', 'fallenTrees', 'trafficMessage'],
+  animals: ['Hinder', 'AnimalPresenceObstruction', 'Djur på vägen', 'animalsOnTheRoad', 'trafficMessage'],
+  equipmentFault: ['Trafikmeddelande', 'EquipmentOrSystemFault', 'Ur funktion', 'notWorking', 'trafficMessage'],
   ferryOnTime: ['Färjor', 'TransitInformation', 'Färja', 'ferry', 'ferryDepartureOnSchedule'],
   ferryCancelled: ['Färjor', 'TransitInformation', 'Färja', 'ferry', 'ferryServiceNotOperating'],
   notice: ['Viktig trafikinformation', '', 'Viktig trafikinformation', '', 'emergencyInformation'],

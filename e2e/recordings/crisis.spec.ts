@@ -19,7 +19,7 @@ test('the current format shows its text, area and links', async ({ app, sources 
 
 test('the old format shows plain text with its link slot filled', async ({ app, sources }) => {
   await openRecording({ app, sources }, 'news-2023-03-legacy-pascalcase.json', '1290');
-  await expect(app.eventRows).toHaveText([/Near you/, /Åhus.*Near you/, /Jämtlands län/]);
+  await expect(app.eventRows).toHaveText([/All of Sweden/, /Åhus.*Near you/, /Jämtlands län/]);
   await app.eventRows.nth(1).click();
 
   await expect(app.eventDetail).toContainText('Sveriges Radio P4 Kristianstad.');
@@ -29,5 +29,7 @@ test('the old format shows plain text with its link slot filled', async ({ app, 
 test('county news is near the user only in its county', async ({ app, sources }) => {
   await openRecording({ app, sources }, 'FIXTURE-news-2026-county.json', '1280');
   await expect(app.eventRows).toHaveCount(3);
-  await expect(app.eventRows.filter({ hasNotText: 'Near you' })).toHaveText([/Uddevalla/]);
+  await expect(app.eventRows.filter({ hasNotText: /Near you|All of Sweden/ })).toHaveText([
+    /Uddevalla/,
+  ]);
 });

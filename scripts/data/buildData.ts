@@ -3,6 +3,7 @@ import { parseArgs } from 'node:util';
 
 import { createBoundaryLocator } from '@/domain/places/boundaryLocator';
 import type { MunicipalityLocator } from '@/domain/places/locator';
+import { createRequestSender } from '@/services/http/httpClient';
 import { downloadRegister } from '@/services/shelters/downloadRegister';
 import { BOUNDARIES_FILE_NAME, SHELTERS_FILE_NAME } from '@/services/storage/fileService';
 
@@ -16,7 +17,11 @@ async function downloadShelters(
   output: DataDirectory,
 ): Promise<ArrayBuffer> {
   const previousRegister = await output.readRegister().catch(() => null);
-  const { pack, addressError } = await downloadRegister({ fetch, locator, previousRegister });
+  const { pack, addressError } = await downloadRegister({
+    sendRequest: createRequestSender(fetch),
+    locator,
+    previousRegister,
+  });
   if (addressError) {
     const fallback = previousRegister ? 'the previous addresses' : 'property names';
     console.warn(

@@ -1,6 +1,7 @@
 // `npm run check:sources`: calls the real services and prints what the readers make of them.
 import { existsSync } from 'node:fs';
 
+import { createRequestSender } from '@/services/http/httpClient';
 import { createLocatorLoader } from '@/services/places/locatorLoader';
 
 import { version } from '../../package.json';
@@ -11,7 +12,8 @@ import { checkSources } from './sourceReports';
 runScript(async () => {
   if (existsSync('.env')) process.loadEnvFile();
   const reports = checkSources({
-    fetch,
+    sendRequest: createRequestSender(fetch),
+    getRoadShapeScope: () => 'all',
     getLocator: createLocatorLoader(openDataDirectory()),
     trafficApiKey: process.env.TRAFIKVERKET_API_KEY?.trim() || null,
     appVersion: version,

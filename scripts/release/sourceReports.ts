@@ -1,12 +1,16 @@
 import { type IncomingEvent, SOURCE_IDS, type SourceId } from '@/domain/events/event';
 import { compactAreaCodes } from '@/domain/places/municipalities';
 import { openRegister } from '@/domain/shelters/register';
+import { getErrorLogLines } from '@/services/diagnostics/errorLog';
 import type { SourceDependencies } from '@/services/events/source';
 import { createSource } from '@/services/events/sourceRegistry';
-import { type SourceError, toSourceError } from '@/services/http/sourceError';
+import type { RequestSender } from '@/services/http/httpClient';
+import { SourceError, toSourceError } from '@/services/http/sourceError';
 import { downloadRegister } from '@/services/shelters/downloadRegister';
 
 const SAMPLE_COUNT = 3;
+
+type CheckDependencies = SourceDependencies & { sendRequest: RequestSender };
 
 interface SourceReport {
   name: string;
@@ -19,25 +23,29 @@ function describeEvent({ id, severity, issuedAt, areas, headline }: IncomingEven
   return JSON.stringify({ id, severity, issuedAt, areas: compactAreaCodes(areas), headline });
 }
 
-async function checkEventSource(sourceId: SourceId, dependencies: SourceDependencies) {
+async function checkEventSource(sourceId: SourceId, dependencies: CheckDependencies) {
   const update = await createSource(sourceId, dependencies).fetchUpdate({
+    sendRequest: dependencies.sendRequest,
+    getCurrentTime: Date.now,
     sync: {},
     fetchedAt: null,
     knownEvents: [],
   });
-  if ('deferredUntil' in update) throw new Error(`The first ${sourceId} request was deferred`);
   const events = [...new Map(update.events.map((event) => [event.id, event])).values()];
   const unplacedCount = events.filter(({ areas }) => areas.length === 0).length;
   const summary = `${events.length} events, ${unplacedCount} without a municipality`;
+  const gapError = update.gapAreaCodes?.length
+    ? new SourceError('incomplete', `Unreadable items: ${getErrorLogLines().at(-1)}`)
+    : undefined;
   return {
     lines: [summary, ...events.slice(0, SAMPLE_COUNT).map(describeEvent)],
-    error: update.error,
+    error: update.error ?? gapError,
   };
 }
 
-async function checkShelters({ fetch, getLocator }: SourceDependencies) {
+async function checkShelters({ sendRequest, getLocator }: CheckDependencies) {
   const { pack, addressError } = await downloadRegister({
-    fetch,
+    sendRequest,
     locator: await getLocator(),
     previousRegister: null,
   });
@@ -52,9 +60,7 @@ async function checkShelters({ fetch, getLocator }: SourceDependencies) {
 }
 
 /** Fetches each source once, through the app's own fetchers and readers. */
-export async function* checkSources(
-  dependencies: SourceDependencies,
-): AsyncGenerator<SourceReport> {
+export async function* checkSources(dependencies: CheckDependencies): AsyncGenerator<SourceReport> {
   for (const name of [...SOURCE_IDS, 'shelters'] as const) {
     const check =
       name === 'shelters' ? checkShelters(dependencies) : checkEventSource(name, dependencies);

@@ -1,19 +1,22 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 
-import type { PermissionState } from '@/services/permissions';
+import {
+  getPermissionQuery,
+  type PermissionName,
+  type PermissionState,
+} from '@/services/permissions';
 
 import { useServices } from './useRuntime';
 
-/** Read again at each return to the foreground, since it can change in system settings. */
-export function usePermission(name: 'notifications' | 'position') {
-  const service = useServices()[name];
+export function usePermission(name: PermissionName) {
+  const services = useServices();
   const queryClient = useQueryClient();
-  const queryKey = ['permission', name];
-  const { data: permission } = useQuery({ queryKey, queryFn: () => service.getPermission() });
+  const query = getPermissionQuery(services, name);
+  const { data: permission } = useQuery(query);
 
   async function requestPermission(): Promise<PermissionState> {
-    const result = await service.requestPermission();
-    queryClient.setQueryData(queryKey, result);
+    const result = await services[name].requestPermission();
+    queryClient.setQueryData(query.queryKey, result);
     return result;
   }
 

@@ -1,6 +1,6 @@
 // An event as text that leaves the screen. A test or ended status always comes first.
-import { getPublisher } from '@/domain/events/publishers';
 import type { FeedItem } from '@/domain/events/ranking';
+import { getPublisher } from '@/domain/events/sourcePolicies';
 import type { Language } from '@/domain/text/language';
 import { joinSentences } from '@/domain/text/normalization';
 import type { Timestamp } from '@/domain/time/timestamps';
@@ -17,13 +17,13 @@ function getStatusWords({ event, isEnded }: FeedItem, translator: Translator): s
   ];
 }
 
-/** The event's stated times with their labels. A police event's expiry is the app's own. */
+/** The event's stated times with their labels. */
 export function getLabeledTimes({ event }: FeedItem, { t }: Translator) {
   const times: [string, Timestamp | null][] = [
     [t('events.detail.issued'), event.issuedAt],
     [t('events.detail.updated'), event.updatedAt === event.issuedAt ? null : event.updatedAt],
     [t('events.detail.starts'), event.startsAt],
-    [t('events.detail.expires'), event.source === 'police' ? null : event.expiresAt],
+    [t('events.detail.expires'), event.expiresAt],
   ];
   return times.flatMap(([label, time]) => (time ? { label, time } : []));
 }

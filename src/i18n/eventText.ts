@@ -1,4 +1,6 @@
 import type { Event } from '@/domain/events/event';
+import type { FeedItem } from '@/domain/events/ranking';
+import { SOURCE_POLICIES } from '@/domain/events/sourcePolicies';
 import { getEventText, type LocalizedEventText } from '@/domain/events/translations';
 import {
   compactAreaCodes,
@@ -43,21 +45,33 @@ export function describeAreas(
 /** The source's text, with the app's own words only where the source gave none. */
 export function getDisplayText(event: Event, translator: Translator): LocalizedEventText {
   const { t } = translator;
-  const { headline, body, areaLabel, language } = getEventText(event, translator.language);
+  const { headline, body, summary, areaLabel, language } = getEventText(event, translator.language);
   const isVma = event.kind === 'vma';
   const hasText = headline !== '' || body !== '';
+  const displayBody = isVma && !hasText ? t('events.unreadableVma') : body;
   return {
     headline: headline || (isVma ? t('events.vmaName') : getEventLabel(event, translator)),
-    body: body || (isVma ? t('events.unreadableVma') : ''),
+    body: displayBody,
+    summary: summary || (displayBody.split('\n\n', 1)[0] ?? ''),
     areaLabel: areaLabel || describeAreas(event.areas, translator, MAX_AREA_NAMES_IN_LABEL),
     language: hasText ? language : translator.language,
   };
 }
 
+/** For a user whom a VMA only may concern, this says so and quotes the issuer. */
+export function describeItemArea(item: FeedItem, translator: Translator): string {
+  const { t } = translator;
+  const area = getDisplayText(item.event, translator).areaLabel;
+  if (!item.isAreaUncertain) return area;
+  return t(item.event.areaLabel ? 'events.area.uncertain' : 'events.area.uncertainUnstated', {
+    area,
+  });
+}
+
 /** When the event applies, or null for kinds that have no period. */
 export function describePeriod(event: Event, now: number, translator: Translator): string | null {
   const { t, language } = translator;
-  if (event.source !== 'weather' && event.source !== 'traffic') return null;
+  if (SOURCE_POLICIES[event.source].period === 'none') return null;
 
   const { startsAt, expiresAt } = event;
   const end = expiresAt && formatUpcomingTime(expiresAt, now, language);

@@ -1,30 +1,25 @@
 import {
   DefaultTheme,
   NavigationContainer,
+  useLinkTo,
   useNavigationContainerRef,
 } from '@react-navigation/native';
-import { useMemo, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 
 import { VmaStrip } from '@/components/alerts/VmaStrip';
 import { OfflineBar } from '@/components/status/OfflineBar';
-import { useAlertDelivery } from '@/hooks/alerts/useAlertDelivery';
-import { useScreenReaderAlerts } from '@/hooks/alerts/useScreenReaderAlerts';
-import { usePositionTracking } from '@/hooks/places/usePosition';
-import { useChecklistReminders } from '@/hooks/prepare/useChecklistReminders';
-import { useShelterRefresh } from '@/hooks/shelters/useShelterRefresh';
+import { useServices } from '@/hooks/useRuntime';
 import { useSetting } from '@/hooks/useUserData';
 import { useColors } from '@/theme/useColors';
 
 import { LINKING, type RootStackParamList } from './routes';
 import { StackNavigator } from './StackNavigator';
 
-/** The work that runs for as long as the app is open. It starts once the first screen is up. */
-function ForegroundTasks() {
-  usePositionTracking();
-  useShelterRefresh();
-  useAlertDelivery();
-  useScreenReaderAlerts();
-  useChecklistReminders();
+/** Opens the path of each tapped notification. It needs a navigator that is ready. */
+function NotificationLinks() {
+  const { notifications } = useServices();
+  const linkTo = useLinkTo();
+  useEffect(() => notifications.subscribeToTaps(linkTo), [notifications, linkTo]);
   return null;
 }
 
@@ -55,7 +50,7 @@ export function NavigationRoot() {
       onReady={updateRouteName}
       onStateChange={updateRouteName}
     >
-      {isRunning && <ForegroundTasks />}
+      {isRunning && <NotificationLinks />}
       {isRunning && routeName !== 'Home' && <VmaStrip />}
       {isOnboarded && <OfflineBar />}
       {navigator}

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { ErrorBoundary } from '@/components/layout/ErrorBoundary';
 import { useReducedMotion } from '@/hooks/useReducedMotion';
 import { SelfCheckScreen } from '@/screens/alerts/SelfCheckScreen';
+import { AlertsScreen } from '@/screens/events/AlertsScreen';
 import { EventDetailScreen } from '@/screens/events/EventDetailScreen';
 import { OnboardingScreen } from '@/screens/onboarding/OnboardingScreen';
 import { AddFollowedPlaceScreen } from '@/screens/places/AddFollowedPlaceScreen';
@@ -48,6 +49,7 @@ export function StackNavigator({ isOnboarded }: { isOnboarded: boolean }) {
       {isOnboarded ? (
         <>
           <Stack.Screen name="Tabs" getComponent={() => TabNavigator} />
+          <Stack.Screen name="Alerts" getComponent={() => AlertsScreen} />
           <Stack.Screen name="EventDetail" getComponent={() => EventDetailScreen} />
           <Stack.Screen name="ShelterDetail" getComponent={() => ShelterDetailScreen} />
           <Stack.Screen name="WebPage" getComponent={() => WebPageScreen} />

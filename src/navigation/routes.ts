@@ -12,6 +12,7 @@ export type TabParamList = {
 export type RootStackParamList = {
   Onboarding: undefined;
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
+  Alerts: undefined;
   EventDetail: { id: string };
   ShelterDetail: { id: string };
   WebPage: { url: string };
@@ -58,6 +59,7 @@ export const LINKING: LinkingOptions<RootStackParamList> = {
           Settings: 'settings',
         },
       },
+      Alerts: 'alerts',
       EventDetail: 'event/:id',
       ShelterDetail: 'shelter/:id',
       Guide: 'prepare/:guideId',

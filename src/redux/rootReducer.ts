@@ -22,6 +22,9 @@ export function parseRootState(stored: unknown): RootState {
 }
 
 export const resetUserData = createAction('resetUserData');
+export const replaceUserData = createAction<RootState>('replaceUserData');
 
-export const rootReducer: Reducer<RootState> = (state, action) =>
-  combinedReducer(resetUserData.match(action) ? undefined : state, action);
+export const rootReducer: Reducer<RootState> = (state, action) => {
+  if (replaceUserData.match(action)) return action.payload;
+  return combinedReducer(resetUserData.match(action) ? undefined : state, action);
+};

@@ -1,16 +1,23 @@
 import { configureStore } from '@reduxjs/toolkit';
 import { type PersistConfig, persistReducer, persistStore } from 'redux-persist';
 
-import type { KeyValueStorage } from '@/services/storage/keyValueStorage';
+import { rootReducer, type RootState } from './rootReducer';
 
-import { resetUserData, rootReducer, type RootState } from './rootReducer';
-import { createUserDataStorage, USER_DATA_KEY } from './userDataStorage';
+interface StateStorage {
+  readState(): Promise<RootState | undefined>;
+  /** Writes the store's current state. */
+  writeState(): Promise<void>;
+}
 
-export function createUserData(storage: KeyValueStorage) {
-  const { engine, problem, retryWrite } = createUserDataStorage(storage);
+export function createStore({ readState, writeState }: StateStorage) {
   const persistConfig: PersistConfig<RootState> & { deserialize: false } = {
-    key: USER_DATA_KEY,
-    storage: engine,
+    key: 'user',
+    storage: {
+      getItem: readState,
+      setItem: writeState,
+      // Only `purge` calls this, and the app clears its data by resetting the state.
+      removeItem: async () => {},
+    },
     serialize: false,
     deserialize: false,
     // With a timeout, slow storage would start from the defaults and then overwrite the data.
@@ -27,17 +34,7 @@ export function createUserData(storage: KeyValueStorage) {
     // Writes start at once instead of on a timer, since the app can be closed right after a tap.
     store.subscribe(createFlushListener(store.getState, persistor.flush));
   });
-
-  return {
-    store,
-    whenLoaded,
-    problem,
-    retryWrite,
-    async clearUserData(): Promise<void> {
-      await engine.removeItem();
-      store.dispatch(resetUserData());
-    },
-  };
+  return { store, whenLoaded };
 }
 
 /** A flush is itself an action, so the listener compares slices to avoid calling itself. */
@@ -51,4 +48,4 @@ function createFlushListener(getState: () => RootState, flush: () => Promise<unk
   };
 }
 
-export type AppStore = ReturnType<typeof createUserData>['store'];
+export type AppStore = ReturnType<typeof createStore>['store'];

@@ -15,3 +15,13 @@ export function toPermissionState(response: {
   if (response.granted) return response.status === 'denied' ? 'denied' : 'granted';
   return response.canAskAgain ? 'undetermined' : 'denied';
 }
+
+export type PermissionName = 'notifications' | 'position';
+
+/** Read again at each return to the foreground, since it can change in system settings. */
+export function getPermissionQuery(
+  services: Record<PermissionName, PermissionService>,
+  name: PermissionName,
+) {
+  return { queryKey: ['permission', name], queryFn: () => services[name].getPermission() };
+}

@@ -1,97 +1,131 @@
-import { sortByCachePriority } from '@/domain/events/cachePriority';
-import { isWarningSource, WARNING_SOURCE_IDS } from '@/domain/status/warningCoverage';
+import { QueryCache, QueryClient } from '@tanstack/react-query';
+
+import { HIGH_PRIORITY_SOURCE_IDS } from '@/domain/events/sourcePolicies';
 import { resolveLanguage } from '@/domain/text/language';
 import { getTranslator } from '@/i18n/translator';
-import { createUserData } from '@/redux/store';
 
 import { clearLastBackgroundCheck, runBackgroundCheck } from './alerts/backgroundCheck';
 import { createNotifier } from './alerts/notifier';
 import { createPushCoordinator } from './alerts/pushCoordinator';
 import { createObservable } from './async/observable';
+import { clearErrorLog, logError } from './diagnostics/errorLog';
 import { createEventRepository } from './events/eventRepository';
 import { observeRankedFeed } from './events/rankedFeed';
+import type { RoadShapeScope } from './events/source';
 import { createSource } from './events/sourceRegistry';
+import { superviseForegroundTasks } from './foregroundTasks';
 import { observeAreaContext } from './places/areaContext';
 import { createLocatorLoader } from './places/locatorLoader';
 import { createPositionTracker } from './places/positionTracker';
-import type { Services } from './services';
+import type { Connectivity, Services } from './services';
 import { createShelterStore } from './shelters/shelterStore';
+import { createUserData } from './storage/userData';
+import { createSourceClock } from './time/sourceClock';
 
-/**
- * Wires the app's long-lived parts, without React. An entry point calls it once when the bundle
- * loads, so the screens and the background task share the same state.
- */
-export function createRuntime(services: Services) {
+function createQueryClient(): QueryClient {
+  return new QueryClient({
+    queryCache: new QueryCache({
+      onError: (error, { queryKey }) => logError(`Query ${String(queryKey[0])}`, error),
+    }),
+    defaultOptions: {
+      // The phone's connection state can be wrong, so it never holds back a request.
+      queries: { networkMode: 'always', retry: false, gcTime: 0 },
+    },
+  });
+}
+
+function assembleRuntime(services: Services) {
   const { storage, config } = services;
+  const queryClient = createQueryClient();
   const userData = createUserData(storage);
   const { store } = userData;
   const getLanguage = () =>
     resolveLanguage(store.getState().settings.language, services.getLanguageTag());
 
-  const clock = createObservable(Date.now());
+  const clock = createSourceClock(storage);
+  const connectivity = createObservable<Connectivity>({ isOnline: true, isMetered: true });
   const getLocator = createLocatorLoader(services.files);
-  const positionTracker = createPositionTracker(services.position, store, getLocator);
+  const positionTracker = createPositionTracker({
+    service: services.position,
+    store,
+    getLocator,
+    getCurrentTime: clock.getCurrentTime,
+  });
   const areaContext = observeAreaContext(store, positionTracker.state);
 
-  const notifier = createNotifier({
-    services,
-    store,
-    getArea: () => areaContext.get().area,
-    getTranslator: () => getTranslator(getLanguage()),
-  });
+  let areAllRoadsNeeded = false;
+  function getRoadShapeScope(): RoadShapeScope {
+    if (areAllRoadsNeeded) return 'all';
+    return connectivity.get().isMetered ? 'alerts' : 'listed';
+  }
 
   const repository = createEventRepository({
-    storage,
+    services,
+    queryClient,
+    clock,
     createSource: (sourceId) =>
       createSource(sourceId, {
-        fetch: services.fetch,
         getLocator,
+        getRoadShapeScope,
         trafficApiKey: config.trafficApiKey,
         appVersion: config.version,
       }),
     isEnglishSelected: () => getLanguage() === 'en',
-    sortForCache: (events) =>
-      sortByCachePriority(events, areaContext.get().rankEvents(events, Date.now())),
-    async onStored(sourceId, events, status) {
-      if (isWarningSource(sourceId)) await notifier.announceEvents(sourceId, events, status);
-    },
+    onStored: (sourceId): unknown => notifier.announceEvents(sourceId),
   });
 
-  const shelterStore = createShelterStore(services, getLocator);
-  const pushCoordinator = createPushCoordinator(services, store, repository);
+  const notifier = createNotifier({
+    services,
+    userData,
+    repository,
+    clock,
+    getArea: () => areaContext.get().area,
+    getTranslator: () => getTranslator(getLanguage()),
+  });
 
-  const whenReady = Promise.all([userData.whenLoaded, repository.loadHeads()]).then(
-    pushCoordinator.startPush,
-  );
-
-  services.background.defineTask(async () => {
-    await whenReady;
-    return runBackgroundCheck(repository, storage);
+  const shelterStore = createShelterStore({
+    services,
+    getLocator,
+    isConnectionMetered: () => connectivity.get().isMetered,
+    waitForTurn: () => repository.waitForAttempts(HIGH_PRIORITY_SOURCE_IDS),
   });
 
   return {
     services,
+    queryClient,
     store,
     userData,
     getLanguage,
     clock,
+    connectivity,
     positionTracker,
     areaContext,
     repository,
-    feed: observeRankedFeed(repository, areaContext, clock),
+    feed: observeRankedFeed(repository.events, areaContext, clock),
     notifier,
     getLocator,
     shelterStore,
-    pushState: pushCoordinator.state,
-    /** Resolves when the first screen can be drawn from stored data. */
-    whenReady,
+    pushCoordinator: createPushCoordinator(services, store, repository),
 
-    /** Announces known events that became relevant through a change of area or settings. */
-    announceKnownEvents: () => Promise.all(WARNING_SOURCE_IDS.map(repository.replayStored)),
+    /** Resolves when the first screen can be drawn from stored data. */
+    whenReady: Promise.all([
+      userData.whenLoaded,
+      clock.loadOffset(),
+      repository.restoreSources(HIGH_PRIORITY_SOURCE_IDS),
+    ]),
+
+    /** Downloads the shapes of the roads that only the map shows. */
+    async loadAllRoads(): Promise<void> {
+      if (areAllRoadsNeeded) return;
+      areAllRoadsNeeded = true;
+      await repository.waitForAttempts(['roadCondition']);
+      await repository.pollSources(['roadCondition']);
+    },
 
     async clearLocalData(): Promise<void> {
-      // The user's data goes first: with onboarding undone, push unregisters and nothing notifies.
+      // The user's data goes first: with onboarding undone, polling stops and nothing notifies.
       await userData.clearUserData();
+      clearErrorLog();
       await Promise.all([
         positionTracker.refreshPosition(),
         repository.clearEvents(),
@@ -106,4 +140,18 @@ export function createRuntime(services: Services) {
   };
 }
 
-export type Runtime = ReturnType<typeof createRuntime>;
+export type Runtime = ReturnType<typeof assembleRuntime>;
+
+/**
+ * Wires and starts the app's long-lived parts, without React. An entry point calls it once when
+ * the bundle loads, so the screens and the background task share the same state.
+ */
+export function createRuntime(services: Services): Runtime {
+  const runtime = assembleRuntime(services);
+  void runtime.whenReady.then(() => {
+    superviseForegroundTasks(runtime);
+    runtime.pushCoordinator.startPush();
+  });
+  services.background.defineTask(() => runBackgroundCheck(runtime));
+  return runtime;
+}

@@ -15,6 +15,11 @@ export interface AppConfig {
   trafficApiKey: string | null;
 }
 
+export interface Connectivity {
+  isOnline: boolean;
+  isMetered: boolean;
+}
+
 export interface BrowserViewProps {
   url: string;
   onError(): void;
@@ -62,11 +67,13 @@ export interface Services {
   getLanguageTag(): string;
   /** Resolves when text can be drawn. */
   loadFonts(): Promise<void>;
-  subscribeToConnectivity(listener: (isOnline: boolean) => void): () => void;
   /** Stops the screen from locking until the returned function is called. */
   keepScreenAwake(): () => void;
   /** One short pulse. */
   vibrateDevice(): void;
+  /** Both report the current state too. */
+  subscribeToConnectivity(listener: (connectivity: Connectivity) => void): () => void;
+  subscribeToForeground(listener: (isInForeground: boolean) => void): () => void;
   shareText(text: string): Promise<void>;
   printHtml(html: string): Promise<void>;
   /** Hands a URL to the system: its browser, dialler or maps app. */

@@ -24,7 +24,7 @@ test('the background task alone, with no screen mounted, fetches, stores and not
   await jest.advanceTimersByTimeAsync(100);
 
   expect(await whenFinished).toBe(BackgroundTaskResult.Success);
-  expect(await AsyncStorage.getItem('varsko/events/vma/head')).toContain('Giftig rök');
+  expect(await AsyncStorage.getItem('varsko/sources/vma')).toContain('Giftig rök');
   expect(scheduleNotificationAsync.mock.calls).toMatchObject([
     [
       {
@@ -38,8 +38,5 @@ test('the background task alone, with no screen mounted, fetches, stores and not
 
 test('the root component shows the VMA on the banner', async () => {
   render(<RootComponent />);
-  expect(await screen.findByRole('button', { name: /^VMA\. Giftig rök/ })).toHaveProp(
-    'testID',
-    'status-banner',
-  );
+  expect(await screen.findByTestId('status-banner')).toHaveTextContent(/VMA.*Giftig rök/);
 });

@@ -10,6 +10,7 @@ export async function replayRecording(sourceId, relativePath, isoTime, existingA
     existingApp ??
     (await launchTestApp({ services: { files: openDataDirectory(RECORDED_DATA_DIRECTORY) } }));
   app.server.setFault(sourceId, { status: 200, body: readRecording(relativePath) });
+  await app.runtime.loadAllRoads();
   await app.pollSource(sourceId);
   return app;
 }

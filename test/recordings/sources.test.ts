@@ -6,7 +6,7 @@ import { readRecording } from '../support/recordings';
 
 const nameAreas = (event) => compactAreaCodes(event.areas).map(getMunicipalityName).join(' ');
 const summarizeEvent = (event) => [event.severity, event.issuedAt.slice(0, 16), nameAreas(event)];
-/** In the order of the reply. */
+/** In the order of the response. */
 const getReadEvents = (app, sourceId) => app.runtime.repository.events.get()[sourceId];
 
 // Each event is [severity, issue time in UTC, areas]. A two-digit area is a whole county.
@@ -53,7 +53,7 @@ const RECORDINGS = [
 
 test.each(RECORDINGS)('%s reads %s', async (sourceId, relativePath, date, expectedEvents) => {
   const app = await replayRecording(sourceId, relativePath, `${date}T12:00:00Z`);
-  expect(app.getStatus(sourceId).lastError).toBeNull();
+  expect(app.getErrorCode(sourceId)).toBeNull();
   expect(getReadEvents(app, sourceId).map(summarizeEvent)).toEqual(expectedEvents);
 });
 
@@ -77,9 +77,9 @@ test('the recorded street closures are routine', async () => {
   );
 });
 
-test("Trafikverket's invalid-key reply is an error", async () => {
+test("Trafikverket's invalid-key response is an error", async () => {
   const app = await replayRecording('traffic', 'traffic/error-invalid-key.json', '2026-09-01');
-  expect(app.getStatus('traffic')).toMatchObject({ lastError: 'http', fetchedAt: null });
+  expect(app.getStatus('traffic')).toMatchObject({ failure: { code: 'http' }, fetchedAt: null });
 });
 
 describe('police', () => {
@@ -99,7 +99,7 @@ describe('police', () => {
     const app = await replayRecording('police', relativePath, `${newestTime}Z`);
     const events = JSON.parse(readRecording(relativePath)).map(readPoliceItem);
 
-    expect(app.getStatus('police').lastError).toBe(expectedError);
+    expect(app.getErrorCode('police')).toBe(expectedError);
     expect(
       events
         .map(({ issuedAt }) => issuedAt)

@@ -13,3 +13,9 @@ export function setClock(epochMs) {
 export function advanceClock(durationMs) {
   setClock(Date.now() + durationMs);
 }
+
+/** Fakes the clock and all timers for each test of the calling file. */
+export function installFakeTimers() {
+  beforeEach(() => jest.useFakeTimers({ now: START_TIME }));
+  afterEach(() => jest.useRealTimers());
+}

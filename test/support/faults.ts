@@ -3,7 +3,7 @@ import { SERVER_ERROR } from '../../dev/sources/sourceServer';
 export const CAPTIVE_PORTAL = { status: 200, body: '<!doctype html><title>Logga in</title>' };
 
 /** Name, fault and the error code that it must give. */
-export const BAD_REPLIES = [
+export const BAD_RESPONSES = [
   ['HTTP 500', SERVER_ERROR, 'http'],
   ['a dropped connection', 'disconnect', 'network'],
   ['an HTML page', CAPTIVE_PORTAL, 'unreadable'],

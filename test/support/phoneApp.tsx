@@ -5,9 +5,9 @@ import { getLastNotificationResponse, getPermissionsAsync } from 'expo-notificat
 import { Linking } from 'react-native';
 
 import { App } from '@/App';
-import { USER_DATA_KEY } from '@/redux/userDataStorage';
 import { createDeviceServices } from '@/services/device/deviceServices';
 import { createRuntime } from '@/services/runtime';
+import { USER_DATA_KEY } from '@/services/storage/userData';
 
 import { CODES, START_TIME } from './items';
 import { createSourceServer } from '../../dev/sources/sourceServer';

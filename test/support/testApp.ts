@@ -1,5 +1,6 @@
 import { SOURCE_IDS } from '@/domain/events/event';
 import { getAreaStatus } from '@/domain/status/areaStatus';
+import { getErrorCode } from '@/domain/status/sourceHealth';
 import { getWarningCoverage } from '@/domain/status/warningCoverage';
 import { MINUTE_MS } from '@/domain/time/durations';
 import { updateSettings } from '@/redux/slices/settingsSlice';
@@ -15,10 +16,13 @@ function createTestServices(server, requests, notifications) {
   return {
     config: { version: '1.2.3', trafficApiKey: 'test-key' },
     fetch(url, request) {
-      requests.push({ url, ...request });
+      requests.push({ url, time: Date.now(), ...request });
       return server.fetch(url, request);
     },
     getLanguageTag: () => 'en-GB',
+    subscribeToConnectivity: jest.fn(),
+    subscribeToForeground: jest.fn(),
+    screenReader: { announceText: jest.fn() },
     storage: createMemoryStorage(),
     files: {
       openBundledFile: async () => null,
@@ -44,12 +48,18 @@ function createTestServices(server, requests, notifications) {
   };
 }
 
-/** Runs the real runtime, without screens, against stand-in services. Home is Uppsala. */
+/**
+ * Runs the real runtime, without screens, against stand-in services. Home is Uppsala. The app is in
+ * the background, where it polls only on demand, until `openApp` is called.
+ */
 export async function launchTestApp({ data = {}, settings = {}, services: overrides = {} } = {}) {
   const server = createSourceServer(data);
   const requests = [];
   const notifications = [];
   const services = { ...createTestServices(server, requests, notifications), ...overrides };
+
+  let connectivity = { isOnline: true, isMetered: false };
+  const reportForeground = (value) => services.subscribeToForeground.mock.lastCall?.[0](value);
 
   const app = {
     server,
@@ -60,15 +70,33 @@ export async function launchTestApp({ data = {}, settings = {}, services: overri
 
     /** Starts a new runtime on the same storage. */
     async restartApp() {
+      app.closeApp();
       await waitForPendingTasks();
       app.runtime = createRuntime(services);
       await app.runtime.whenReady;
+      app.setConnectivity({});
     },
+    /** Starts the foreground work. Needs fake timers. */
+    async openApp() {
+      // Downloading the register takes seconds.
+      server.setFault('shelterList', 'disconnect');
+      reportForeground(true);
+      await jest.advanceTimersByTimeAsync(0);
+    },
+    closeApp: () => reportForeground(false),
+    setConnectivity(changes) {
+      connectivity = { ...connectivity, ...changes };
+      services.subscribeToConnectivity.mock.lastCall[0](connectivity);
+    },
+    runBackgroundTask: () => services.background.defineTask.mock.lastCall[0](),
     dispatchAction: (action) => app.runtime.store.dispatch(action),
     /** Polls one source, after replacing its items if `items` is given. */
     async pollSource(sourceId, items) {
       if (items) server.updateData({ [sourceId]: items });
-      await app.runtime.repository.pollSource(sourceId);
+      const { repository } = app.runtime;
+      await repository.pollSources([sourceId]);
+      // Storing a large event list takes several turns of the event loop.
+      if (repository.events.get()[sourceId].length > 50) await repository.storeSource(sourceId);
       await waitForPendingTasks();
     },
     pollAllSources: () => Promise.all(SOURCE_IDS.map((sourceId) => app.pollSource(sourceId))),
@@ -77,16 +105,22 @@ export async function launchTestApp({ data = {}, settings = {}, services: overri
       return app.runtime.positionTracker.refreshPosition();
     },
     getFeed() {
-      app.runtime.clock.set(Date.now());
+      app.runtime.clock.advanceClock();
       return app.runtime.feed.get();
     },
     getItems: (sourceId) => app.getFeed().getItems(sourceId ? [sourceId] : SOURCE_IDS),
     getEvents: (sourceId) => app.getItems(sourceId).map(({ event }) => event),
     getStatus: (sourceId) => app.runtime.repository.statuses.get()[sourceId],
+    getErrorCode: (sourceId) => getErrorCode(app.getStatus(sourceId)),
+    getCoverage() {
+      const { repository, clock, areaContext } = app.runtime;
+      const { localCodes } = areaContext.get().area;
+      return getWarningCoverage(repository.statuses.get(), clock.getCurrentTime(), localCodes);
+    },
     getBanner: () =>
       getAreaStatus(
         app.getFeed().alerts.filter((item) => item.affectsUser),
-        getWarningCoverage(app.runtime.repository.statuses.get(), Date.now()),
+        app.getCoverage(),
         app.runtime.areaContext.get().area.localCodes.length > 0,
       ),
   };
@@ -112,9 +146,9 @@ export function waitForPendingTasks() {
   return new Promise((resolve) => realSetImmediate(resolve));
 }
 
-/** Polls once a minute, answering each poll with the next of `replies`. Needs the fake clock. */
-export async function pollInSequence(app, sourceId, replies) {
-  for (const items of replies) {
+/** Polls once a minute, answering each poll with the next of `responses`. Needs the fake clock. */
+export async function pollInSequence(app, sourceId, responses) {
+  for (const items of responses) {
     advanceClock(MINUTE_MS);
     await app.pollSource(sourceId, items);
   }

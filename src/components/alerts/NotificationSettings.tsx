@@ -19,7 +19,7 @@ export function NotificationSettings() {
   const navigation = useNavigation();
   const { t } = useTranslator();
   const permissionProblem = usePermissionProblem();
-  const pushState = useObservable(useRuntime().pushState);
+  const pushState = useObservable(useRuntime().pushCoordinator.state);
   const [notifyVma, setNotifyVma] = useSetting('notifyVma');
   const [threshold, setThreshold] = useSetting('notifyWeatherMinLevel');
   const [hazards, setHazards] = useSetting('notifyHazards');

@@ -1,7 +1,7 @@
 import { SOURCE_IDS } from '@/domain/events/event';
-import { getSourceHealth } from '@/domain/status/sourceHealth';
+import { getErrorCode, getSourceHealth } from '@/domain/status/sourceHealth';
 import { joinSentences } from '@/domain/text/normalization';
-import { useRefresh } from '@/hooks/events/useSourcePolling';
+import { useRefresh } from '@/hooks/events/useRefresh';
 import { useSourceStatuses } from '@/hooks/status/useSourceStatus';
 import { useNow } from '@/hooks/useClock';
 import { useTranslator } from '@/hooks/useTranslator';
@@ -27,14 +27,15 @@ export function SourceChecks() {
       <RowCard>
         {SOURCE_IDS.map((sourceId) => {
           const status = statuses[sourceId];
+          const errorCode = getErrorCode(status);
           return (
             <CheckResultRow
               key={sourceId}
               title={t(`status.sources.${sourceId}`)}
-              isPassed={!status.lastError && getSourceHealth(sourceId, status, now) === 'fresh'}
+              isPassed={getSourceHealth(sourceId, status, now) === 'fresh'}
               text={joinSentences([
                 describeLastCheck(status.fetchedAt, now, translator),
-                status.lastError && t(`status.errors.${status.lastError}`),
+                errorCode && t(`status.errors.${errorCode}`),
               ])}
             />
           );

@@ -6,13 +6,15 @@ import { MessageCard } from '../ui/MessageCard';
 
 interface EmptyFeedMessageProps {
   sourceIds: readonly SourceId[];
+  /** The municipalities or counties that the list is for. The default is the whole country. */
+  areaCodes?: readonly string[];
   /** Shown only when all of `sourceIds` are fresh, since only then is "nothing" known to be true. */
   emptyText: string;
 }
 
-export function EmptyFeedMessage({ sourceIds, emptyText }: EmptyFeedMessageProps) {
+export function EmptyFeedMessage({ sourceIds, areaCodes, emptyText }: EmptyFeedMessageProps) {
   const { t } = useTranslator();
-  switch (useSourceHealth(sourceIds)) {
+  switch (useSourceHealth(sourceIds, areaCodes)) {
     case 'fresh':
       return <MessageCard icon="checkmark-circle-outline" text={emptyText} />;
     case 'checking':

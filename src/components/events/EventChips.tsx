@@ -1,3 +1,4 @@
+import { isNationwide, selectCoveredPlaces } from '@/domain/events/matching';
 import type { FeedItem } from '@/domain/events/ranking';
 import { getPlaceName } from '@/domain/places/userArea';
 import type { Language } from '@/domain/text/language';
@@ -21,11 +22,16 @@ export function getEventTone({ event, isEnded }: FeedItem): Tone {
 }
 
 /** The marks that change how the text must be understood. */
-export function getStatusMarks({ event, isEnded }: FeedItem, translator: Translator): EventMark[] {
+export function getStatusMarks(item: FeedItem, translator: Translator): EventMark[] {
+  const { event, isEnded, hasStarted } = item;
+  const { t } = translator;
+  const isUnlistedVma = event.kind === 'vma' && event.missingSince !== null;
   const labels = [
-    ...(event.isTest ? [translator.t('events.marks.test')] : []),
-    ...(isEnded ? [getEndedLabel(event, translator)] : []),
-  ];
+    event.isTest && t('events.marks.test'),
+    isEnded && getEndedLabel(event, translator),
+    !isEnded && isUnlistedVma && t('events.marks.noLongerListed'),
+    !isEnded && !hasStarted && t('events.marks.notStarted'),
+  ].filter((label) => label !== false);
   return labels.map((label) => ({ label, tone: 'neutral', isSolid: true }));
 }
 
@@ -34,12 +40,20 @@ export function getContextMarks(
   textLanguage: Language,
   { t, language }: Translator,
 ): EventMark[] {
-  const placeLabels = [
-    ...(item.isLocal ? [t('events.marks.nearYou')] : []),
-    ...item.followedPlaces.map(getPlaceName),
-  ];
+  const { event } = item;
+  // The area of a nationwide event already reads "All of Sweden".
+  const placeLabels = isNationwide(event)
+    ? []
+    : [
+        ...(item.isLocal ? [t('events.marks.nearYou')] : []),
+        ...selectCoveredPlaces(event, item.followedPlaces).map(getPlaceName),
+      ];
+  const isAreaUncertain =
+    item.isAreaUncertain ||
+    item.followedPlaces.some((place) => event.uncertainAreas.includes(place.municipalityCode));
   const noteLabels = [
-    ...(item.event.status === 'updated' && !item.isEnded ? [t('events.marks.updated')] : []),
+    ...(isAreaUncertain ? [t('events.marks.areaUncertain')] : []),
+    ...(event.status === 'updated' && !item.isEnded ? [t('events.marks.updated')] : []),
     ...(textLanguage !== language ? [t('events.marks.inSwedish')] : []),
   ];
   return [

@@ -1,5 +1,5 @@
-import { getPublisher } from '@/domain/events/publishers';
 import type { FeedItem } from '@/domain/events/ranking';
+import { getPublisher } from '@/domain/events/sourcePolicies';
 import { useNow } from '@/hooks/useClock';
 import { useTranslator } from '@/hooks/useTranslator';
 import { getLabeledTimes } from '@/i18n/eventExport';

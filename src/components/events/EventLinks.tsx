@@ -1,5 +1,5 @@
 import type { Event } from '@/domain/events/event';
-import { getPublisher } from '@/domain/events/publishers';
+import { getPublisher } from '@/domain/events/sourcePolicies';
 import { useTranslator } from '@/hooks/useTranslator';
 
 import { RowCard } from '../ui/Card';

@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode, Ref } from 'react';
 import type { FlatList } from 'react-native';
 
 import type { FeedItem } from '@/domain/events/ranking';
-import { useRefresh } from '@/hooks/events/useSourcePolling';
+import { useRefresh } from '@/hooks/events/useRefresh';
 
 import { EventRow } from './EventRow';
 import { VirtualList } from '../layout/VirtualList';

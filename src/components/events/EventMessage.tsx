@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 
-import { getPublisher } from '@/domain/events/publishers';
 import type { FeedItem } from '@/domain/events/ranking';
+import { getPublisher } from '@/domain/events/sourcePolicies';
 import { useClockValue } from '@/hooks/useClock';
 import { useTranslator } from '@/hooks/useTranslator';
 import { describePeriod, getDisplayText, getEventLabel } from '@/i18n/eventText';
@@ -36,7 +36,7 @@ export function EventMessage({ item }: { item: FeedItem }) {
   const time = useClockValue((now) => formatTime(event.updatedAt, now, translator.language));
   const period = useClockValue((now) => (isEnded ? null : describePeriod(event, now, translator)));
   // The portal's English is a separate text that may say less than the Swedish.
-  const showsOriginal = language === 'en' && event.english !== null && event.source !== 'weather';
+  const showsOriginal = language === 'en' && event.english !== null && !event.weather;
 
   return (
     <>
@@ -57,12 +57,15 @@ export function EventMessage({ item }: { item: FeedItem }) {
       </Card>
       <SourceErrors sourceIds={[event.source]} />
       {event.isTest && <Notice text={t('events.detail.testNotice')} />}
+      {!isEnded && event.kind === 'vma' && event.missingSince && (
+        <Notice text={t('events.detail.unlistedVmaNotice')} />
+      )}
       {isEnded && event.kind === 'vma' && !event.isTest && (
         <Notice text={t('events.detail.endedVmaNotice')} />
       )}
       <Card style={styles.body}>
         {body !== '' && (
-          <EventBody body={body} language={language} hasTitles={event.source === 'weather'} />
+          <EventBody body={body} language={language} hasTitles={event.weather !== null} />
         )}
         <Typography variant="caption" isMuted>
           {t('events.sourceCredit', { publisher: getPublisher(event.source).name })} · {time}
@@ -78,7 +81,7 @@ export function EventMessage({ item }: { item: FeedItem }) {
           </Typography>
         </Card>
       )}
-      {event.source === 'police' && <Notice text={t('events.detail.policeExcerpt')} />}
+      {event.kind === 'policeEvent' && <Notice text={t('events.detail.policeExcerpt')} />}
     </>
   );
 }

@@ -2,9 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { getPublisher } from '@/domain/events/publishers';
 import type { FeedItem } from '@/domain/events/ranking';
-import { isWarningSource } from '@/domain/status/warningCoverage';
+import { getPublisher, isWarningSource } from '@/domain/events/sourcePolicies';
 import { joinSentences } from '@/domain/text/normalization';
 import { useIsUnread } from '@/hooks/events/useUnread';
 import { useClockValue } from '@/hooks/useClock';

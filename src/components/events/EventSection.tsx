@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { SourceId } from '@/domain/events/event';
 import type { FeedItem } from '@/domain/events/ranking';
 import { SEGMENT_SOURCE_IDS } from '@/domain/events/segments';
+import { isWarningSource } from '@/domain/events/sourcePolicies';
 import { useFeedItems } from '@/hooks/events/useFeed';
 import { usePoliceRegion } from '@/hooks/events/usePoliceRegion';
 import { useTranslator } from '@/hooks/useTranslator';
@@ -38,7 +39,8 @@ function TopEvents({ subject, items }: { subject: Subject; items: readonly FeedI
         onPress: () => navigation.navigate('Tabs', { screen: 'Feed', params: { segment } }),
       }}
     >
-      <SourceErrors sourceIds={sourceIds} />
+      {/* The banner reports on the warning sources. */}
+      <SourceErrors sourceIds={sourceIds.filter((id) => !isWarningSource(id))} />
       {items.slice(0, ROW_COUNT).map((item) => (
         <EventRow key={item.event.id} item={item} />
       ))}

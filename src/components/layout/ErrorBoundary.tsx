@@ -1,6 +1,7 @@
 import { Component, type ReactNode } from 'react';
 
 import { useTranslator } from '@/hooks/useTranslator';
+import { logError } from '@/services/diagnostics/errorLog';
 
 import { ScrollContent } from './ScrollScreen';
 import { Button } from '../ui/Button';
@@ -39,6 +40,10 @@ export class ErrorBoundary extends Component<ErrorBoundaryProps, { hasError: boo
 
   static getDerivedStateFromError() {
     return { hasError: true };
+  }
+
+  override componentDidCatch(error: unknown) {
+    logError('Render screen', error);
   }
 
   override render() {

@@ -1,3 +1,4 @@
+import { mayCoverMunicipality } from '@/domain/events/matching';
 import { type FollowedPlace, getPlaceName } from '@/domain/places/userArea';
 import { getAreaStatus } from '@/domain/status/areaStatus';
 import { useAlerts } from '@/hooks/events/useFeed';
@@ -13,8 +14,9 @@ import { ListRow } from '../ui/ListRow';
 export function PlaceStatusRow({ place, onPress }: { place: FollowedPlace; onPress?(): void }) {
   const translator = useTranslator();
   const { t } = translator;
-  const coverage = useWarningCoverage();
-  const alerts = useAlerts().filter(({ event }) => event.areas.includes(place.municipalityCode));
+  const code = place.municipalityCode;
+  const coverage = useWarningCoverage([code]);
+  const alerts = useAlerts().filter(({ event }) => mayCoverMunicipality(event, code));
   const status = getAreaStatus(alerts, coverage, true);
   const rowProps = { title: getPlaceName(place), onPress };
 
@@ -22,6 +24,8 @@ export function PlaceStatusRow({ place, onPress }: { place: FollowedPlace; onPre
     const { item, otherCount } = status;
     const lines = [
       `${getEventLabel(item.event, translator)}: ${getDisplayText(item.event, translator).headline}`,
+      !item.hasStarted && t('events.marks.notStarted'),
+      !item.event.areas.includes(code) && t('events.marks.areaUncertain'),
       otherCount > 0 && t('status.otherAlerts', { otherCount }),
       coverage.health === 'unavailable' && t('status.cannotCheck'),
     ];
@@ -40,9 +44,9 @@ export function PlaceStatusRow({ place, onPress }: { place: FollowedPlace; onPre
       <ListRow {...rowProps} icon="checkmark" tone="success" subtitle={t('status.calmPlace')} />
     );
   }
-  return coverage.health === 'checking' ? (
-    <ListRow {...rowProps} icon="sync" tone="neutral" subtitle={t('status.checking')} />
-  ) : (
-    <ListRow {...rowProps} icon="help" tone="moderate" subtitle={t('status.cannotCheck')} />
-  );
+  if (!coverage.outage) {
+    return <ListRow {...rowProps} icon="sync" tone="neutral" subtitle={t('status.checking')} />;
+  }
+  const tone = coverage.outage.isProlonged ? 'moderate' : 'neutral';
+  return <ListRow {...rowProps} icon="help" tone={tone} subtitle={t('status.cannotCheck')} />;
 }

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 
 import type { ShelterRegister } from '@/domain/shelters/register';
 import { useShelterOrigin, useShelterState } from '@/hooks/shelters/useShelters';
-import { useIsOnline } from '@/hooks/useQueryEnvironment';
+import { useIsOnline } from '@/hooks/useIsOnline';
 import { useRuntime } from '@/hooks/useRuntime';
 import { useTranslator } from '@/hooks/useTranslator';
 import { formatDate } from '@/i18n/timeFormat';

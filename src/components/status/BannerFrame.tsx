@@ -21,15 +21,18 @@ interface BannerFrameProps {
   title: string;
   /** Under the title, beside the icon. */
   subtitle?: ReactNode;
-  /** Makes the whole banner a button; the label is all that a screen reader says of it. */
+  /** Makes the banner a button; the label is all that a screen reader says of it. */
   action?: Action;
+  /** Controls of its own, below the part that `action` covers. */
+  footer?: ReactNode;
   children: ReactNode;
 }
 
-export function BannerFrame({ tone, icon, title, subtitle, action, children }: BannerFrameProps) {
+export function BannerFrame(props: BannerFrameProps) {
+  const { tone, icon, title, subtitle, action, footer, children } = props;
   const colors = useColors();
   const { fontScale } = useWindowDimensions();
-  const frameProps = { testID: 'status-banner', style: useCardStyle(tone) };
+  const cardStyle = useCardStyle(tone);
   const content = (
     <>
       <View style={styles.header}>
@@ -44,18 +47,26 @@ export function BannerFrame({ tone, icon, title, subtitle, action, children }: B
       {children}
     </>
   );
-  return action ? (
-    <Touchable {...frameProps} {...action}>
-      {content}
-    </Touchable>
-  ) : (
-    <View {...frameProps} accessible>
-      {content}
+  return (
+    <View testID="status-banner" style={[cardStyle, styles.frame]}>
+      {action ? (
+        <Touchable {...action} style={styles.content}>
+          {content}
+        </Touchable>
+      ) : (
+        <View accessible style={styles.content}>
+          {content}
+        </View>
+      )}
+      {footer && <View style={styles.footer}>{footer}</View>}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
+  frame: { padding: 0, gap: 0 },
+  content: { padding: SPACE.lg, gap: SPACE.sm },
+  footer: { padding: SPACE.lg, paddingTop: 0, gap: SPACE.sm },
   header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACE.md },
   titles: { flexGrow: 1, flexShrink: 1 },
 });

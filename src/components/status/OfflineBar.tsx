@@ -1,6 +1,6 @@
 import { useSourceStatuses } from '@/hooks/status/useSourceStatus';
 import { useNow } from '@/hooks/useClock';
-import { useIsOnline } from '@/hooks/useQueryEnvironment';
+import { useIsOnline } from '@/hooks/useIsOnline';
 import { useTranslator } from '@/hooks/useTranslator';
 import { formatTime } from '@/i18n/timeFormat';
 

@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 
 import type { SourceId } from '@/domain/events/event';
-import type { SourceErrorCode } from '@/domain/status/sourceHealth';
+import { getErrorCode, type SourceErrorCode } from '@/domain/status/sourceHealth';
 import { useSourceStatuses } from '@/hooks/status/useSourceStatus';
-import { useIsOnline } from '@/hooks/useQueryEnvironment';
+import { useIsOnline } from '@/hooks/useIsOnline';
 import { useTranslator } from '@/hooks/useTranslator';
 import { formatList } from '@/i18n/listFormat';
 import { SPACE } from '@/theme/metrics';
@@ -14,7 +14,7 @@ import { Typography } from '../ui/Typography';
 
 function getTextKey(code: SourceErrorCode) {
   if (code === 'notConfigured') return 'status.sourceNotConfigured';
-  if (code === 'clockSkew') return 'status.errors.clockSkew';
+  if (code === 'incomplete') return 'status.sourceIncomplete';
   return code === 'disabled' ? 'status.sourceDisabled' : 'status.sourceRetrying';
 }
 
@@ -26,9 +26,9 @@ function useErrorLines(sourceIds: readonly SourceId[]): string[] {
   const { t } = translator;
   const statuses = useSourceStatuses();
   const errors = sourceIds.flatMap((sourceId) => {
-    const { lastError } = statuses[sourceId];
-    return lastError
-      ? ({ textKey: getTextKey(lastError), source: t(`status.sources.${sourceId}`) } as const)
+    const code = getErrorCode(statuses[sourceId]);
+    return code
+      ? ({ textKey: getTextKey(code), source: t(`status.sources.${sourceId}`) } as const)
       : [];
   });
 

@@ -1,9 +1,9 @@
-import { getPublisher } from '@/domain/events/publishers';
+import { getPublisher, WARNING_SOURCE_IDS } from '@/domain/events/sourcePolicies';
 import { getMunicipalityName } from '@/domain/places/municipalities';
 import { getAreaStatus } from '@/domain/status/areaStatus';
-import { WARNING_SOURCE_IDS, type WarningCoverage } from '@/domain/status/warningCoverage';
+import { type WarningCoverage } from '@/domain/status/warningCoverage';
 import { joinSentences } from '@/domain/text/normalization';
-import { useAlerts } from '@/hooks/events/useFeed';
+import { useUserAlerts } from '@/hooks/events/useFeed';
 import { useUserArea } from '@/hooks/places/useUserArea';
 import { useWarningCoverage } from '@/hooks/status/useSourceStatus';
 import { useNow } from '@/hooks/useClock';
@@ -19,6 +19,7 @@ import { Typography } from '../ui/Typography';
 
 interface StatusBannerProps {
   onOpenEvent?(eventId: string): void;
+  onOpenAlerts?(): void;
   onChooseArea?(): void;
 }
 
@@ -27,17 +28,30 @@ function CannotCheckBanner({ coverage }: { coverage: WarningCoverage }) {
   const { t } = translator;
   const now = useNow();
 
-  if (coverage.health === 'checking') {
+  const { outage, healthBySource } = coverage;
+  const noVmaText = healthBySource.vma === 'fresh' && (
+    <Typography variant="label">{t('status.absent.vma')}</Typography>
+  );
+
+  if (!outage) {
     return (
       <BannerFrame tone="neutral" icon="sync" title={t('status.checking')}>
         <Typography>{t('status.checkingText')}</Typography>
+        {noVmaText}
       </BannerFrame>
     );
   }
   return (
-    <BannerFrame tone="moderate" icon="help" title={t('status.cannotCheck')}>
+    <BannerFrame
+      tone={outage.isProlonged ? 'moderate' : 'neutral'}
+      icon="help"
+      title={t('status.cannotCheck')}
+    >
       <Typography>{describeOutage(coverage, now, translator)}</Typography>
-      <Typography variant="subheading">{t('status.listenToRadio')}</Typography>
+      {noVmaText}
+      {outage.isProlonged && (
+        <Typography variant="subheading">{t('status.listenToRadio')}</Typography>
+      )}
     </BannerFrame>
   );
 }
@@ -74,19 +88,21 @@ function CalmBanner({ coverage }: { coverage: WarningCoverage }) {
   );
 }
 
-export function StatusBanner({ onOpenEvent, onChooseArea }: StatusBannerProps) {
-  const coverage = useWarningCoverage();
-  const alerts = useAlerts().filter((item) => item.affectsUser);
-  const status = getAreaStatus(alerts, coverage, useUserArea().localCodes.length > 0);
+export function StatusBanner({ onOpenEvent, onOpenAlerts, onChooseArea }: StatusBannerProps) {
+  const { localCodes } = useUserArea();
+  const coverage = useWarningCoverage(localCodes);
+  const alerts = useUserAlerts();
+  const status = getAreaStatus(alerts, coverage, localCodes.length > 0);
 
   switch (status.type) {
     case 'alert':
       return (
         <AlertBanner
           item={status.item}
-          otherCount={status.otherCount}
+          alerts={alerts}
           coverage={coverage}
           onOpenEvent={onOpenEvent}
+          onOpenAlerts={onOpenAlerts}
         />
       );
     case 'cannotCheck':

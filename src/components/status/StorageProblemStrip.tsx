@@ -12,8 +12,8 @@ export function StorageProblemStrip() {
 
   const actions = {
     writeFailed: { icon: 'refresh', onPress: userData.retryWrite },
-    damaged: { icon: 'close', onPress: () => userData.problem.set(null) },
-    readFailed: undefined,
+    damaged: { icon: 'close', onPress: userData.dismissDamageNotice },
+    readFailed: { icon: 'refresh', onPress: userData.retryRead },
     newerVersion: undefined,
   } as const;
   return (

@@ -54,11 +54,13 @@ export function planAnnouncements(
   records: readonly AnnouncementRecord[],
   context: AnnouncementContext,
 ): AnnouncementDecision[] {
-  const { status, now } = context;
+  const { now } = context;
   const recordsById = new Map(records.map((record) => [record.eventId, record]));
   const eventsById = new Map(events.map((event) => [event.id, event]));
-  // An event that the latest reply lacked has probably ended, so it must not start ringing.
-  const listedEvents = events.filter((event) => !hasEnded(event, now) && event.absenceCount === 0);
+  // An event that the latest response lacked has probably ended, so it must not start ringing.
+  const listedEvents = events.filter(
+    (event) => !hasEnded(event, now) && event.missingSince === null,
+  );
 
   const endings = records
     .filter((record) => !record.isEnded)
@@ -68,8 +70,7 @@ export function planAnnouncements(
   const changes = listedEvents
     .flatMap((event) => decideChange(event, recordsById.get(event.id), context) ?? [])
     .filter(({ record }) => !isEqual(record, recordsById.get(record.eventId)));
-  // With a wrong clock, a current warning looks expired.
-  return status.lastError === 'clockSkew' ? changes : [...endings, ...changes];
+  return [...endings, ...changes];
 }
 
 function decideEnding(
@@ -79,8 +80,8 @@ function decideEnding(
   { area, preferences, status, now }: AnnouncementContext,
 ): AnnouncementDecision | null {
   const record = { ...previous, isEnded: true };
-  // After a good reply, an event that is gone ended too long ago to mention.
-  if (!event) return status.fetchedAt && !status.lastError ? { announcement: null, record } : null;
+  // After a good response, an event that is gone ended too long ago to mention.
+  if (!event) return !status.failure && !status.gap ? { announcement: null, record } : null;
   if (!hasEnded(event, now)) return null;
 
   const isEnabled =

@@ -38,6 +38,8 @@ export type Hazard = (typeof HAZARDS)[number];
 export interface EventText {
   headline: string;
   body: string;
+  /** The source's own lead or summary, which the body holds too. Empty when it gives none. */
+  summary: string;
   /** The source's own name for the area. Empty when it gives none. */
   areaLabel: string;
 }
@@ -85,6 +87,8 @@ export interface EventContent extends EventText, Classification {
   expiresAt: Timestamp | null;
   /** Sorted municipality codes. */
   areas: readonly string[];
+  /** Further municipalities that a VMA may concern, since its area is not stated clearly. */
+  uncertainAreas: readonly string[];
   countyCode: string | null;
   /** The parts of the event's geometry. Empty when it has none. */
   shapes: readonly Shape[];
@@ -104,22 +108,24 @@ export interface IncomingEvent extends EventContent {
   updatedAt: Timestamp | null;
 }
 
-export interface EarlierWording {
-  headline: string;
-  body: string;
-  englishBody: string | null;
+export type Wording = Pick<EventText, 'headline' | 'body'>;
+
+export interface EarlierWording extends Wording {
+  english: Wording | null;
   /** When this wording was issued. */
   updatedAt: Timestamp;
 }
 
 export interface Event extends EventContent {
   issuedAt: Timestamp;
+  /** Later than `sourceUpdatedAt` when the source changed the content but not the time. */
   updatedAt: Timestamp;
+  sourceUpdatedAt: Timestamp;
   status: 'active' | 'updated' | 'ended';
   /** When the source withdrew the event. Expiry is derived from `expiresAt` instead. */
   endedAt: Timestamp | null;
-  /** Consecutive complete replies that did not list the event. */
-  absenceCount: number;
+  /** The first of the consecutive complete responses that did not list the event. */
+  missingSince: Timestamp | null;
   /** Oldest first. */
   earlierWordings: readonly EarlierWording[];
   /** Set while the event is known only from a push message. */
@@ -130,7 +136,9 @@ export type RequiredEventFields = 'id' | 'source' | 'kind' | 'severity' | 'headl
 
 export const OPTIONAL_FIELD_DEFAULTS: Omit<IncomingEvent, RequiredEventFields> = {
   body: '',
+  summary: '',
   areaLabel: '',
+  uncertainAreas: [],
   english: null,
   sender: '',
   isTest: false,
@@ -149,10 +157,10 @@ export const OPTIONAL_FIELD_DEFAULTS: Omit<IncomingEvent, RequiredEventFields> =
   laterPhases: [],
 };
 
-export const INITIAL_LIFECYCLE: Omit<Event, keyof IncomingEvent> = {
+export const INITIAL_LIFECYCLE: Omit<Event, keyof IncomingEvent | 'sourceUpdatedAt'> = {
   status: 'active',
   endedAt: null,
-  absenceCount: 0,
+  missingSince: null,
   earlierWordings: [],
   pushedAt: null,
 };

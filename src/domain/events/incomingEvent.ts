@@ -15,10 +15,11 @@ function limitLength(text: string, maxLength: number): string {
   return text.length > maxLength ? `${text.slice(0, maxLength)}…` : text;
 }
 
-function limitTextLength({ headline, body, areaLabel }: EventText): EventText {
+function limitTextLength({ headline, body, summary, areaLabel }: EventText): EventText {
   return {
     headline: limitLength(headline, MAX_LINE_LENGTH),
     body: limitLength(body, MAX_BODY_LENGTH),
+    summary: limitLength(summary, MAX_LINE_LENGTH),
     areaLabel: limitLength(areaLabel, MAX_LINE_LENGTH),
   };
 }

@@ -1,8 +1,8 @@
-import type { Event, EventPhase } from './event';
+import type { Classification, Event } from './event';
+import { SOURCE_POLICIES } from './sourcePolicies';
 import { DAY_MS } from '../time/durations';
 
 const ENDED_VISIBILITY_MS = DAY_MS;
-const NEWS_RELEVANCE_MS = DAY_MS;
 
 /** When the event ended or will end, in epoch milliseconds; Infinity until further notice. */
 export function getEndTime(event: Event): number {
@@ -14,9 +14,11 @@ export function hasEnded(event: Event, now: number): boolean {
   return event.status === 'ended' || getEndTime(event) <= now;
 }
 
-/** When the event leaves the feed. Police events are reports that age out; they never "end". */
+/** When the event leaves the feed, in epoch milliseconds. */
 export function getRemovalTime(event: Event): number {
-  return getEndTime(event) + (event.source === 'police' ? 0 : ENDED_VISIBILITY_MS);
+  const { maxAgeMs } = SOURCE_POLICIES[event.source];
+  const ageLimitTime = maxAgeMs === Infinity ? Infinity : Date.parse(event.issuedAt) + maxAgeMs;
+  return Math.min(getEndTime(event) + ENDED_VISIBILITY_MS, ageLimitTime);
 }
 
 /** An event as it stands at one instant. */
@@ -24,6 +26,7 @@ export interface EventState {
   /** Carries the classification in force. */
   event: Event;
   isVisible: boolean;
+  hasStarted: boolean;
   isEnded: boolean;
   isRoutine: boolean;
   /** The state is the same for every instant in [validFrom, validUntil). */
@@ -32,6 +35,7 @@ export interface EventState {
 }
 
 export function getEventState(event: Event, now: number): EventState {
+  const { period, alertDurationsMs } = SOURCE_POLICIES[event.source];
   let validFrom = -Infinity;
   let validUntil = Infinity;
   const hasPassed = (time: number): boolean => {
@@ -40,26 +44,32 @@ export function getEventState(event: Event, now: number): EventState {
     return time <= now;
   };
 
-  let phase: EventPhase | undefined;
-  for (const candidate of event.laterPhases) {
-    if (hasPassed(Date.parse(candidate.startsAt))) phase = candidate;
+  const startTime = event.startsAt ? Date.parse(event.startsAt) : -Infinity;
+  let classification: Classification | null = event;
+  let kindStartTime = startTime;
+  for (const phase of event.laterPhases) {
+    const phaseStartTime = Date.parse(phase.startsAt);
+    if (!hasPassed(phaseStartTime)) break;
+    if (phase.classification?.kind !== classification?.kind) kindStartTime = phaseStartTime;
+    classification = phase.classification;
   }
+  const current = classification === event ? event : { ...event, ...classification };
 
-  // A weather warning matters before it starts; planned traffic does not.
-  const startTime =
-    event.source !== 'weather' && event.startsAt ? Date.parse(event.startsAt) : null;
   const endTime = getEndTime(event);
-  const hasStarted = startTime === null || (hasPassed(startTime) && startTime < endTime);
-  const isEnded = hasPassed(endTime) || event.status === 'ended';
-  const isRemoved = isEnded && hasPassed(getRemovalTime(event));
-  const isOldNews =
-    event.kind === 'news' && hasPassed(Date.parse(event.updatedAt) + NEWS_RELEVANCE_MS);
+  const hasStarted = hasPassed(startTime) && startTime < endTime;
+  const isListed = (hasStarted || period === 'forecast') && classification !== null;
+  const hasAlertExpired = () =>
+    hasPassed(
+      Math.max(kindStartTime, Date.parse(event.updatedAt)) +
+        (alertDurationsMs[current.kind] ?? Infinity),
+    );
 
   return {
-    event: phase?.classification ? { ...event, ...phase.classification } : event,
-    isVisible: hasStarted && !isRemoved && phase?.classification !== null,
-    isEnded,
-    isRoutine: isOldNews || (phase?.classification ?? event).isRoutine,
+    event: current,
+    isVisible: isListed && !hasPassed(getRemovalTime(event)),
+    hasStarted,
+    isEnded: hasPassed(endTime) || event.status === 'ended',
+    isRoutine: current.isRoutine || hasAlertExpired(),
     validFrom,
     validUntil,
   };

@@ -1,14 +1,21 @@
 import isEqual from 'fast-deep-equal';
 
-import { type Event, type EventContent, type IncomingEvent, INITIAL_LIFECYCLE } from './event';
+import {
+  type Event,
+  type EventContent,
+  type IncomingEvent,
+  INITIAL_LIFECYCLE,
+  type Wording,
+} from './event';
 import { getRemovalTime } from './lifecycle';
 import { collapseWhitespace } from '../text/normalization';
-import { DAY_MS } from '../time/durations';
+import { DAY_MS, SECOND_MS } from '../time/durations';
 import { type Timestamp, toTimestamp } from '../time/timestamps';
 
-const ABSENCES_TO_END = 2;
+/** Two responses closer than this can come from one brief fault in the source. */
+const MIN_ABSENCE_DURATION_MS = 50 * SECOND_MS;
 const MAX_EARLIER_WORDINGS = 10;
-/** How long a pushed event outlives replies that do not list it yet. */
+/** How long a pushed event outlives responses that do not list it yet. */
 const PUSH_GRACE_PERIOD_MS = DAY_MS;
 
 export interface EventUpdate {
@@ -35,6 +42,7 @@ const COMPARED_FIELDS = [
   'startsAt',
   'expiresAt',
   'areas',
+  'uncertainAreas',
   'url',
   'links',
   'weather',
@@ -43,12 +51,12 @@ const COMPARED_FIELDS = [
 ] as const satisfies readonly (keyof EventContent)[];
 
 /** The Swedish text in a form that ignores whitespace changes. */
-export function getWordingKey({ headline, body }: { headline: string; body: string }): string {
+export function getWordingKey({ headline, body }: Wording): string {
   return collapseWhitespace(`${headline} ${body}`);
 }
 
 /**
- * Applies one reply to the known events of a source. Unchanged events keep their identity, and
+ * Applies one response to the known events of a source. Unchanged events keep their identity, and
  * `knownEvents` itself is returned when nothing changed, so callers can skip rendering and saving.
  */
 export function mergeEvents(
@@ -65,8 +73,7 @@ export function mergeEvents(
   const retainUnlessRemoved = (event: Event, isListed: boolean) => {
     // An event in a complete list is kept whatever the time, since the phone's clock may be wrong.
     const isPinned = isListed && update.coverage !== 'partial';
-    const mayBeRemoved = event.endedAt !== null || (event.expiresAt ?? timestamp) < timestamp;
-    if (isPinned || !mayBeRemoved || getRemovalTime(event) > now) merged.push(event);
+    if (isPinned || getRemovalTime(event) > now) merged.push(event);
   };
 
   for (const known of knownEvents) {
@@ -114,61 +121,77 @@ export function mergePushedEvent(
 
 function createEvent(incoming: IncomingEvent, now: Timestamp): Event {
   const issuedAt = incoming.issuedAt ?? incoming.updatedAt ?? now;
-  return {
-    ...incoming,
-    ...INITIAL_LIFECYCLE,
-    issuedAt,
-    updatedAt: getLatest(issuedAt, incoming.updatedAt),
-  };
+  const updatedAt = getLatest(issuedAt, incoming.updatedAt);
+  return { ...incoming, ...INITIAL_LIFECYCLE, issuedAt, updatedAt, sourceUpdatedAt: updatedAt };
 }
 
 function reviseEvent(known: Event, incoming: IncomingEvent, now: Timestamp): Event {
-  const hasSameContent = COMPARED_FIELDS.every(
-    (field) => known[field] === incoming[field] || isEqual(known[field], incoming[field]),
+  const changedFields = COMPARED_FIELDS.filter(
+    (field) => known[field] !== incoming[field] && !isEqual(known[field], incoming[field]),
   );
+  const hasSameContent = changedFields.length === 0;
   const hasSameWording = hasSameContent || getWordingKey(known) === getWordingKey(incoming);
-  const isRevived = known.status === 'ended';
-  // A push carries fewer fields than the source, so its first listing is no update in itself.
-  const isUpdate = isRevived || !(known.pushedAt ? hasSameWording : hasSameContent);
-  const sourceUpdatedAt = getLatest(known.updatedAt, incoming.updatedAt ?? incoming.issuedAt);
+  const sourceUpdatedAt = getLatest(known.sourceUpdatedAt, incoming.updatedAt ?? incoming.issuedAt);
   // A translation of an earlier wording could give outdated instructions.
   const english = incoming.english ?? (hasSameWording ? known.english : null);
 
   const isIdentical =
     hasSameContent &&
-    !isRevived &&
-    known.absenceCount === 0 &&
+    known.status !== 'ended' &&
+    known.missingSince === null &&
     known.pushedAt === null &&
-    sourceUpdatedAt === known.updatedAt &&
+    sourceUpdatedAt === known.sourceUpdatedAt &&
     isEqual(english, known.english);
   if (isIdentical) return known;
 
-  const isUntimedUpdate = isUpdate && sourceUpdatedAt === known.updatedAt;
+  // A push carries fewer fields than the source, so its first listing is no update in itself.
+  const isUpdate = known.pushedAt
+    ? !hasSameWording
+    : !hasSameContent && !isDeferredShapeArrival(known, changedFields);
+  const isUntimedUpdate = isUpdate && sourceUpdatedAt <= known.updatedAt;
+  const wasUpdated = known.status === 'updated' || known.earlierWordings.length > 0;
   return {
     ...incoming,
     ...INITIAL_LIFECYCLE,
     english,
     issuedAt: known.issuedAt,
-    updatedAt: isUntimedUpdate ? getLatest(known.updatedAt, now) : sourceUpdatedAt,
-    status: isUpdate ? 'updated' : known.status,
+    updatedAt: getLatest(known.updatedAt, isUntimedUpdate ? now : sourceUpdatedAt),
+    sourceUpdatedAt,
+    status: isUpdate || wasUpdated ? 'updated' : 'active',
     earlierWordings: hasSameWording ? known.earlierWordings : appendWording(known),
   };
 }
 
+/** A road's shape can be downloaded later than its condition, which is no change at the source. */
+function isDeferredShapeArrival(known: Event, changedFields: readonly string[]): boolean {
+  return (
+    known.kind === 'roadCondition' &&
+    known.shapes.length === 0 &&
+    changedFields.every((field) => field === 'shapes' || field === 'areas')
+  );
+}
+
 function appendWording({ earlierWordings, headline, body, english, updatedAt }: Event) {
-  const wording = { headline, body, englishBody: english?.body ?? null, updatedAt };
+  const wording = {
+    headline,
+    body,
+    english: english && { headline: english.headline, body: english.body },
+    updatedAt,
+  };
   return [...earlierWordings, wording].slice(-MAX_EARLIER_WORDINGS);
 }
 
 function isAbsent(event: Event, { coverage }: EventUpdate, now: number): boolean {
   if (coverage === 'partial' || event.status === 'ended') return false;
   if (event.pushedAt) return now - Date.parse(event.pushedAt) >= PUSH_GRACE_PERIOD_MS;
-  return coverage === 'complete' || event.absenceCount > 0;
+  return coverage === 'complete' || event.missingSince !== null;
 }
 
 function recordAbsence(event: Event, now: Timestamp): Event {
-  const absent = { ...event, absenceCount: event.absenceCount + 1 };
-  return absent.absenceCount >= ABSENCES_TO_END ? endEvent(absent, now) : absent;
+  if (event.missingSince === null) return { ...event, missingSince: now };
+  // The absolute value covers a clock that was set back.
+  const absenceMs = Math.abs(Date.parse(now) - Date.parse(event.missingSince));
+  return absenceMs >= MIN_ABSENCE_DURATION_MS ? endEvent(event, now) : event;
 }
 
 function endEvent(event: Event, now: Timestamp): Event {

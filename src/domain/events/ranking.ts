@@ -1,4 +1,4 @@
-import { type Event, getSeverityRank } from './event';
+import type { Event } from './event';
 import { type EventState, getEventState } from './lifecycle';
 import { type AreaMatch, matchArea } from './matching';
 import type { UserArea } from '../places/userArea';
@@ -34,18 +34,37 @@ function compareFeedOrder(a: FeedItem, b: FeedItem): number {
   return a.sortKey - b.sortKey || (a.event.id < b.event.id ? -1 : 1);
 }
 
-/** Higher is more urgent. A test VMA lies between severe and moderate. */
-function getBannerPriority(event: Event): number {
-  if (event.isTest) return event.kind === 'vma' ? getSeverityRank('severe') - 0.5 : -1;
-  return getSeverityRank(event.severity) + (event.kind === 'vma' ? 1 : 0);
+/** Most urgent first. A test never hides real danger. */
+const BANNER_RANKS = [
+  'vma',
+  'extreme',
+  'severe',
+  'testVma',
+  'moderateWeather',
+  'news',
+  'moderate',
+  'info',
+  'otherTest',
+] as const;
+
+function getBannerRank({ kind, severity, isTest }: Event): (typeof BANNER_RANKS)[number] {
+  if (isTest) return kind === 'vma' ? 'testVma' : 'otherTest';
+  if (kind === 'vma' || kind === 'news') return kind;
+  return kind === 'weatherWarning' && severity === 'moderate' ? 'moderateWeather' : severity;
 }
 
-export function compareBannerOrder({ event: a }: FeedItem, { event: b }: FeedItem): number {
+/** Zero for an event in force, which therefore precedes every upcoming one. */
+function getUpcomingStartTime({ event, hasStarted }: FeedItem): number {
+  return hasStarted || !event.startsAt ? 0 : Date.parse(event.startsAt);
+}
+
+export function compareBannerOrder(a: FeedItem, b: FeedItem): number {
   return (
-    getBannerPriority(b) - getBannerPriority(a) ||
-    Number(b.source === 'weather') - Number(a.source === 'weather') ||
-    Date.parse(b.updatedAt) - Date.parse(a.updatedAt) ||
-    (a.id < b.id ? -1 : 1)
+    BANNER_RANKS.indexOf(getBannerRank(a.event)) - BANNER_RANKS.indexOf(getBannerRank(b.event)) ||
+    Number(b.event.weather !== null) - Number(a.event.weather !== null) ||
+    getUpcomingStartTime(a) - getUpcomingStartTime(b) ||
+    Date.parse(b.event.updatedAt) - Date.parse(a.event.updatedAt) ||
+    (a.event.id < b.event.id ? -1 : 1)
   );
 }
 

@@ -1,11 +1,15 @@
 import isEqual from 'fast-deep-equal';
 
-import type { Event, EventText, IncomingEvent } from './event';
+import type { Event, EventText, IncomingEvent, Wording } from './event';
 import { getWordingKey } from './merge';
 import type { Language } from '../text/language';
+import { collapseWhitespace } from '../text/normalization';
 import { DAY_MS, MINUTE_MS } from '../time/durations';
 
 const MAX_TRANSLATION_LAG_MS = MINUTE_MS;
+// Frequent words that belong to one language only.
+const SWEDISH_WORD_PATTERN = /(?:^|\s)(?:och|att|inte|är|för|på|av|alla|det|som)(?=\s)/gi;
+const ENGLISH_WORD_PATTERN = /(?:^|\s)(?:the|and|to|of|is|are|for|not|on|from)(?=\s)/gi;
 
 export interface LocalizedEventText extends EventText {
   language: Language;
@@ -13,8 +17,11 @@ export interface LocalizedEventText extends EventText {
 
 /** The event's text in `language` where the source has it, otherwise in Swedish. */
 export function getEventText(event: Event, language: Language): LocalizedEventText {
-  if (language === 'en' && event.english) return { ...event.english, language };
-  return { headline: event.headline, body: event.body, areaLabel: event.areaLabel, language: 'sv' };
+  if (language === 'en' && event.english) {
+    return { ...event.english, areaLabel: event.english.areaLabel || event.areaLabel, language };
+  }
+  const { headline, body, summary, areaLabel } = event;
+  return { headline, body, summary, areaLabel, language: 'sv' };
 }
 
 /**
@@ -27,8 +34,13 @@ export function attachTranslations(
 ): readonly Event[] {
   const translated = events.map((event) => {
     const item = findTranslation(event, events, englishItems);
-    if (!item || !isUsableTranslation(item, event)) return event;
-    const english = { headline: item.headline, body: item.body, areaLabel: event.areaLabel };
+    if (!item) return event;
+    const { headline, body, summary } = item;
+    const isAttached = event.english && getWordingKey(event.english) === getWordingKey(item);
+    const english =
+      isAttached || isUsableTranslation(item, event)
+        ? { headline, body, summary, areaLabel: '' }
+        : null;
     return isEqual(english, event.english) ? event : { ...event, english };
   });
   return translated.every((event, index) => event === events[index]) ? events : translated;
@@ -56,16 +68,41 @@ function findTranslation(
 
 function isUsableTranslation(item: IncomingEvent, event: Event): boolean {
   const omitsText = (event.body !== '' && item.body === '') || getWordingKey(item) === '';
-  const isSwedishCopy = getWordingKey(item) === getWordingKey(event);
-  return !omitsText && !isSwedishCopy && !isOutdated(item, event);
+  return (
+    !omitsText &&
+    !isSwedishText(item, event) &&
+    !translatesEarlierWording(item, event) &&
+    !isOlderThanWording(item, event)
+  );
 }
 
-/** An English text that lags behind the Swedish could give instructions that no longer apply. */
-function isOutdated(item: IncomingEvent, event: Event): boolean {
-  const lagMs =
-    Date.parse(event.updatedAt) - Date.parse(item.updatedAt ?? item.issuedAt ?? event.issuedAt);
-  const earlierBodies = event.earlierWordings.flatMap(({ englishBody }) => englishBody ?? []);
-  // The portal can edit without changing the time, so a change seen here outweighs the times.
-  if (earlierBodies.length > 0) return lagMs > 0 && earlierBodies.includes(item.body);
-  return lagMs > MAX_TRANSLATION_LAG_MS;
+const getMessage = ({ headline, body }: Wording) => collapseWhitespace(body || headline);
+
+function isSwedishText(item: IncomingEvent, event: Event): boolean {
+  const message = getMessage(item);
+  const countWords = (pattern: RegExp) => message.match(pattern)?.length ?? 0;
+  return (
+    [event, ...event.earlierWordings].some((wording) => getMessage(wording) === message) ||
+    countWords(SWEDISH_WORD_PATTERN) > countWords(ENGLISH_WORD_PATTERN)
+  );
+}
+
+/** True when a part of the Swedish has changed and the same part of the English has not. */
+function translatesEarlierWording(item: IncomingEvent, event: Event): boolean {
+  return event.earlierWordings.some(({ english, ...earlier }) =>
+    [getMessage, getWordingKey].some(
+      (getPart) =>
+        english !== null &&
+        getPart(earlier) !== getPart(event) &&
+        getPart(english) === getPart(item),
+    ),
+  );
+}
+
+function isOlderThanWording(item: IncomingEvent, event: Event): boolean {
+  const itemTime = Date.parse(item.updatedAt ?? item.issuedAt ?? event.issuedAt);
+  // After an edit that kept its time, an equal time proves nothing unless the English has changed.
+  const hasSeenEnglishChange = event.earlierWordings.at(-1)?.english !== null;
+  const wordingTime = hasSeenEnglishChange ? event.sourceUpdatedAt : event.updatedAt;
+  return Date.parse(wordingTime) - itemTime > MAX_TRANSLATION_LAG_MS;
 }

@@ -9,6 +9,7 @@ import {
   type Severity,
 } from '../events/event';
 import type { FeedItem } from '../events/ranking';
+import { isWarningSource } from '../events/sourcePolicies';
 import {
   type BoundingBox,
   doBoxesIntersect,
@@ -21,7 +22,6 @@ import {
   toPosition,
 } from '../places/geometry';
 import { findMunicipality } from '../places/municipalities';
-import { isWarningSource } from '../status/warningCoverage';
 
 /** Past this count the least severe shapes are left out until the user zooms in. */
 const MAX_SHAPE_ITEM_COUNT = 200;

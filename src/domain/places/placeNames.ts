@@ -15,9 +15,11 @@ const COUNTY_ALIASES = [
   { name: 'Dalecarlia', code: '20' },
 ];
 
-const COUNTRY_PATTERN = /^(?:(?:hela |all of )?(?:sverige|sweden)|hela landet)$/;
+const WHOLE_AREA_PREFIX_PATTERN = /^(?:hela|all of) /;
+const COUNTRY_PATTERN = /^(?:sverige|sweden|landet)$/;
 const COUNTY_AFFIX_PATTERN = /^(?:region|county of) | (?:län|county)$/;
-const MUNICIPALITY_AFFIX_PATTERN = /^(?:city|municipality) of | (?:kommun|stad|municipality)$/;
+const MUNICIPALITY_AFFIX_PATTERN =
+  /^(?:city|municipality) of | (?:kommun(?:er)?|stad|municipalit(?:y|ies))$/;
 
 function indexByName(entries: readonly { name: string; code: string }[]): Map<string, string[]> {
   const index = new Map<string, string[]>();
@@ -43,7 +45,7 @@ function findByLongForm(index: Map<string, string[]>, key: string, affixPattern:
 
 /** Resolves a name to country, county or municipality codes. Unknown names give an empty list. */
 export function resolvePlaceName(name: string, type: PlaceType = 'unspecified'): readonly string[] {
-  const key = toNameKey(name);
+  const key = toNameKey(name).replace(WHOLE_AREA_PREFIX_PATTERN, '');
   if (COUNTRY_PATTERN.test(key)) return [COUNTRY_CODE];
   if (COUNTY_AFFIX_PATTERN.test(key)) return findByLongForm(countyIndex, key, COUNTY_AFFIX_PATTERN);
   if (MUNICIPALITY_AFFIX_PATTERN.test(key)) {
@@ -56,5 +58,7 @@ export function resolvePlaceName(name: string, type: PlaceType = 'unspecified'):
   if (type === 'municipality' && municipalityCodes) return municipalityCodes;
 
   const codes = new Set([...(municipalityCodes ?? []), ...(townIndex.get(key) ?? [])]);
-  return codes.size > 0 ? [...codes] : (countyCodes ?? []);
+  if (codes.size > 0) return [...codes];
+  // In "Lunds och Malmö kommuner", the first name is a genitive without its suffix.
+  return countyCodes ?? findByLongForm(municipalityIndex, key, MUNICIPALITY_AFFIX_PATTERN);
 }

@@ -1,4 +1,4 @@
-// Field schemas for replies and stored data. Unless marked required, a wrong value reads as absent.
+// Field schemas for responses and stored data. Unless marked required, a wrong value reads as absent.
 import { z } from 'zod/v3';
 
 import { collapseWhitespace } from '@/domain/text/normalization';

@@ -1,104 +1,93 @@
 import type { SourceId } from '../events/event';
-import { MINUTE_MS, SECOND_MS } from '../time/durations';
+import { SOURCE_POLICIES } from '../events/sourcePolicies';
+import { COUNTRY_CODE, getCountyCode } from '../places/municipalities';
+import { MINUTE_MS } from '../time/durations';
 import type { Timestamp } from '../time/timestamps';
 
 export type SourceErrorCode =
+  | 'offline'
   | 'network'
   | 'timeout'
   | 'http'
   | 'tooLarge'
   | 'unreadable'
   | 'incomplete'
-  | 'clockSkew'
   | 'notConfigured'
   | 'disabled';
 
+/** Times are epoch milliseconds. */
+export interface SourceFailure {
+  code: SourceErrorCode;
+  /** When the first of the consecutive failed attempts ended. */
+  since: number;
+  /** Infinity when no attempt is scheduled. */
+  nextAttemptAt: number;
+}
+
+/** Where the unreadable items of a response might apply. */
+export interface CoverageGap {
+  /** County codes, or the country code for an item whose counties are unreadable too. */
+  areaCodes: readonly string[];
+  since: number;
+}
+
 export interface SourceStatus {
-  /** When the last good, complete reply arrived. */
+  /** When the last successful attempt ended, in any run of the app. For display only. */
   fetchedAt: Timestamp | null;
-  /** True when the latest reply could not be read or stored whole, so events may be missing. */
-  isSuperseded: boolean;
-  /** The outcome of the latest attempt since launch. */
-  lastError: SourceErrorCode | null;
-  /** Consecutive failed attempts. */
-  failureCount: number;
-  /** The earliest time of the next request, from Retry-After or a rate limit. */
-  retryAt: number | null;
-  /** False while part of the stored events is still being read. */
-  isLoaded: boolean;
+  /** When the last response was merged in this run of the app. */
+  receivedAt: number | null;
+  /** Set when the latest finished attempt failed, or the phone is offline. */
+  failure: SourceFailure | null;
+  gap: CoverageGap | null;
 }
 
 /** `checking` is the time before the first attempt since the data went stale has an outcome. */
 export type SourceHealth = 'fresh' | 'checking' | 'unavailable';
 
-const CONTENT_ERROR_CODES: SourceErrorCode[] = [
-  'tooLarge',
-  'unreadable',
-  'incomplete',
-  'clockSkew',
-];
 const MISSED_POLLS_UNTIL_STALE = 3;
-const INITIAL_BACKOFF_MS = 10 * SECOND_MS;
-const MAX_BACKOFF_MS = 5 * MINUTE_MS;
-/** The displayed clock lags behind the system clock, so a reply can seem slightly in the future. */
+/** The clock advances in ticks, so a response can seem slightly in the future. */
 const CLOCK_TOLERANCE_MS = MINUTE_MS;
+const MAX_RETRY_LATENESS_MS = MINUTE_MS;
 
-function getPollIntervalMs(sourceId: SourceId): number {
-  return sourceId === 'vma' || sourceId === 'news' ? MINUTE_MS : 5 * MINUTE_MS;
+/** False once the retry is overdue, as after time in the background, when the cause may be gone. */
+export function isFailureCurrent(failure: SourceFailure, now: number): boolean {
+  return now < failure.nextAttemptAt + MAX_RETRY_LATENESS_MS;
 }
 
-/** True when the clock was set back past the last reply, which leaves that reply's age unknown. */
-export function isFetchTimeInFuture(fetchedAt: Timestamp | null, now: number): boolean {
-  return fetchedAt !== null && Date.parse(fetchedAt) - now > CLOCK_TOLERANCE_MS;
+export function hasRecentResponse(sourceId: SourceId, status: SourceStatus, now: number): boolean {
+  if (status.receivedAt === null) return false;
+  const ageMs = now - status.receivedAt;
+  const maxAgeMs = MISSED_POLLS_UNTIL_STALE * SOURCE_POLICIES[sourceId].pollIntervalMs;
+  // A negative age means that the clock was set back, which leaves the true age unknown.
+  return ageMs >= -CLOCK_TOLERANCE_MS && ageMs < maxAgeMs;
 }
 
+function doesGapApply({ areaCodes: gapCodes }: CoverageGap, areaCodes: readonly string[]): boolean {
+  return (
+    gapCodes.includes(COUNTRY_CODE) ||
+    areaCodes.some((code) => code === COUNTRY_CODE || gapCodes.includes(getCountyCode(code)))
+  );
+}
+
+/** `areaCodes` are the municipalities or counties that the answer is for. */
 export function getSourceHealth(
   sourceId: SourceId,
   status: SourceStatus,
   now: number,
+  areaCodes: readonly string[] = [COUNTRY_CODE],
 ): SourceHealth {
-  const maxAgeMs = MISSED_POLLS_UNTIL_STALE * getPollIntervalMs(sourceId);
-  const isFresh =
-    status.isLoaded &&
-    !status.isSuperseded &&
-    status.fetchedAt !== null &&
-    now - Date.parse(status.fetchedAt) < maxAgeMs &&
-    !isFetchTimeInFuture(status.fetchedAt, now);
-  if (isFresh) return 'fresh';
-  return status.lastError ? 'unavailable' : 'checking';
+  const { failure, gap } = status;
+  if (failure) return isFailureCurrent(failure, now) ? 'unavailable' : 'checking';
+  if (!hasRecentResponse(sourceId, status, now)) return 'checking';
+  return gap && doesGapApply(gap, areaCodes) ? 'unavailable' : 'fresh';
+}
+
+/** Why the source's events may be missing or outdated. Null when the latest response was whole. */
+export function getErrorCode({ failure, gap }: SourceStatus): SourceErrorCode | null {
+  return failure?.code ?? (gap && 'incomplete');
 }
 
 export function getWorstHealth(healths: readonly SourceHealth[]): SourceHealth {
   if (healths.includes('unavailable')) return 'unavailable';
   return healths.includes('checking') ? 'checking' : 'fresh';
-}
-
-/** True for errors in a reply's content, as opposed to a request that got no content. */
-export function isContentError(code: SourceErrorCode): boolean {
-  return CONTENT_ERROR_CODES.includes(code);
-}
-
-/** True for errors that no retry can clear before the next launch. */
-export function isPermanentError(code: SourceErrorCode | null): boolean {
-  return code === 'notConfigured' || code === 'disabled';
-}
-
-/** The delay from the end of one attempt to the next, or null to stop polling. */
-export function getPollDelayMs(
-  sourceId: SourceId,
-  { lastError, failureCount, retryAt }: SourceStatus,
-  startTime: number,
-  endTime: number,
-): number | null {
-  if (isPermanentError(lastError)) return null;
-  const requiredDelayMs = retryAt === null ? 0 : retryAt - endTime;
-  if (failureCount > 0) {
-    const backoffMs = Math.min(INITIAL_BACKOFF_MS * 2 ** (failureCount - 1), MAX_BACKOFF_MS);
-    return Math.max(backoffMs, requiredDelayMs);
-  }
-  if (requiredDelayMs > 0) return requiredDelayMs;
-
-  // The interval runs from start to start, so a slow network does not stretch it.
-  const intervalMs = getPollIntervalMs(sourceId);
-  return intervalMs - Math.min(Math.max(endTime - startTime, 0), intervalMs / 2);
 }

@@ -1,50 +1,71 @@
 import {
+  getErrorCode,
   getSourceHealth,
   getWorstHealth,
   type SourceHealth,
   type SourceStatus,
 } from './sourceHealth';
-import { SOURCE_IDS, type SourceId } from '../events/event';
+import type { SourceId } from '../events/event';
+import { type BySource, mapSources, WARNING_SOURCE_IDS } from '../events/sourcePolicies';
+import { MINUTE_MS } from '../time/durations';
 import type { Timestamp } from '../time/timestamps';
 
-/** The sources that must be fresh before the app may say that there are no warnings. */
-export const WARNING_SOURCE_IDS = ['vma', 'weather'] as const satisfies readonly SourceId[];
-export type WarningSourceId = (typeof WARNING_SOURCE_IDS)[number];
+/** A shorter outage is reported neutrally, so that a brief loss of signal does not alarm. */
+const PROLONGED_OUTAGE_MS = 3 * MINUTE_MS;
 
-export function isWarningSource(sourceId: SourceId): sourceId is WarningSourceId {
-  return WARNING_SOURCE_IDS.some((id) => id === sourceId);
+export interface Outage {
+  sourceIds: readonly SourceId[];
+  cause: 'offline' | 'noContact' | 'unreadableItem';
+  isProlonged: boolean;
 }
 
-/** How well the app currently knows whether there are warnings. */
+/** How well the app currently knows whether there are warnings for one area. */
 export interface WarningCoverage {
+  /** The worst health among the warning sources. */
   health: SourceHealth;
-  unavailableSourceIds: readonly WarningSourceId[];
-  /** The oldest last good reply of the unavailable sources, or of all when none is. */
+  healthBySource: BySource<SourceHealth>;
+  /** Set when `health` is `unavailable`. */
+  outage: Outage | null;
+  /** The oldest last good response of the unavailable sources, or of all when none is. */
   checkedAt: Timestamp | null;
 }
 
-function getOldestFetchTime(statuses: readonly SourceStatus[]): Timestamp | null {
+export function getOldestFetchTime(statuses: readonly SourceStatus[]): Timestamp | null {
   const times = statuses.map(({ fetchedAt }) => fetchedAt);
   return times.includes(null) ? null : (times.sort()[0] ?? null);
 }
 
+function getOutageCause(statuses: readonly SourceStatus[]): Outage['cause'] {
+  if (statuses.some((status) => getErrorCode(status) === 'offline')) return 'offline';
+  return statuses.some(({ failure }) => failure) ? 'noContact' : 'unreadableItem';
+}
+
+function isProlonged({ failure, gap }: SourceStatus, now: number): boolean {
+  // The absolute value covers a clock that was set back.
+  return Math.abs(now - ((failure ?? gap)?.since ?? now)) >= PROLONGED_OUTAGE_MS;
+}
+
 export function getWarningCoverage(
-  statuses: Readonly<Record<SourceId, SourceStatus>>,
+  statuses: BySource<SourceStatus>,
   now: number,
+  municipalityCodes: readonly string[],
 ): WarningCoverage {
-  const getHealth = (sourceId: SourceId) => getSourceHealth(sourceId, statuses[sourceId], now);
-  const unavailableSourceIds = WARNING_SOURCE_IDS.filter((id) => getHealth(id) === 'unavailable');
-  // Any source can raise the banner, so stored events that are not read yet rule out calm.
-  const isLoading = SOURCE_IDS.some((id) => !statuses[id].isLoaded);
-  const datedSourceIds =
-    unavailableSourceIds.length > 0 ? unavailableSourceIds : WARNING_SOURCE_IDS;
+  const healthBySource = mapSources((id) =>
+    getSourceHealth(id, statuses[id], now, municipalityCodes),
+  );
+  const sourceIds = WARNING_SOURCE_IDS.filter((id) => healthBySource[id] === 'unavailable');
+  const hasOutage = sourceIds.length > 0;
+  const relevantStatuses = (hasOutage ? sourceIds : WARNING_SOURCE_IDS).map((id) => statuses[id]);
+  const outage = {
+    sourceIds,
+    cause: getOutageCause(relevantStatuses),
+    isProlonged: relevantStatuses.some((status) => isProlonged(status, now)),
+  };
 
   return {
-    health: getWorstHealth([
-      ...WARNING_SOURCE_IDS.map(getHealth),
-      isLoading ? 'checking' : 'fresh',
-    ]),
-    unavailableSourceIds,
-    checkedAt: getOldestFetchTime(datedSourceIds.map((id) => statuses[id])),
+    health: getWorstHealth(WARNING_SOURCE_IDS.map((id) => healthBySource[id])),
+    healthBySource,
+    outage: hasOutage ? outage : null,
+    checkedAt: getOldestFetchTime(relevantStatuses),
   };
 }

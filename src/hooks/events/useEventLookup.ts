@@ -1,6 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 
 import { findSourceId } from '@/domain/events/event';
+import { getErrorCode } from '@/domain/status/sourceHealth';
 
 import { useSourceStatuses } from '../status/useSourceStatus';
 import { useRuntime } from '../useRuntime';
@@ -13,12 +14,12 @@ export function useEventLookup(eventId: string): 'checking' | 'notFound' | 'unkn
   const { isPending } = useQuery({
     queryKey: ['eventLookup', eventId],
     async queryFn() {
-      if (sourceId) await repository.pollSource(sourceId);
+      if (sourceId) await repository.pollSources([sourceId]);
       return null;
     },
   });
 
   if (!sourceId) return 'notFound';
   if (isPending) return 'checking';
-  return statuses[sourceId].lastError ? 'unknown' : 'notFound';
+  return getErrorCode(statuses[sourceId]) ? 'unknown' : 'notFound';
 }

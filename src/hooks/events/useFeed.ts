@@ -20,6 +20,12 @@ export function useAlerts(): readonly FeedItem[] {
   return useFeedValue((feed) => feed.alerts);
 }
 
+/** Without the alerts that concern only a followed place. */
+export function useUserAlerts(): readonly FeedItem[] {
+  const alerts = useAlerts();
+  return useMemo(() => alerts.filter((item) => item.affectsUser), [alerts]);
+}
+
 export function useFeedItem(eventId: string): FeedItem | undefined {
   const sourceId = findSourceId(eventId);
   const ranked = useFeedValue((feed) => sourceId && feed.bySource[sourceId]);

@@ -1,20 +1,13 @@
 import { getMunicipalityName } from '@/domain/places/municipalities';
-import { MINUTE_MS } from '@/domain/time/durations';
+import { formatTime } from '@/i18n/timeFormat';
 import type { PositionState } from '@/services/places/positionTracker';
 
-import { useForegroundEffect } from '../useForegroundEffect';
+import { useClockValue } from '../useClock';
 import { useObservable } from '../useObservable';
 import { usePermission } from '../usePermission';
 import { useRuntime } from '../useRuntime';
 import { useTranslator } from '../useTranslator';
 import { useSetting, useUserData } from '../useUserData';
-
-const POSITION_REFRESH_INTERVAL_MS = 3 * MINUTE_MS;
-
-/** Mount it once. */
-export function usePositionTracking(): void {
-  useForegroundEffect(useRuntime().positionTracker.refreshPosition, POSITION_REFRESH_INTERVAL_MS);
-}
 
 export function usePositionState(): PositionState {
   return useObservable(useRuntime().positionTracker.state);
@@ -22,15 +15,16 @@ export function usePositionState(): PositionState {
 
 /** One sentence on what the app knows of the position and what it uses instead. */
 export function usePositionDescription(): string {
-  const { t } = useTranslator();
+  const { t, language } = useTranslator();
   const { status } = usePositionState();
-  const code = useUserData((state) => state.places.lastKnownCodes[0]);
+  const { lastKnownCodes, lastKnownAt } = useUserData((state) => state.places);
+  const [code] = lastKnownCodes;
+  const time = useClockValue((now) => lastKnownAt && formatTime(lastKnownAt, now, language));
   const [homeCode] = useSetting('homeMunicipality');
   if (!code && !homeCode && status !== 'pending') return t('places.position.noArea');
   const municipality = code && getMunicipalityName(code);
-  return t(`places.position.${status === 'failed' && code ? 'lastKnown' : status}`, {
-    municipality,
-  });
+  if (status !== 'failed' || !code) return t(`places.position.${status}`, { municipality });
+  return t(`places.position.${time ? 'lastKnownAt' : 'lastKnown'}`, { municipality, time });
 }
 
 export function useLocationSetting() {

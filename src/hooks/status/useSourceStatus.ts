@@ -10,13 +10,16 @@ export function useSourceStatuses() {
   return useObservable(useRuntime().repository.statuses);
 }
 
-/** The worst health among `sourceIds`. */
-export function useSourceHealth(sourceIds: readonly SourceId[]): SourceHealth {
+/** The worst health among `sourceIds`, for `areaCodes` or else the whole country. */
+export function useSourceHealth(
+  sourceIds: readonly SourceId[],
+  areaCodes?: readonly string[],
+): SourceHealth {
   const statuses = useSourceStatuses();
   const now = useNow();
-  return getWorstHealth(sourceIds.map((id) => getSourceHealth(id, statuses[id], now)));
+  return getWorstHealth(sourceIds.map((id) => getSourceHealth(id, statuses[id], now, areaCodes)));
 }
 
-export function useWarningCoverage(): WarningCoverage {
-  return getWarningCoverage(useSourceStatuses(), useNow());
+export function useWarningCoverage(municipalityCodes: readonly string[]): WarningCoverage {
+  return getWarningCoverage(useSourceStatuses(), useNow(), municipalityCodes);
 }

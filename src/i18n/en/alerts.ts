@@ -60,6 +60,9 @@ export const alerts = {
       'Leave Varsko in the background instead of closing it, and exempt it from battery saving.',
     sources: 'Last successful update',
     checkNow: 'Check now',
+    shareLog: 'Share the error log',
+    shareLogText:
+      'Technical errors since the app started. It holds neither your location nor anything you wrote.',
     sendTest: 'Send a test notification',
     testSent: 'Sent. If you did not hear it, check the volume and Do Not Disturb.',
     notificationTitle: 'TEST: notification from Varsko',

@@ -45,10 +45,10 @@ export const common = {
   informationNumber: 'Questions about a major accident or crisis. English is spoken.',
   storage: {
     writeFailed: 'Your changes could not be saved. Free up space on the phone and try again.',
-    readFailed:
-      'Your saved data could not be read, so changes are not being saved. Restart the app.',
+    readFailed: 'Your saved data could not be read, so changes are not being saved. Try again.',
     newerVersion:
       'Your data comes from a newer version of Varsko, so changes are not being saved. Update the app.',
-    damaged: 'Your saved data was damaged and could not be opened. Check your settings.',
+    damaged:
+      'Some of your saved data was damaged. The original is kept on this phone. Check your settings, checklists and plan.',
   },
 };

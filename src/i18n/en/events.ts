@@ -25,6 +25,9 @@ export const events = {
     unread: 'Unread',
     inSwedish: 'In Swedish',
     ended: 'Ended',
+    notStarted: 'Not started yet',
+    areaUncertain: 'Area uncertain',
+    noLongerListed: 'No longer listed',
     noLongerInForce: 'No longer in force',
   },
   vmaName: 'Important Public Announcement',
@@ -33,6 +36,8 @@ export const events = {
   area: {
     nationwide: 'All of Sweden',
     unknown: 'Area not stated',
+    uncertain: 'The area is uncertain. The issuer wrote: {{area}}',
+    uncertainUnstated: 'The area is uncertain. The issuer did not state one.',
     andMore: '{{names}} and {{remainder}} more',
   },
   period: {
@@ -73,6 +78,8 @@ export const events = {
   },
   detail: {
     testNotice: 'This is a test. You do not need to do anything.',
+    unlistedVmaNotice:
+      'Krisinformation.se no longer lists this announcement. It may have ended, and Varsko is checking again.',
     endedVmaNotice:
       'This announcement is no longer in force. Only the issuer can say that the danger is over.',
     swedishOriginal: 'Swedish original',

@@ -13,6 +13,7 @@ export const places = {
     denied: 'Location is not allowed, so your home municipality is used.',
     abroad: 'You seem to be outside Sweden, so your home municipality is used.',
     failed: 'Your location could not be found, so your home municipality is used.',
+    lastKnownAt: 'Your location could not be found. Using the one from {{time}}: {{municipality}}.',
     lastKnown: 'Your location could not be found. Using the last known one: {{municipality}}.',
   },
   followed: {

@@ -62,6 +62,9 @@ export const alerts: typeof english = {
       'Låt Varsko ligga i bakgrunden i stället för att stänga appen, och undanta den från batterisparläget.',
     sources: 'Senaste lyckade hämtning',
     checkNow: 'Kontrollera nu',
+    shareLog: 'Dela felloggen',
+    shareLogText:
+      'Tekniska fel sedan appen startade. Den innehåller varken din plats eller något du har skrivit.',
     sendTest: 'Skicka en testnotis',
     testSent: 'Skickad. Om du inte hörde den, kontrollera volymen och Stör ej.',
     notificationTitle: 'TEST: notis från Varsko',

@@ -47,9 +47,10 @@ export const common: typeof english = {
   informationNumber: 'Frågor om en större olycka eller kris.',
   storage: {
     writeFailed: 'Dina ändringar kunde inte sparas. Frigör utrymme i telefonen och försök igen.',
-    readFailed: 'Det du har sparat gick inte att läsa, så ändringar sparas inte. Starta om appen.',
+    readFailed: 'Det du har sparat gick inte att läsa, så ändringar sparas inte. Försök igen.',
     newerVersion:
       'Dina uppgifter kommer från en nyare version av Varsko, så ändringar sparas inte. Uppdatera appen.',
-    damaged: 'Det du hade sparat var skadat och gick inte att öppna. Se över dina inställningar.',
+    damaged:
+      'En del av det du har sparat var skadat. Originalet finns kvar i telefonen. Se över dina inställningar, checklistor och din plan.',
   },
 };

@@ -27,6 +27,9 @@ export const events: typeof english = {
     unread: 'Oläst',
     inSwedish: 'På svenska',
     ended: 'Avslutad',
+    notStarted: 'Har inte börjat än',
+    areaUncertain: 'Oklart område',
+    noLongerListed: 'Listas inte längre',
     noLongerInForce: 'Gäller inte längre',
   },
   vmaName: 'Viktigt meddelande till allmänheten',
@@ -35,6 +38,8 @@ export const events: typeof english = {
   area: {
     nationwide: 'Hela Sverige',
     unknown: 'Område saknas',
+    uncertain: 'Det är oklart vilket område som berörs. Avsändaren skrev: {{area}}',
+    uncertainUnstated: 'Det är oklart vilket område som berörs. Avsändaren angav inget.',
     andMore: '{{names}} och {{remainder}} till',
   },
   period: {
@@ -76,6 +81,8 @@ export const events: typeof english = {
   },
   detail: {
     testNotice: 'Det här är ett test. Du behöver inte göra något.',
+    unlistedVmaNotice:
+      'Krisinformation.se listar inte längre meddelandet. Det kan ha upphört, och Varsko kontrollerar igen.',
     endedVmaNotice: 'Meddelandet gäller inte längre. Bara avsändaren kan säga att faran är över.',
     swedishOriginal: 'Svenskt original',
     policeExcerpt: 'Det här är en sammanfattning. Hela texten finns hos källan.',

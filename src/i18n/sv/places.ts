@@ -15,6 +15,7 @@ export const places: typeof english = {
     denied: 'Appen får inte se din plats, så din hemkommun används.',
     abroad: 'Du verkar vara utanför Sverige, så din hemkommun används.',
     failed: 'Din plats gick inte att hitta, så din hemkommun används.',
+    lastKnownAt: 'Din plats gick inte att hitta. Platsen från {{time}} används: {{municipality}}.',
     lastKnown: 'Din plats gick inte att hitta. Den senast kända används: {{municipality}}.',
   },
   followed: {

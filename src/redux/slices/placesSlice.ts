@@ -2,13 +2,15 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { z } from 'zod/v3';
 
 import { type FollowedPlace, MAX_FOLLOWED_PLACES } from '@/domain/places/userArea';
-import { createListField } from '@/domain/schemas/fieldSchemas';
+import { createListField, timestampSchema } from '@/domain/schemas/fieldSchemas';
+import type { Timestamp } from '@/domain/time/timestamps';
 
 import { createStoredObject, municipalityCodeSchema } from '../storedSchemas';
 
 export const placesSchema = createStoredObject({
   /** The municipalities of the last position fix. The position itself is never stored. */
   lastKnownCodes: createListField(municipalityCodeSchema),
+  lastKnownAt: timestampSchema.nullable().catch(null),
   followedPlaces: createListField(
     z.object({
       municipalityCode: municipalityCodeSchema,
@@ -22,7 +24,12 @@ export const placesSlice = createSlice({
   name: 'places',
   initialState: placesSchema.parse(undefined),
   reducers: {
-    setLastKnownCodes(places, { payload: codes }: PayloadAction<string[]>) {
+    setLastKnownArea(
+      places,
+      { payload }: PayloadAction<{ codes: string[]; time: Timestamp | null }>,
+    ) {
+      const { codes, time } = payload;
+      places.lastKnownAt = time;
       if (codes.join() !== places.lastKnownCodes.join()) places.lastKnownCodes = codes;
     },
     saveFollowedPlace({ followedPlaces }, { payload: place }: PayloadAction<FollowedPlace>) {
@@ -40,4 +47,4 @@ export const placesSlice = createSlice({
   },
 });
 
-export const { setLastKnownCodes, saveFollowedPlace, removeFollowedPlace } = placesSlice.actions;
+export const { setLastKnownArea, saveFollowedPlace, removeFollowedPlace } = placesSlice.actions;

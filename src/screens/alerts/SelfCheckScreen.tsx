@@ -1,4 +1,5 @@
 import { CheckResultRow } from '@/components/alerts/CheckResultRow';
+import { ErrorLogRow } from '@/components/alerts/ErrorLogRow';
 import { SourceChecks } from '@/components/alerts/SourceChecks';
 import { ScreenTitle } from '@/components/layout/ScreenTitle';
 import { StackScreen } from '@/components/layout/ScrollScreen';
@@ -40,6 +41,7 @@ export function SelfCheckScreen() {
         ))}
       </RowCard>
       <SourceChecks />
+      <ErrorLogRow />
     </StackScreen>
   );
 }

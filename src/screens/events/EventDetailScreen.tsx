@@ -12,7 +12,7 @@ import { StackScreen } from '@/components/layout/ScrollScreen';
 import { EventMiniMap } from '@/components/map/EventMiniMap';
 import { EventAdvice } from '@/components/prepare/EventAdvice';
 import type { FeedItem } from '@/domain/events/ranking';
-import { isWarningSource } from '@/domain/status/warningCoverage';
+import { isWarningSource } from '@/domain/events/sourcePolicies';
 import { useFeedItem } from '@/hooks/events/useFeed';
 import { useIsUnread, useMarkAsRead } from '@/hooks/events/useUnread';
 import { useForegroundEffect } from '@/hooks/useForegroundEffect';
@@ -32,7 +32,7 @@ function useMarkAsReadWhileVisible(item: FeedItem): void {
 function EventDetail({ item }: { item: FeedItem }) {
   const { event } = item;
   useMarkAsReadWhileVisible(item);
-  const showsHelp = isWarningSource(event.source) || event.source === 'news' || !item.isRoutine;
+  const showsHelp = isWarningSource(event.source) || event.kind === 'news' || !item.isRoutine;
 
   return (
     <StackScreen testID="event-detail" footer={<EventActions item={item} />}>

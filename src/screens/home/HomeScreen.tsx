@@ -10,9 +10,9 @@ import { PositionNotice } from '@/components/places/PositionNotice';
 import { ReadinessSection } from '@/components/prepare/ReadinessSection';
 import { NearestShelterSection } from '@/components/shelters/NearestShelterSection';
 import { StatusBanner } from '@/components/status/StatusBanner';
-import { VmaElsewhere } from '@/components/status/VmaElsewhere';
+import { VmaNotices } from '@/components/status/VmaNotices';
 import { IconButton } from '@/components/ui/IconButton';
-import { useRefresh } from '@/hooks/events/useSourcePolling';
+import { useRefresh } from '@/hooks/events/useRefresh';
 import { useIsFirstFrameDrawn } from '@/hooks/useIsFirstFrameDrawn';
 import { useTranslator } from '@/hooks/useTranslator';
 import { useColors } from '@/theme/useColors';
@@ -50,15 +50,15 @@ export function HomeScreen() {
         <IconButton
           icon="refresh"
           label={t('alerts.selfCheck.checkNow')}
-          disabled={isRefreshing}
           onPress={refreshSources}
         />
       </TitleRow>
       <StatusBanner
         onOpenEvent={(id) => navigation.navigate('EventDetail', { id })}
+        onOpenAlerts={() => navigation.navigate('Alerts')}
         onChooseArea={() => navigation.navigate('HomeMunicipality')}
       />
-      <VmaElsewhere />
+      <VmaNotices />
       <PositionNotice />
       {showsSections && <HomeSections />}
     </ScrollContent>

@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 
 import { EmptyFeedMessage } from '@/components/events/EmptyFeedMessage';
 import { EventList } from '@/components/events/EventList';
@@ -16,6 +16,7 @@ import { countActiveFilters, createEventLayer } from '@/domain/map/eventLayer';
 import { useMapItems } from '@/hooks/map/useMapItems';
 import { useMapView } from '@/hooks/map/useMapView';
 import { useShelterState } from '@/hooks/shelters/useShelters';
+import { useRuntime } from '@/hooks/useRuntime';
 import { useTranslator } from '@/hooks/useTranslator';
 import { useSetting } from '@/hooks/useUserData';
 
@@ -28,6 +29,10 @@ export function MapScreen() {
   const [filters] = useSetting('mapFilters');
   const [homeCode] = useSetting('homeMunicipality');
   const [isFilterSheetOpen, setIsFilterSheetOpen] = useState(false);
+  const { loadAllRoads } = useRuntime();
+  useEffect(() => {
+    if (MapView) void loadAllRoads();
+  }, [MapView, loadAllRoads]);
   const items = useMapItems();
   const eventLayer = useMemo(
     () => (MapView ? createEventLayer(items, homeCode) : undefined),

@@ -9,6 +9,7 @@ import { PlaceStatusRow } from '@/components/places/PlaceStatusRow';
 import { SourceErrors } from '@/components/status/SourceErrors';
 import { RowCard } from '@/components/ui/Card';
 import { SOURCE_IDS } from '@/domain/events/event';
+import { mayCoverMunicipality } from '@/domain/events/matching';
 import type { FeedItem } from '@/domain/events/ranking';
 import { getMunicipalityName } from '@/domain/places/municipalities';
 import { useAlerts, useFeedItems } from '@/hooks/events/useFeed';
@@ -23,7 +24,7 @@ export function PlaceFeedScreen({ route }: StaticScreenProps<{ code: string }>) 
   const allItems = useFeedItems(SOURCE_IDS);
   // Alerts lead, so that a VMA is not listed below a newer roadwork.
   const items = useMemo(() => {
-    const coversPlace = ({ event }: FeedItem) => event.areas.includes(code);
+    const coversPlace = ({ event }: FeedItem) => mayCoverMunicipality(event, code);
     return [...new Set([...alerts.filter(coversPlace), ...allItems.filter(coversPlace)])];
   }, [alerts, allItems, code]);
 
@@ -33,7 +34,11 @@ export function PlaceFeedScreen({ route }: StaticScreenProps<{ code: string }>) 
       <EventList
         items={items}
         emptyMessage={
-          <EmptyFeedMessage sourceIds={SOURCE_IDS} emptyText={t('events.empty.place')} />
+          <EmptyFeedMessage
+            sourceIds={SOURCE_IDS}
+            areaCodes={[code]}
+            emptyText={t('events.empty.place')}
+          />
         }
         header={
           <>

@@ -4,6 +4,7 @@ import type { AnnouncementRecord } from '@/domain/alerts/announcements';
 import { SEVERITIES } from '@/domain/events/event';
 import { createListField } from '@/domain/schemas/fieldSchemas';
 
+import { createErrorLogger } from '../diagnostics/errorLog';
 import { type KeyValueStorage, readCachedJson } from '../storage/keyValueStorage';
 
 const STORAGE_KEY = 'varsko/announcements';
@@ -42,7 +43,7 @@ export function createAnnouncementLog(storage: KeyValueStorage) {
       current.set(record.eventId, record);
       const text = JSON.stringify([...current.values()].slice(-MAX_RECORD_COUNT));
       // On full storage the record still holds in memory until the app closes.
-      await storage.setItem(STORAGE_KEY, text).catch(() => undefined);
+      await storage.setItem(STORAGE_KEY, text).catch(createErrorLogger('Store announcements'));
     },
     clearRecords(): Promise<void> {
       records = new Map();

@@ -1,6 +1,6 @@
 import type { Announcement } from '@/domain/alerts/announcements';
-import { getAffectedPlaceNames } from '@/domain/events/matching';
-import { getPublisher } from '@/domain/events/publishers';
+import { getAffectedPlaceNames, isPlaced } from '@/domain/events/matching';
+import { getPublisher } from '@/domain/events/sourcePolicies';
 import type { UserArea } from '@/domain/places/userArea';
 import { getDisplayText, getEventLabel } from '@/i18n/eventText';
 import type { Translator } from '@/i18n/translator';
@@ -17,7 +17,9 @@ export function buildEventNotification(
 ): AppNotification {
   const { t } = translator;
   const { headline, body, areaLabel } = getDisplayText(event, translator);
-  const places = getAffectedPlaceNames(event, area).join(', ') || areaLabel;
+  const placeNames = getAffectedPlaceNames(event, area);
+  const isAreaUncertain = placeNames.length === 0 && event.uncertainAreas.length > 0;
+  const places = placeNames.join(', ') || areaLabel;
   const title = t(`alerts.titles.${type}`, {
     label: getEventLabel({ ...event, isTest: false }, translator),
     places,
@@ -30,7 +32,10 @@ export function buildEventNotification(
 
   return {
     id: event.id,
-    channel: isEnding || event.isTest ? 'quiet' : loudChannel,
+    channel:
+      isEnding || event.isTest || (isAreaUncertain && isPlaced(event) && area.localCodes.length > 0)
+        ? 'quiet'
+        : loudChannel,
     title: event.isTest ? `${t('events.marks.test')}: ${title}` : title,
     // Instructions that no longer apply are not repeated.
     body: `${isEnding ? headline : excerpt}\n${credit}`,

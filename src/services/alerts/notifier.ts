@@ -1,25 +1,32 @@
 import { getWatchedArea, planAnnouncements } from '@/domain/alerts/announcements';
-import { type Event, findSourceId, type SourceId } from '@/domain/events/event';
+import { findSourceId, type SourceId } from '@/domain/events/event';
+import { SOURCE_POLICIES } from '@/domain/events/sourcePolicies';
 import type { UserArea } from '@/domain/places/userArea';
-import type { SourceStatus } from '@/domain/status/sourceHealth';
+import { hasRecentResponse } from '@/domain/status/sourceHealth';
 import type { Language } from '@/domain/text/language';
 import type { Translator } from '@/i18n/translator';
-import type { AppStore } from '@/redux/store';
 
-import { createSerialQueue } from '../async/serialQueue';
-import type { Services } from '../services';
 import type { AppNotification } from './alertServices';
 import { createAnnouncementLog } from './announcementLog';
 import { buildEventNotification } from './notificationContent';
+import { createSerialQueue } from '../async/serialQueue';
+import { createErrorLogger, logError } from '../diagnostics/errorLog';
+import type { EventRepository } from '../events/eventRepository';
+import type { Services } from '../services';
+import type { UserData } from '../storage/userData';
+import type { SourceClock } from '../time/sourceClock';
 
 interface NotifierOptions {
   services: Services;
-  store: AppStore;
+  userData: UserData;
+  repository: EventRepository;
+  clock: SourceClock;
   getArea(): UserArea;
   getTranslator(): Translator;
 }
 
-export function createNotifier({ services, store, getArea, getTranslator }: NotifierOptions) {
+export function createNotifier(options: NotifierOptions) {
+  const { services, userData, repository, clock, getArea, getTranslator } = options;
   const log = createAnnouncementLog(services.storage);
   // One queue for poll, push and background task, so that none can announce an event twice.
   const enqueueTask = createSerialQueue();
@@ -41,42 +48,47 @@ export function createNotifier({ services, store, getArea, getTranslator }: Noti
     await services.notifications.showNotification(notification);
   }
 
-  async function announceChanges(
-    sourceId: SourceId,
-    events: readonly Event[],
-    status: SourceStatus,
-  ): Promise<void> {
-    const preferences = store.getState().settings;
-    const area = getWatchedArea(getArea());
-    const records = [...(await log.loadRecords()).values()].filter(
-      ({ eventId }) => findSourceId(eventId) === sourceId,
-    );
-    const decisions = planAnnouncements(events, records, {
-      area,
-      preferences,
-      status,
-      now: Date.now(),
-    });
-    if (decisions.length === 0 || !preferences.isOnboarded) return;
-    if ((await services.notifications.getPermission()) !== 'granted') return;
+  async function announceChanges(sourceId: SourceId): Promise<boolean> {
+    if (userData.hasProblem('readFailed')) return false;
+    const preferences = userData.store.getState().settings;
+    // Damaged data may have lost the onboarding flag, and its owner still expects warnings.
+    const isEnabled = preferences.isOnboarded || userData.hasProblem('damaged');
+    if (!isEnabled || !SOURCE_POLICIES[sourceId].canNotify) return true;
 
+    const now = clock.getCurrentTime();
+    const status = repository.statuses.get()[sourceId];
+    const isCurrent = hasRecentResponse(sourceId, status, now);
+    const events = repository.events.get()[sourceId].filter((event) => isCurrent || event.pushedAt);
+    const area = getWatchedArea(getArea());
+    const records = [...(await log.loadRecords()).values()].filter(({ eventId }) =>
+      isCurrent ? findSourceId(eventId) === sourceId : events.some(({ id }) => id === eventId),
+    );
+    const decisions = planAnnouncements(events, records, { area, preferences, status, now });
+    if (decisions.length === 0) return true;
+    if ((await services.notifications.getPermission()) !== 'granted') return false;
+
+    let isSuccess = true;
     for (const { announcement, record } of decisions) {
       try {
         if (announcement)
           await showNotification(buildEventNotification(announcement, area, getTranslator()));
         await log.saveRecord(record);
-      } catch {
+      } catch (error) {
         // Not recorded, so the next poll tries again. The other events are still announced.
+        logError('Show notification', error);
+        isSuccess = false;
       }
     }
+    return isSuccess;
   }
 
   return {
     configureChannels,
 
-    /** Never rejects, and may be called any number of times with the same events. */
-    announceEvents: (sourceId: SourceId, events: readonly Event[], status: SourceStatus) =>
-      enqueueTask(() => announceChanges(sourceId, events, status)).catch(() => undefined),
+    /** Never rejects, and may be called at any time. Resolves to false if it could not notify. */
+    announceEvents: async (sourceId: SourceId): Promise<boolean> =>
+      (await enqueueTask(() => announceChanges(sourceId)).catch(createErrorLogger('Notify'))) ??
+      false,
 
     sendTestNotification(): Promise<void> {
       const { t } = getTranslator();

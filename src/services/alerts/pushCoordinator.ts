@@ -4,6 +4,7 @@ import type { AppStore } from '@/redux/store';
 
 import { createObservable } from '../async/observable';
 import { createSerialQueue } from '../async/serialQueue';
+import { logError } from '../diagnostics/errorLog';
 import type { EventRepository } from '../events/eventRepository';
 import type { Services } from '../services';
 import { readPushMessage } from './pushMessage';
@@ -42,7 +43,10 @@ export function createPushCoordinator(
       token ??= await services.notifications.getPushToken();
       await push?.register(token, municipality, topics);
       state.set('registered');
-    }).catch(() => state.set('failed'));
+    }).catch((error: unknown) => {
+      logError('Register for push', error);
+      state.set('failed');
+    });
   }
 
   function syncIfChanged(): void {

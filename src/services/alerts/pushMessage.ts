@@ -3,7 +3,7 @@ import { z } from 'zod/v3';
 import { parsePushTopic } from '@/domain/alerts/topics';
 import { findSourceId, type IncomingEvent, SEVERITY_BY_LEVEL } from '@/domain/events/event';
 import { createIncomingEvent } from '@/domain/events/incomingEvent';
-import { getPublisher } from '@/domain/events/publishers';
+import { getPublisher } from '@/domain/events/sourcePolicies';
 import { expandAreaCodes } from '@/domain/places/municipalities';
 import {
   createListField,

@@ -24,3 +24,18 @@ export function createObservable<T>(initialValue: T): MutableObservable<T> {
     },
   };
 }
+
+/** Calls `listener` when a change in `source` gives `getValue` another result. */
+export function subscribeToValue(
+  source: Pick<Observable<unknown>, 'subscribe'>,
+  getValue: () => unknown,
+  listener: () => unknown,
+): () => void {
+  let previousValue = getValue();
+  return source.subscribe(() => {
+    const value = getValue();
+    if (value === previousValue) return;
+    previousValue = value;
+    listener();
+  });
+}

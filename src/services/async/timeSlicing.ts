@@ -4,7 +4,7 @@ export function yieldToEventLoop(): Promise<void> {
   return new Promise((resolve) => setTimeout(resolve, 0));
 }
 
-/** `Array.map` that yields regularly, so a large reply cannot delay a VMA or a tap. */
+/** `Array.map` that yields regularly, so a large response cannot delay a VMA or a tap. */
 export async function mapInTimeSlices<T, R>(
   items: readonly T[],
   transform: (item: T, index: number) => R,

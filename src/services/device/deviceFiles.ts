@@ -13,10 +13,10 @@ export const deviceFiles: FileService = {
     const file = new File(Paths.document, name);
     return file.exists ? file : null;
   },
-  async writeStoredFile(name, bytes) {
+  async writeStoredFile(name, content) {
     const temporaryFile = new File(Paths.document, `${name}.tmp`);
     temporaryFile.create({ overwrite: true });
-    temporaryFile.write(bytes);
+    temporaryFile.write(content);
     await temporaryFile.move(new File(Paths.document, name), { overwrite: true });
   },
   async deleteStoredFile(name) {

@@ -12,6 +12,7 @@ import { FONT_ASSETS } from '@/theme/textStyles';
 
 import type { Services } from '../services';
 import { hasMapKey, readAppConfig } from './appConfig';
+import { subscribeToForeground } from './appState';
 import { deviceBackground } from './deviceBackground';
 import { DeviceBrowserView } from './DeviceBrowserView';
 import { DeviceDatePicker } from './DeviceDatePicker';
@@ -52,11 +53,17 @@ export function createDeviceServices(): Services {
     subscribeToConnectivity(listener) {
       // The reachability check calls a third party; the app's own requests tell the same thing.
       NetInfo.configure({ reachabilityShouldRun: () => false });
-      return NetInfo.addEventListener(({ isConnected }) => listener(isConnected !== false));
+      return NetInfo.addEventListener(({ isConnected, details }) =>
+        listener({
+          isOnline: isConnected !== false,
+          isMetered: details?.isConnectionExpensive ?? true,
+        }),
+      );
     },
     keepScreenAwake: () => keepScreenAwake(),
     // Not haptics, which iOS turns off in Low Power Mode.
     vibrateDevice: () => Vibration.vibrate(VIBRATION_MS),
+    subscribeToForeground,
     async shareText(message) {
       await Share.share({ message });
     },

@@ -28,8 +28,10 @@ const classificationSchema = z.object({
 const wordingSchema = z.object({ headline: z.string(), body: z.string() });
 
 const optionalFieldsSchema = z.object({
+  summary: z.string(),
   areaLabel: z.string(),
-  english: wordingSchema.extend({ areaLabel: z.string() }),
+  english: wordingSchema.extend({ summary: z.string(), areaLabel: z.string() }),
+  uncertainAreas: z.array(z.string()),
   sender: z.string(),
   isTest: z.boolean(),
   startsAt: timestampSchema,
@@ -51,9 +53,9 @@ const optionalFieldsSchema = z.object({
   ),
   status: z.enum(['active', 'updated', 'ended']),
   endedAt: timestampSchema,
-  absenceCount: z.number(),
+  missingSince: timestampSchema,
   earlierWordings: z.array(
-    wordingSchema.extend({ englishBody: z.string().nullable(), updatedAt: timestampSchema }),
+    wordingSchema.extend({ english: wordingSchema.nullable(), updatedAt: timestampSchema }),
   ),
   pushedAt: timestampSchema,
 });
@@ -63,6 +65,7 @@ const storedEventSchema = classificationSchema.merge(optionalFieldsSchema.partia
   source: z.enum(SOURCE_IDS),
   issuedAt: timestampSchema,
   updatedAt: timestampSchema,
+  sourceUpdatedAt: timestampSchema,
   areas: z.array(z.string()).transform(expandAreaCodes),
 });
 

@@ -1,58 +1,144 @@
+import type { QueryClient } from '@tanstack/react-query';
+import isEqual from 'fast-deep-equal';
+
 import { type Event, type IncomingEvent, SOURCE_IDS, type SourceId } from '@/domain/events/event';
-import type { SourceStatus } from '@/domain/status/sourceHealth';
+import { mergePushedEvent } from '@/domain/events/merge';
+import { HIGH_PRIORITY_SOURCE_IDS, mapSources } from '@/domain/events/sourcePolicies';
+import { attachTranslations } from '@/domain/events/translations';
+import { demoteEndedVmaArticles } from '@/domain/events/vmaArticles';
+import type { SourceFailure, SourceStatus } from '@/domain/status/sourceHealth';
 
-import {
-  createSourceController,
-  INITIAL_SOURCE_STATUS,
-  type SourceControllerOptions,
-} from './sourceController';
-import { createObservable, type Observable } from '../async/observable';
+import type { EnglishList, Source } from './source';
+import { EMPTY_SOURCE_DATA } from './sourceData';
+import { createSourceQuery, type SourceQuery, type SourceQueryOptions } from './sourceQuery';
+import { createObservable } from '../async/observable';
+import { createRequestSender } from '../http/httpClient';
 
-export type BySource<T> = Readonly<Record<SourceId, T>>;
-
-export function mapSources<T>(getValue: (sourceId: SourceId) => T): BySource<T> {
-  return Object.fromEntries(SOURCE_IDS.map((id) => [id, getValue(id)])) as BySource<T>;
+interface RepositoryOptions extends Pick<SourceQueryOptions, 'services' | 'clock'> {
+  queryClient: QueryClient;
+  createSource(sourceId: SourceId): Source;
+  isEnglishSelected(): boolean;
+  /** Runs after every attempt to store a source's data. */
+  onStored(sourceId: SourceId): unknown;
 }
 
-export interface EventRepository {
-  /** Separate from `statuses`, so that a poll without changes does not render any row. */
-  events: Observable<BySource<readonly Event[]>>;
-  statuses: Observable<BySource<SourceStatus>>;
-  /** Reads the stored events that the first screen needs. The first poll reads the rest. */
-  loadHeads(): Promise<unknown>;
-  pollSource(sourceId: SourceId): Promise<void>;
-  addPushedEvent(event: IncomingEvent): Promise<void>;
-  replayStored(sourceId: SourceId): Promise<void>;
-  clearEvents(): Promise<unknown>;
-}
+/** The queries of all sources, with their events and statuses in the form that the rules take. */
+export function createEventRepository(options: RepositoryOptions) {
+  const { services, queryClient, clock } = options;
+  const sources: Partial<Record<SourceId, Source>> = {};
+  const getSource = (sourceId: SourceId) => (sources[sourceId] ??= options.createSource(sourceId));
 
-type RepositoryOptions = Omit<SourceControllerOptions, 'sourceId' | 'onChange'>;
-
-export function createEventRepository(options: RepositoryOptions): EventRepository {
-  const events = createObservable(mapSources((): readonly Event[] => []));
-  const statuses = createObservable(mapSources(() => INITIAL_SOURCE_STATUS));
-
-  const controllers = mapSources((sourceId) =>
-    createSourceController({
-      ...options,
-      sourceId,
-      onChange(sourceEvents, status) {
-        // Events go first: a fresh status beside the previous events could read as calm.
-        if (sourceEvents !== events.get()[sourceId]) {
-          events.set({ ...events.get(), [sourceId]: sourceEvents });
-        }
-        statuses.set({ ...statuses.get(), [sourceId]: status });
-      },
-    }),
+  const waitForAttempts = (sourceIds: readonly SourceId[]): Promise<unknown> =>
+    Promise.allSettled(sourceIds.map((sourceId) => queries[sourceId].getRunningAttempt()));
+  const waitForHighPriority = () => waitForAttempts(HIGH_PRIORITY_SOURCE_IDS);
+  const queries = mapSources((id): SourceQuery =>
+    createSourceQuery(id, { ...options, getSource, waitForHighPriority }),
   );
+
+  let offlineFailure: SourceFailure | null = null;
+  function getStatus(sourceId: SourceId): SourceStatus {
+    const { fetchedAt, receivedAt, gap } = queries[sourceId].getData();
+    const failure = queries[sourceId].getFailure();
+    if (!offlineFailure) return { fetchedAt, receivedAt, gap, failure };
+    const since = Math.min(offlineFailure.since, failure?.since ?? Infinity);
+    return { fetchedAt, receivedAt, gap, failure: { ...offlineFailure, since } };
+  }
+
+  // Separate observables, so that a poll without changes does not render any row.
+  const events = createObservable(mapSources((): readonly Event[] => []));
+  const statuses = createObservable(mapSources(getStatus));
+
+  function publishEvents(): void {
+    const lists = mapSources((sourceId) => queries[sourceId].getData().events);
+    events.set({ ...lists, news: demoteEndedVmaArticles(lists.news, lists.vma) });
+  }
+
+  function publishStatuses(): void {
+    const nextStatuses = mapSources(getStatus);
+    if (isEqual(nextStatuses, statuses.get())) return;
+    clock.advanceClock();
+    statuses.set(nextStatuses);
+  }
+
+  async function storeSource(sourceId: SourceId): Promise<void> {
+    await queries[sourceId].storeData();
+    await options.onStored(sourceId);
+  }
+
+  /** Never rejects: on failure the Swedish text stays, marked as Swedish. */
+  async function translateSource(sourceId: SourceId): Promise<void> {
+    const query = queries[sourceId];
+    const hasActiveEvents = query.getData().events.some(({ status }) => status !== 'ended');
+    if (!options.isEnglishSelected() || !hasActiveEvents || query.getFailure()) return;
+    const { fetchEnglishList } = getSource(sourceId);
+    if (!fetchEnglishList) return;
+
+    // Its own query, so that a slow English list does not hold back the next Swedish one.
+    const queryKey = ['englishList', sourceId];
+    const previous = queryClient.getQueryData<EnglishList>(queryKey);
+    const list = await queryClient
+      .fetchQuery({
+        queryKey,
+        queryFn: () => fetchEnglishList(createRequestSender(services.fetch), previous),
+        gcTime: Infinity,
+      })
+      // The query cache has logged the error.
+      .catch(() => null);
+    if (list) query.updateEvents((known) => attachTranslations(known, list.items));
+  }
+
+  for (const sourceId of SOURCE_IDS) {
+    let previous = { data: EMPTY_SOURCE_DATA, isFetching: false };
+    queries[sourceId].subscribe(({ data = EMPTY_SOURCE_DATA, isFetching, isSuccess }) => {
+      const hasNewEvents = data.events !== previous.data.events;
+      const hasNewResponse = previous.isFetching && !isFetching && isSuccess;
+      previous = { data, isFetching };
+      // Events go first: a fresh status beside the previous events could read as calm.
+      if (hasNewEvents) publishEvents();
+      publishStatuses();
+      if (data.receivedAt === null || !(hasNewEvents || hasNewResponse)) return;
+      void storeSource(sourceId);
+      if (hasNewResponse) void translateSource(sourceId);
+    });
+  }
+
+  const pollSources = (sourceIds: readonly SourceId[]): Promise<unknown> =>
+    Promise.all(sourceIds.map((sourceId) => queries[sourceId].pollSource()));
 
   return {
     events,
     statuses,
-    loadHeads: () => Promise.all(SOURCE_IDS.map((id) => controllers[id].loadHead())),
-    pollSource: (sourceId) => controllers[sourceId].pollSource(),
-    addPushedEvent: (event) => controllers[event.source].addPushedEvent(event),
-    replayStored: (sourceId) => controllers[sourceId].replayStored(),
-    clearEvents: () => Promise.all(SOURCE_IDS.map((id) => controllers[id].clearEvents())),
+    /** Never rejects. */
+    pollSources,
+    waitForAttempts,
+    translateSource,
+    storeSource,
+
+    restoreSources: (sourceIds: readonly SourceId[]): Promise<unknown> =>
+      Promise.all(sourceIds.map((sourceId) => queries[sourceId].restoreData())),
+
+    /** While enabled, each source is polled at once and then on its own schedule. */
+    setPollingEnabled(isEnabled: boolean): void {
+      if (isEnabled) void pollSources(SOURCE_IDS);
+      for (const sourceId of SOURCE_IDS) queries[sourceId].setPollingEnabled(isEnabled);
+    },
+
+    setOnline(isOnline: boolean): void {
+      const since = offlineFailure?.since ?? clock.getCurrentTime();
+      offlineFailure = isOnline ? null : { code: 'offline', since, nextAttemptAt: Infinity };
+      publishStatuses();
+    },
+
+    async addPushedEvent(pushed: IncomingEvent): Promise<void> {
+      const query = queries[pushed.source];
+      await query.restoreData();
+      query.updateEvents((known) => mergePushedEvent(known, pushed, clock.getCurrentTime()));
+      await storeSource(pushed.source);
+    },
+
+    clearEvents: (): Promise<unknown> =>
+      Promise.all(SOURCE_IDS.map((sourceId) => queries[sourceId].clearData())),
   };
 }
+
+export type EventRepository = ReturnType<typeof createEventRepository>;

@@ -1,49 +1,57 @@
 import type { IncomingEvent } from '@/domain/events/event';
+import { COUNTRY_CODE } from '@/domain/places/municipalities';
 
 import { mapInTimeSlices } from '../async/timeSlicing';
-import { SourceError } from '../http/sourceError';
+import { logError } from '../diagnostics/errorLog';
 
 export interface ListResult {
   events: IncomingEvent[];
-  /** Set when an item was skipped. */
-  error?: SourceError;
+  unreadableItems: unknown[];
+  /** The counties, or the country, where the unreadable items might apply. */
+  gapAreaCodes: string[];
 }
 
 /**
  * Reads items one by one, so that a bad item does not lose the rest. `readItem` throws for an
- * unreadable item and returns null for one that is left out on purpose.
+ * unreadable item and returns null for one that is left out on purpose. `readCountyCodes` is
+ * called for unreadable items, and returns null when it cannot tell where one applies.
  */
 export async function readList<Item>(
   items: readonly Item[],
   readItem: (item: Item) => IncomingEvent | null,
+  readCountyCodes: (item: Item) => readonly string[] | null = () => null,
 ): Promise<ListResult> {
-  const failures: unknown[] = [];
+  const unreadableItems: Item[] = [];
   const results = await mapInTimeSlices(items, (item) => {
     try {
       return readItem(item);
     } catch (error) {
-      failures.push(error);
+      if (unreadableItems.length === 0) logError('Read list item', error);
+      unreadableItems.push(item);
       return null;
     }
   });
 
-  const events = results.filter((event) => event !== null);
-  if (failures.length === 0) return { events };
-  const message = `Skipped ${failures.length} of ${items.length} items: ${String(failures[0])}`;
-  return { events, error: new SourceError('incomplete', message) };
+  const areaCodes = unreadableItems.flatMap((item) => readCountyCodes(item) ?? COUNTRY_CODE);
+  return {
+    events: results.filter((event) => event !== null),
+    unreadableItems,
+    gapAreaCodes: [...new Set(areaCodes)],
+  };
 }
 
 /** A `readList` that reuses the results for items that are unchanged since its previous call. */
 export function createMemoizedListReader(): typeof readList {
   let previousResults = new Map<string, IncomingEvent | null>();
-  return async (items, readItem) => {
+  return async (items, readItem, readCountyCodes) => {
     const results = new Map<string, IncomingEvent | null>();
-    const list = await readList(items, (item) => {
+    const readOrReuseItem: typeof readItem = (item) => {
       const key = JSON.stringify(item);
       const result = previousResults.get(key) ?? readItem(item);
       results.set(key, result);
       return result;
-    });
+    };
+    const list = await readList(items, readOrReuseItem, readCountyCodes);
     previousResults = results;
     return list;
   };

@@ -2,13 +2,15 @@ import { compile } from 'html-to-text';
 
 /** Parsing deeply nested markup is quadratic, so the input is bounded. */
 const MAX_FIELD_LENGTH = 60_000;
-const TAG_PATTERN =
-  /<\/?(?:p|br|div|span|a|b|i|u|em|strong|ul|ol|li|h[1-6]|table|img|script|style)(?:\s[^<>]*)?\/?>/i;
+/** A comment or a well-formed tag, with its name and attributes; otherwise a lone "<". */
+const MARKUP_PATTERN = /<(?:![^<>]*>|\/?([a-z][a-z\d:]*)(\s+[\w:-]+\s*=[^<>]*)?\s*\/?>)?/gi;
+const COMMON_TAG_NAME_PATTERN =
+  /^(?:p|br|hr|div|span|a|b|i|u|em|strong|su[bp]|[uo]l|li|h[1-6]|table|t[dhr]|script|style)$/i;
 const ENTITY_PATTERN = /&(?:[a-z]{2,8}|#\d{1,7}|#x[\da-f]{1,6});/gi;
 
 let htmlConverter: ReturnType<typeof compile> | undefined;
 
-// Compiled on first use: most replies are plain text, and the library is costly to evaluate.
+// Compiled on first use: most responses are plain text, and the library is costly to evaluate.
 function convertHtml(html: string): string {
   htmlConverter ??= compile({
     wordwrap: false,
@@ -37,13 +39,28 @@ export function normalizeParagraphs(text: string): string {
     .trim();
 }
 
+/** Escapes each "<" that starts no tag. A parser would drop the text after "halten <gränsvärdet". */
+function escapeLoneBrackets(text: string): { html: string; hasMarkup: boolean } {
+  const closedTagNames = new Set(text.match(/<\/[a-z\d:]+>/gi));
+  let hasMarkup = false;
+  const html = text.replace(MARKUP_PATTERN, (match, name?: string, attributes?: string) => {
+    const isMarkup = name
+      ? attributes || COMMON_TAG_NAME_PATTERN.test(name) || closedTagNames.has(`</${name}>`)
+      : match !== '<';
+    if (!isMarkup) return `&lt;${match.slice(1)}`;
+    hasMarkup = true;
+    return match;
+  });
+  return { html, hasMarkup };
+}
+
 /** Converts a field that sources send as either HTML or plain text. */
 export function toPlainText(field: string): string {
   const text = field.length > MAX_FIELD_LENGTH ? `${field.slice(0, MAX_FIELD_LENGTH)}…` : field;
-  const isHtml = TAG_PATTERN.test(text);
+  const { html, hasMarkup } = escapeLoneBrackets(text);
   return normalizeParagraphs(
-    isHtml
-      ? convertHtml(text)
+    hasMarkup
+      ? convertHtml(html)
       : text.replace(ENTITY_PATTERN, (entity) => convertHtml(entity) || ' '),
   );
 }

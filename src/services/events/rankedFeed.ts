@@ -1,12 +1,12 @@
-import { SOURCE_IDS, type SourceId } from '@/domain/events/event';
+import { type Event, SOURCE_IDS, type SourceId } from '@/domain/events/event';
 import {
   compareBannerOrder,
   type FeedItem,
   mergeFeedItems,
   type RankedEvents,
 } from '@/domain/events/ranking';
+import { type BySource, mapSources } from '@/domain/events/sourcePolicies';
 
-import { type BySource, type EventRepository, mapSources } from './eventRepository';
 import type { Observable } from '../async/observable';
 import type { AreaContext } from '../places/areaContext';
 
@@ -20,7 +20,7 @@ export interface RankedFeed {
 
 /** Computed when read, so the background task, which has no screens, ranks nothing for them. */
 export function observeRankedFeed(
-  repository: EventRepository,
+  events: Observable<BySource<readonly Event[]>>,
   areaContext: Observable<AreaContext>,
   clock: Observable<number>,
 ): Observable<RankedFeed> {
@@ -39,7 +39,7 @@ export function observeRankedFeed(
   return {
     get() {
       const { rankEvents } = areaContext.get();
-      const bySource = mapSources((id) => rankEvents(repository.events.get()[id], clock.get()));
+      const bySource = mapSources((id) => rankEvents(events.get()[id], clock.get()));
       if (!feed || SOURCE_IDS.some((id) => bySource[id] !== feed?.bySource[id])) {
         feed = {
           bySource,
@@ -50,7 +50,7 @@ export function observeRankedFeed(
       return feed;
     },
     subscribe(listener) {
-      const inputs = [repository.events, areaContext, clock];
+      const inputs = [events, areaContext, clock];
       const unsubscribers = inputs.map((input) => input.subscribe(listener));
       return () => unsubscribers.forEach((unsubscribe) => unsubscribe());
     },

@@ -13,7 +13,7 @@ export function createSource(sourceId: SourceId, dependencies: SourceDependencie
     case 'vma':
       return createVmaSource(dependencies);
     case 'news':
-      return createNewsSource(dependencies);
+      return createNewsSource();
     case 'weather':
       return createWeatherSource(dependencies);
     case 'traffic':

@@ -7,6 +7,7 @@ import { selectDatedItems } from '@/redux/prepareSelectors';
 
 import type { ScheduledNotification } from '../alerts/alertServices';
 import { createSerialQueue } from '../async/serialQueue';
+import { createErrorLogger } from '../diagnostics/errorLog';
 import type { Runtime } from '../runtime';
 
 const MAX_ITEM_LIST_LENGTH = 200;
@@ -57,6 +58,6 @@ export function createReminderScheduler({ services, store, notifier, getLanguage
 
   return {
     /** Never rejects. After a failure, the next call schedules everything again. */
-    syncReminders: () => enqueueTask(applySchedule).catch(() => undefined),
+    syncReminders: () => enqueueTask(applySchedule).catch(createErrorLogger('Schedule reminders')),
   };
 }

@@ -6,7 +6,7 @@ import type { Shelter } from '@/domain/shelters/shelter';
 
 import { cleanRegisterText, MAX_SHELTER_COUNT } from './inspireList';
 import { mapInTimeSlices } from '../async/timeSlicing';
-import { type HttpFetch, parseJsonBody, sendRequest } from '../http/httpClient';
+import { parseJsonBody, type RequestSender } from '../http/httpClient';
 import { SourceError } from '../http/sourceError';
 
 const QUERY_URL =
@@ -24,7 +24,7 @@ const pageSchema = z.object({
 
 /** Street addresses and municipalities by shelter number. */
 export async function fetchShelterAddresses(
-  fetch: HttpFetch,
+  sendRequest: RequestSender,
 ): Promise<Map<string, ShelterAddress>> {
   const addressesById = new Map<string, ShelterAddress>();
   const codesByName = new Map<unknown, string>();
@@ -39,7 +39,7 @@ export async function fetchShelterAddresses(
   }
 
   for (let offset = 0; offset <= MAX_SHELTER_COUNT;) {
-    const { body } = await sendRequest(fetch, `${QUERY_URL}&resultOffset=${offset}`);
+    const { body } = await sendRequest(`${QUERY_URL}&resultOffset=${offset}`);
     const { features, exceededTransferLimit } = pageSchema.parse(parseJsonBody(body));
     await mapInTimeSlices(features, (feature) => {
       const { Skyddsrumsnr, Gatuadress, Kommunnamn } = feature?.attributes ?? {};

@@ -5,11 +5,11 @@ import { fetchShelterAddresses, type ShelterAddress } from './arcgisAddresses';
 import { fetchShelterList } from './inspireList';
 import { packShelters } from './packShelters';
 import { mapInTimeSlices } from '../async/timeSlicing';
-import type { HttpFetch } from '../http/httpClient';
+import type { RequestSender } from '../http/httpClient';
 import { type SourceError, toSourceError } from '../http/sourceError';
 
 interface DownloadOptions {
-  fetch: HttpFetch;
+  sendRequest: RequestSender;
   locator: MunicipalityLocator;
   /** Supplies the addresses that the address layer fails to. */
   previousRegister: ShelterRegister | null;
@@ -24,11 +24,15 @@ async function collectAddresses(
 }
 
 /** Downloads and packs the whole country. Rejects unless the list is complete and plausible. */
-export async function downloadRegister({ fetch, locator, previousRegister }: DownloadOptions) {
-  const listedShelters = await fetchShelterList(fetch);
+export async function downloadRegister({
+  sendRequest,
+  locator,
+  previousRegister,
+}: DownloadOptions) {
+  const listedShelters = await fetchShelterList(sendRequest);
 
   let addressError = null as SourceError | null;
-  const addresses = await fetchShelterAddresses(fetch).catch((error: unknown) => {
+  const addresses = await fetchShelterAddresses(sendRequest).catch((error: unknown) => {
     addressError = toSourceError(error);
     return new Map<string, ShelterAddress>();
   });

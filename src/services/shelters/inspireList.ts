@@ -6,12 +6,12 @@ import type { Shelter } from '@/domain/shelters/shelter';
 import { collapseWhitespace } from '@/domain/text/normalization';
 
 import { mapInTimeSlices } from '../async/timeSlicing';
-import { type HttpFetch, sendRequest } from '../http/httpClient';
+import type { RequestSender } from '../http/httpClient';
 import { SourceError } from '../http/sourceError';
 
 const ITEMS_URL =
   'https://inspire.mcf.se/skyddsrum/ogc/features/v1/collections/US_civilProtectionSite/items';
-/** Half of the service's maximum, so that a page fits the request timeout. */
+/** Half of the service's maximum, so that a broken connection loses little. */
 const PAGE_SIZE = 5000;
 const RESTRICTED_STATUS_CODE = '7';
 const MAX_TEXT_LENGTH = 100;
@@ -73,13 +73,13 @@ function createRowReader(header: readonly string[]) {
 }
 
 /** The whole register, with property names as addresses and no municipalities. */
-export async function fetchShelterList(fetch: HttpFetch): Promise<Shelter[]> {
+export async function fetchShelterList(sendRequest: RequestSender): Promise<Shelter[]> {
   const sheltersById = new Map<string, Shelter>();
   // CSV, because the service's JSON pages break off. It carries no total, so only an empty page
   // proves that the previous one was the last and not cut short.
   for (let startIndex = 0; startIndex <= MAX_SHELTER_COUNT;) {
     const url = `${ITEMS_URL}?f=text%2Fcsv&limit=${PAGE_SIZE}&startIndex=${startIndex}`;
-    const [header = [], ...rows] = csvParseRows((await sendRequest(fetch, url)).body.trim());
+    const [header = [], ...rows] = csvParseRows((await sendRequest(url)).body.trim());
     const readRow = createRowReader(header);
     if (rows.length === 0) {
       if (sheltersById.size >= MIN_SHELTER_COUNT) return [...sheltersById.values()];

@@ -3,11 +3,14 @@ import { openRegister, type ShelterRegister } from '@/domain/shelters/register';
 import { DAY_MS, HOUR_MS } from '@/domain/time/durations';
 
 import { createObservable } from '../async/observable';
+import { createErrorLogger, logError } from '../diagnostics/errorLog';
+import { createRequestSender } from '../http/httpClient';
 import type { Services } from '../services';
 import { downloadRegister } from './downloadRegister';
 import { type ReadableFile, SHELTERS_FILE_NAME } from '../storage/fileService';
 
 const REFRESH_INTERVAL_MS = 7 * DAY_MS;
+const METERED_REFRESH_INTERVAL_MS = 30 * DAY_MS;
 /** A download is several megabytes, so a phone that has a register retries it rarely. */
 const REFRESH_RETRY_DELAY_MS = HOUR_MS;
 
@@ -22,16 +25,23 @@ async function readRegister(
   try {
     const file = await whenOpened;
     return file && openRegister(await file.arrayBuffer());
-  } catch {
+  } catch (error) {
     // The other copy, or the next download, replaces a damaged file.
+    logError('Read shelter register', error);
     return null;
   }
 }
 
-export function createShelterStore(
-  services: Services,
-  getLocator: () => Promise<MunicipalityLocator>,
-) {
+interface ShelterStoreOptions {
+  services: Services;
+  getLocator(): Promise<MunicipalityLocator>;
+  isConnectionMetered(): boolean;
+  /** Resolves when no high-priority source is being polled. */
+  waitForTurn(): Promise<unknown>;
+}
+
+export function createShelterStore(options: ShelterStoreOptions) {
+  const { services, getLocator, isConnectionMetered, waitForTurn } = options;
   const state = createObservable<ShelterState>({ register: null, status: 'loading' });
   let initialLoad: Promise<void> | undefined;
   let lastAttemptTime = -Infinity;
@@ -50,10 +60,11 @@ export function createShelterStore(
 
   function isDownloadDue({ register, status }: ShelterState, now: number): boolean {
     if (status === 'downloading') return false;
+    const maxAgeMs = isConnectionMetered() ? METERED_REFRESH_INTERVAL_MS : REFRESH_INTERVAL_MS;
     // Absolute differences, since a time in the future means that the clock was wrong.
     return (
       !register ||
-      (Math.abs(now - register.dataTime) >= REFRESH_INTERVAL_MS &&
+      (Math.abs(now - register.dataTime) >= maxAgeMs &&
         Math.abs(now - lastAttemptTime) >= REFRESH_RETRY_DELAY_MS)
     );
   }
@@ -72,16 +83,17 @@ export function createShelterStore(
       try {
         const locator = await getLocator();
         const { pack } = await downloadRegister({
-          fetch: services.fetch,
+          sendRequest: createRequestSender(services.fetch, { waitForTurn }),
           locator,
           previousRegister,
         });
         // On full storage the new register still serves until the app closes.
         await services.files
           .writeStoredFile(SHELTERS_FILE_NAME, new Uint8Array(pack))
-          .catch(() => undefined);
+          .catch(createErrorLogger('Store shelter register'));
         state.set({ register: openRegister(pack), status: 'idle' });
-      } catch {
+      } catch (error) {
+        logError('Download shelter register', error);
         state.set({ register: previousRegister, status: 'failed' });
       }
     },

@@ -13,6 +13,6 @@ export interface FileService {
   /** Null when the app has not written the file. */
   openStoredFile(name: string): Promise<ReadableFile | null>;
   /** Replaces the file whole; an interrupted write leaves the previous one. */
-  writeStoredFile(name: string, bytes: Uint8Array<ArrayBuffer>): Promise<void>;
+  writeStoredFile(name: string, content: string | Uint8Array<ArrayBuffer>): Promise<void>;
   deleteStoredFile(name: string): Promise<void>;
 }

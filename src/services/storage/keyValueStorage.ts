@@ -1,10 +1,11 @@
 import type { z } from 'zod/v3';
 
+import { logError } from '../diagnostics/errorLog';
+
 /** The part of AsyncStorage that the app uses. */
 export interface KeyValueStorage {
   getItem(key: string): Promise<string | null>;
   setItem(key: string, value: string): Promise<void>;
-  multiSet(entries: [string, string][]): Promise<void>;
   multiRemove(keys: readonly string[]): Promise<void>;
 }
 
@@ -17,7 +18,8 @@ export async function readCachedJson<T>(
   try {
     const text = await storage.getItem(key);
     return text === null ? null : schema.parse(JSON.parse(text));
-  } catch {
+  } catch (error) {
+    logError(`Read ${key}`, error);
     return null;
   }
 }

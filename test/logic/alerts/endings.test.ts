@@ -22,14 +22,14 @@ test('a VMA that leaves the area and comes back rings again', async () => {
 });
 
 test.each([
-  ['before the next reply', []],
-  ['after a reply without it', [[]]],
-])('travelling into a VMA cached days ago is silent %s', async (_name, replies) => {
+  ['before the next response', []],
+  ['after a response without it', [[]]],
+])('travelling into a VMA cached days ago is silent %s', async (_name, responses) => {
   const app = await launchAndPoll({ vma: [createVma({ areas: ['Malmö'] })] });
   advanceClock(5 * DAY_MS);
-  await pollInSequence(app, 'vma', replies);
+  await pollInSequence(app, 'vma', responses);
   await app.moveDevice(MALMO_POSITION);
-  await app.runtime.announceKnownEvents();
+  await app.runtime.notifier.announceEvents('vma');
   expect(app.notifications).toEqual([]);
 });
 

@@ -9,7 +9,6 @@ installFakeClock();
 
 const getChannels = (app) => app.notifications.map(({ channel }) => channel);
 const getTitles = (app) => app.notifications.map(({ title }) => title);
-const runBackgroundTask = (app) => app.services.background.defineTask.mock.lastCall[0]();
 
 function followPlace(app, municipalityCode, label, notify = true) {
   app.dispatchAction(saveFollowedPlace({ municipalityCode, label, notify }));
@@ -39,12 +38,12 @@ describe('a VMA', () => {
     ],
     ['its end arrives quietly, once', [original, [], [], []], ['vma', 'quiet']],
     ['a return after ending rings again', [original, [], [], original], ['vma', 'quiet', 'vma']],
-    ['one missed reply is silent', [original, [], original], ['vma']],
+    ['one missed response is silent', [original, [], original], ['vma']],
     ['a test that becomes real rings', [testVma, original], ['quiet', 'vma']],
     ['a reworded test is silent', [testVma, [createVma({ isTest: true, body: 'Ny.' })]], ['quiet']],
-  ])('%s', async (_name, replies, expectedChannels) => {
+  ])('%s', async (_name, responses, expectedChannels) => {
     const app = await launchTestApp();
-    await pollInSequence(app, 'vma', replies);
+    await pollInSequence(app, 'vma', responses);
     expect(getChannels(app)).toEqual(expectedChannels);
   });
 
@@ -129,7 +128,7 @@ describe('watched places', () => {
   test('travelling into a VMA rings', async () => {
     const app = await launchAndPoll({ vma: countyVma });
     await app.moveDevice(MALMO_POSITION);
-    await app.runtime.announceKnownEvents();
+    await app.runtime.notifier.announceEvents('vma');
     expect(getTitles(app)).toEqual(['VMA: Malmö']);
   });
 });
@@ -185,7 +184,7 @@ describe('delivery', () => {
     const app = await launchTestApp({ data });
     let storedAtAnnouncement;
     app.services.notifications.showNotification.mockImplementation(async () => {
-      storedAtAnnouncement = app.services.storage.values.get('varsko/events/vma/head');
+      storedAtAnnouncement = app.services.storage.values.get('varsko/sources/vma');
     });
     await app.pollSource('vma');
     expect(storedAtAnnouncement).toContain('vma-1');
@@ -194,9 +193,9 @@ describe('delivery', () => {
   test('an overlapping background task and foreground poll announce each event once', async () => {
     const app = await launchTestApp({ data });
     await Promise.all([
-      runBackgroundTask(app),
+      app.runBackgroundTask(),
       app.pollAllSources(),
-      app.runtime.announceKnownEvents(),
+      app.runtime.notifier.announceEvents('vma'),
     ]);
     expect(getChannels(app).sort()).toEqual(['vma', 'weather']);
   });
@@ -206,7 +205,7 @@ describe('delivery', () => {
     await app.moveDevice(MALMO_POSITION);
     app.services.position.getPosition.mockClear();
     await app.restartApp();
-    await runBackgroundTask(app);
+    await app.runBackgroundTask();
 
     expect(getTitles(app)).toEqual(['VMA: Malmö']);
     expect(app.services.position.getPosition).not.toHaveBeenCalled();
@@ -224,7 +223,7 @@ describe('delivery', () => {
     app.services.notifications.getPermission.mockResolvedValueOnce('denied');
     await app.pollSource('vma');
     expect(app.notifications).toEqual([]);
-    await app.runtime.announceKnownEvents();
+    await app.runtime.notifier.announceEvents('vma');
     expect(getChannels(app)).toEqual(['vma']);
   });
 

@@ -137,9 +137,9 @@ describe('registration', () => {
     const { app, push } = await launchWithPush();
     jest.spyOn(push, 'register').mockRejectedValueOnce(new Error('unreachable'));
     await restartAndSync(app);
-    expect(app.runtime.pushState.get()).toBe('failed');
+    expect(app.runtime.pushCoordinator.state.get()).toBe('failed');
     await restartAndSync(app);
-    expect(app.runtime.pushState.get()).toBe('registered');
+    expect(app.runtime.pushCoordinator.state.get()).toBe('registered');
   });
 
   test('clearing local data unregisters and cancels everything scheduled', async () => {

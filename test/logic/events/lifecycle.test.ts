@@ -1,5 +1,5 @@
 import { buildTimeline } from '@/domain/events/timeline';
-import { DAY_MS, MINUTE_MS } from '@/domain/time/durations';
+import { DAY_MS, MINUTE_MS, SECOND_MS } from '@/domain/time/durations';
 
 import { SERVER_ERROR } from '../../../dev/sources/sourceServer';
 import { advanceClock, installFakeClock } from '../../support/clock';
@@ -8,23 +8,32 @@ import { launchAndPoll, pollInSequence } from '../../support/testApp';
 
 installFakeClock();
 
-async function getVmaAfter(...replies) {
+async function getVmaAfter(...responses) {
   const app = await launchAndPoll({ vma: [createVma()] });
-  await pollInSequence(app, 'vma', replies);
+  await pollInSequence(app, 'vma', responses);
   return app.getItems('vma')[0];
 }
 
 describe('ending', () => {
-  test('one empty reply does not end a VMA', async () => {
+  test('one empty response does not end a VMA', async () => {
     expect((await getVmaAfter([])).isEnded).toBe(false);
   });
 
-  test('two empty replies end it, also when the second is a 304', async () => {
+  test('two empty responses end it, also when the second is a 304', async () => {
     expect((await getVmaAfter([], [])).isEnded).toBe(true);
   });
 
-  test('the two empty replies must be consecutive', async () => {
+  test('the two empty responses must be consecutive', async () => {
     expect((await getVmaAfter([], [createVma()], [])).isEnded).toBe(false);
+  });
+
+  test('empty responses less than 50 s apart do not end it', async () => {
+    const app = await launchAndPoll({ vma: [createVma()] });
+    for (const seconds of [0, 2, 47]) {
+      advanceClock(seconds * SECOND_MS);
+      await app.pollSource('vma', []);
+    }
+    expect(app.getItems('vma')).toMatchObject([{ isEnded: false }]);
   });
 
   test('errors end nothing', async () => {
@@ -35,13 +44,13 @@ describe('ending', () => {
     expect(app.getItems('vma')).toMatchObject([{ isEnded: false }]);
   });
 
-  test('a reply with a skipped item keeps the good items and ends nothing', async () => {
+  test('a response with a skipped item keeps the good items and ends nothing', async () => {
     const app = await launchAndPoll({ news: [createNews()] });
-    const reply = [null, createNews({ id: '2' })];
-    await pollInSequence(app, 'news', [reply, reply, reply]);
+    const response = [null, createNews({ id: '2' })];
+    await pollInSequence(app, 'news', [response, response, response]);
 
     expect(app.getItems('news')).toMatchObject([{ isEnded: false }, { isEnded: false }]);
-    expect(app.getStatus('news').lastError).toBe('incomplete');
+    expect(app.getErrorCode('news')).toBe('incomplete');
   });
 
   test('an ended event is hidden after 24 hours', async () => {
@@ -53,12 +62,14 @@ describe('ending', () => {
     expect(app.getItems('vma')).toHaveLength(0);
   });
 
-  test('an ended event that is listed again is active', async () => {
-    expect(await getVmaAfter([], [], [createVma()])).toMatchObject({
-      isEnded: false,
-      event: { status: 'updated' },
-    });
-  });
+  test.each([1, 2])(
+    'an event that returns after %d absences is as it was',
+    async (absenceCount) => {
+      const original = await getVmaAfter();
+      const returned = await getVmaAfter(...Array(absenceCount).fill([]), [createVma()]);
+      expect(returned.event).toEqual(original.event);
+    },
+  );
 });
 
 describe('updates', () => {
@@ -103,7 +114,7 @@ describe('updates', () => {
 });
 
 describe('a poll that changes nothing', () => {
-  // An ignored field changes the ETag, so the reply is a 200 with the same content.
+  // An ignored field changes the ETag, so the response is a 200 with the same content.
   const sameContent = [{ ...createVma(), imageLink: 'changed' }];
 
   test('keeps the identity of the feed', async () => {
@@ -117,7 +128,7 @@ describe('a poll that changes nothing', () => {
     const app = await launchAndPoll({ vma: [createVma()] });
     app.services.storage.writtenKeys.length = 0;
     advanceClock(MINUTE_MS);
-    await app.pollSource('vma', sameContent);
-    expect(app.services.storage.writtenKeys).toEqual(['varsko/events/vma/meta']);
+    await app.pollSource('vma');
+    expect(app.services.storage.writtenKeys).toEqual(['varsko/sources/vma/fetched-at']);
   });
 });

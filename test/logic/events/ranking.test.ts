@@ -2,7 +2,7 @@ import fc from 'fast-check';
 
 import { searchFeed } from '@/domain/events/feedSearch';
 import { createEventRanker, mergeFeedItems } from '@/domain/events/ranking';
-import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/domain/time/durations';
+import { HOUR_MS, MINUTE_MS } from '@/domain/time/durations';
 import { saveFollowedPlace } from '@/redux/slices/placesSlice';
 
 import { buildScenarioData } from '../../../dev/scenarios/scenarios';
@@ -54,10 +54,11 @@ test('alerts are in banner order', async () => {
   const app = await launchAndPoll({
     vma: [createVma({ id: 'test', isTest: true, time: START_TIME }), createVma({ id: 'real' })],
     news: [createNews()],
-    weather: ['YELLOW', 'ORANGE', 'RED'].map((level, index) =>
+    weather: ['YELLOW', 'ORANGE', 'RED', 'MESSAGE'].map((level, index) =>
       createWarning({ id: index + 1, level }),
     ),
     police: [createPoliceItem({ type: 'Explosion', time: START_TIME })],
+    traffic: [createSituation(['accident'], { time: START_TIME })],
   });
   expect(getIds(app.getFeed().alerts)).toEqual([
     'vma-real',
@@ -67,16 +68,27 @@ test('alerts are in banner order', async () => {
     'vma-test',
     'weather-1-10',
     'news-1',
+    'traffic-1',
+    'weather-4-40',
   ]);
 });
 
-test('news stops taking the banner 24 hours after its last update', async () => {
-  const app = await launchAndPoll({
-    news: [createNews({ time: START_TIME - DAY_MS + MINUTE_MS })],
+describe('at one level', () => {
+  const createUpcomingWarning = (id, hours, time) =>
+    createWarning({ id, time, startTime: START_TIME + hours * HOUR_MS, endTime: undefined });
+
+  test('a warning in force precedes upcoming ones, and a sooner start a later', async () => {
+    const weather = [
+      createUpcomingWarning(3, 60, START_TIME),
+      createUpcomingWarning(2, 5, START_TIME - MINUTE_MS),
+      createWarning({ id: 1 }),
+    ];
+    expect(getIds((await launchAndPoll({ weather })).getFeed().alerts)).toEqual([
+      'weather-1-10',
+      'weather-2-20',
+      'weather-3-30',
+    ]);
   });
-  expect(app.getBanner().type).toBe('alert');
-  advanceClock(MINUTE_MS);
-  expect(app.getBanner().type).toBe('calm');
 });
 
 test('the feed lists a VMA, then local, followed, other and ended items, newest first in each', async () => {

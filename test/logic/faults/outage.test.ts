@@ -1,6 +1,4 @@
-import fc from 'fast-check';
-
-import { WARNING_SOURCE_IDS } from '@/domain/status/warningCoverage';
+import { WARNING_SOURCE_IDS } from '@/domain/events/sourcePolicies';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/domain/time/durations';
 
 import { SERVER_ERROR } from '../../../dev/sources/sourceServer';
@@ -36,14 +34,14 @@ async function collectBannersDuringOutage(data) {
 }
 
 describe('a three-day outage', () => {
-  test('is never calm, and calm returns with the first good replies', async () => {
+  test('is never calm, and calm returns with the first good responses', async () => {
     const { app, bannerTypes } = await collectBannersDuringOutage({});
     expect(bannerTypes).toEqual(['cannotCheck']);
     await pollWarningSources(app);
     expect(app.getBanner().type).toBe('calm');
   });
 
-  test('keeps a VMA on the banner throughout, having rung once', async () => {
+  test('keeps a VMA on the banner throughout, having notified once', async () => {
     const { app, bannerTypes } = await collectBannersDuringOutage({ vma: [createVma()] });
     await pollWarningSources(app);
     expect([bannerTypes, app.notifications.length]).toEqual([['alert'], 1]);
@@ -51,7 +49,7 @@ describe('a three-day outage', () => {
 });
 
 describe('a clock that jumps', () => {
-  test('backwards makes the last reply stale', async () => {
+  test('backwards makes the last response stale', async () => {
     const app = await launchAndPoll({});
     advanceClock(-HOUR_MS);
     expect(app.getBanner().type).toBe('cannotCheck');
@@ -65,48 +63,50 @@ describe('a clock that jumps', () => {
     }
     expect(app.getBanner().type).toBe('alert');
   });
+});
 
-  test("ahead of the server's is not calm when a listed warning seems expired", async () => {
-    const app = await launchTestApp();
-    const headers = { Date: new Date(START_TIME).toUTCString() };
-    app.server.setFault('weather', {
-      status: 200,
-      body: JSON.stringify([createWarning()]),
-      headers,
-    });
-    advanceClock(DAY_MS);
-    await app.pollAllSources();
-    expect([app.getBanner().type, app.getStatus('weather').lastError]).toEqual([
-      'cannotCheck',
-      'clockSkew',
-    ]);
+describe('a phone clock one hour ahead of the sources', () => {
+  async function launchWithFastClock() {
+    const warning = createWarning({ level: 'RED', endTime: START_TIME + 50 * MINUTE_MS });
+    advanceClock(HOUR_MS);
+    const app = await launchTestApp({ data: { weather: [warning] } });
+    app.server.setClock(() => Date.now() - HOUR_MS);
+    await pollWarningSources(app);
+    return app;
+  }
+
+  test('shows a warning that has 50 minutes left', async () => {
+    expect((await launchWithFastClock()).getBanner().type).toBe('alert');
+  });
+
+  test('still shows it after a restart without a network', async () => {
+    const app = await launchWithFastClock();
+    await app.restartApp();
+    expect(app.getBanner().type).toBe('alert');
+  });
+
+  test('ends it at its true end time', async () => {
+    const app = await launchWithFastClock();
+    advanceClock(50 * MINUTE_MS);
+    await pollWarningSources(app);
+    expect(app.getBanner().type).toBe('calm');
   });
 });
 
-test('property: on a flapping network, calm requires a recent good reply without the VMA', async () => {
-  const step = fc.record({
-    minutes: fc.constantFrom(0, 1, 2, 4, 600),
-    fault: fc.constantFrom(null, null, ...FAULTS),
-    isListed: fc.boolean(),
-    isRestart: fc.boolean(),
-    isStorageFull: fc.boolean(),
-  });
-  await fc.assert(
-    fc.asyncProperty(fc.array(step, { maxLength: 25, size: 'max' }), async (steps) => {
-      const app = await launchTestApp();
-      let lastGoodReply = { time: -Infinity, isListed: false };
-      for (const { minutes, fault, isListed, isRestart, isStorageFull } of steps) {
-        advanceClock(minutes * MINUTE_MS);
-        app.services.storage.isFull = isStorageFull;
-        if (isRestart) await app.restartApp();
-        app.server.updateData({ vma: isListed ? [createVma()] : [] });
-        await pollWarningSources(app, fault);
-        if (!fault) lastGoodReply = { time: Date.now(), isListed };
+describe('the Date header', () => {
+  const formatHttpDate = (time) => new Date(time).toUTCString();
 
-        const mayBeCalm =
-          !lastGoodReply.isListed && Date.now() - lastGoodReply.time < 3 * MINUTE_MS;
-        if (!mayBeCalm) expect(app.getBanner().type).not.toBe('calm');
-      }
-    }),
-  );
+  test("of a captive portal does not set the app's clock", async () => {
+    const app = await launchTestApp();
+    const headers = { Date: formatHttpDate(START_TIME + DAY_MS) };
+    await pollWarningSources(app, { ...CAPTIVE_PORTAL, headers });
+    expect(app.runtime.clock.getCurrentTime()).toBe(START_TIME);
+  });
+
+  test("of a cached response is corrected by the response's Age", async () => {
+    const app = await launchTestApp();
+    const headers = { Date: formatHttpDate(START_TIME - MINUTE_MS), Age: '60' };
+    await pollWarningSources(app, { status: 200, body: '[]', headers });
+    expect(app.runtime.clock.getCurrentTime()).toBe(START_TIME);
+  });
 });

@@ -1,7 +1,11 @@
+import { MINUTE_MS } from '@/domain/time/durations';
 import { updateSettings } from '@/redux/slices/settingsSlice';
 
-import { CODES, MALMO_POSITION } from '../../support/items';
-import { launchTestApp } from '../../support/testApp';
+import { advanceClock, installFakeClock } from '../../support/clock';
+import { CODES, createWarning, MALMO_POSITION } from '../../support/items';
+import { launchAndPoll, launchTestApp } from '../../support/testApp';
+
+installFakeClock();
 
 const getLocalCodes = (app) => app.runtime.areaContext.get().area.localCodes;
 
@@ -36,3 +40,20 @@ test('a failed fix keeps the last known municipality', async () => {
   const { status } = await app.runtime.positionTracker.refreshPosition();
   expect([status, getLocalCodes(app)]).toEqual(['failed', [CODES.malmo, CODES.uppsala]]);
 });
+
+test.each([
+  [59, true],
+  [60, false],
+])(
+  'in Knivsta with no fix for %d minutes, a warning over Uppsala is local: %s',
+  async (minutes, isLocal) => {
+    const settings = { homeMunicipality: null };
+    const app = await launchAndPoll({ weather: [createWarning({ level: 'RED' })] }, { settings });
+    await app.moveDevice({ lat: 59.725, lon: 17.787 });
+    app.services.position.getPosition.mockRejectedValue(new Error('no fix'));
+    await app.runtime.positionTracker.refreshPosition();
+    advanceClock(minutes * MINUTE_MS);
+    await app.runtime.positionTracker.refreshPosition();
+    expect(app.getItems('weather')).toMatchObject([{ isLocal }]);
+  },
+);

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 
 import { prepareSchema, saveContact, updatePlan } from '@/redux/slices/prepareSlice';
 import { updateSettings } from '@/redux/slices/settingsSlice';
-import { USER_DATA_KEY } from '@/redux/userDataStorage';
+import { USER_DATA_KEY } from '@/services/storage/userData';
 
 import { launchPrepareApp } from './prepareApp';
 import { createMemoryStorage } from '../../support/memoryStorage';

@@ -1,5 +1,6 @@
 import { createTownLocator } from '@/domain/places/townLocator';
 import { DAY_MS } from '@/domain/time/durations';
+import { createRequestSender } from '@/services/http/httpClient';
 
 import { buildScenarioData } from '../../../dev/scenarios/scenarios';
 import { createSourceServer, SERVER_ERROR } from '../../../dev/sources/sourceServer';
@@ -30,7 +31,8 @@ test('the source check reports every service, and continues after a failure', as
   const server = createSourceServer(buildScenarioData('vma', Date.now()));
   server.setFault('news', SERVER_ERROR);
   const dependencies = {
-    fetch: server.fetch,
+    sendRequest: createRequestSender(server.fetch),
+    getRoadShapeScope: () => 'all',
     getLocator: async () => createTownLocator(),
     trafficApiKey: 'key',
     appVersion: '1',

@@ -3,6 +3,7 @@ import { packShelters } from '@/services/shelters/packShelters';
 import { SHELTERS_FILE_NAME } from '@/services/storage/fileService';
 
 import { getStandInShelters } from '../../../dev/sources/shelterStandIn';
+import { toFetchResponse } from '../../../dev/sources/sourceServer';
 import { installFakeClock } from '../../support/clock';
 import { CAPTIVE_PORTAL } from '../../support/faults';
 import { START_TIME } from '../../support/items';
@@ -36,6 +37,20 @@ test('a snapshot under a week old is used without any request', async () => {
   expect([(await refreshRegister(app)).shelterCount, app.requests]).toEqual([2, []]);
 });
 
+test.each([
+  [29, 0],
+  [31, 1],
+])(
+  'on a metered connection, a snapshot %d days old sends %d requests',
+  async (ageDays, requestCount) => {
+    const app = await launchWithSnapshot(ageDays);
+    app.setConnectivity({ isMetered: true });
+    app.server.setFault('shelterList', 'disconnect');
+    await refreshRegister(app);
+    expect(app.requests).toHaveLength(requestCount);
+  },
+);
+
 test('a week-old snapshot is replaced whole by a download that survives a restart', async () => {
   const app = await launchWithSnapshot(7);
   await refreshRegister(app);
@@ -68,10 +83,9 @@ test.each([
 ])('%s on the second page changes nothing', async (_name, damageBody) => {
   const app = await launchWithSnapshot(7);
   app.services.fetch = async (url, request) => {
-    const response = await app.server.fetch(url, request);
-    return url.endsWith('startIndex=0')
-      ? response
-      : { ...response, text: () => response.text().then(damageBody) };
+    const response = await app.server.answerRequest(url, request);
+    const body = url.endsWith('startIndex=0') ? response.body : await damageBody(response.body);
+    return toFetchResponse({ ...response, body });
   };
 
   expect((await refreshRegister(app)).shelterCount).toBe(2);

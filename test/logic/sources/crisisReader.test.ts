@@ -1,11 +1,15 @@
-import { ALL_MUNICIPALITY_CODES, findCounty } from '@/domain/places/municipalities';
+import { ALL_MUNICIPALITY_CODES, findCounty, MUNICIPALITIES } from '@/domain/places/municipalities';
 import { readNewsItem, readVmaItem } from '@/services/events/crisis/crisisReader';
 
 import { CODES, createNews, createRectangle, createVma } from '../../support/items';
 
 const SKANE_CODES = findCounty('12').municipalityCodes;
-const readAreas = (areas) => readVmaItem(createVma({ areas })).areas;
 const readBody = (fields) => readVmaItem({ identifier: '1', ...fields }).body;
+
+function readAreas(descriptions) {
+  const { areas, uncertainAreas } = readVmaItem(createVma({ areas: descriptions }));
+  return [areas, uncertainAreas];
+}
 
 function toPascalCaseKeys(item) {
   return JSON.parse(
@@ -41,6 +45,23 @@ describe('text', () => {
   test('comparison signs in a plain body are text', () => {
     expect(readBody({ bodyText: 'Sikt <50 m, vind >20 m/s & kallt' })).toBe(
       'Sikt <50 m, vind >20 m/s & kallt',
+    );
+  });
+
+  test.each([
+    'Är halten <gränsvärdet kan du gå ut. Annars: stanna inne.',
+    'Sikt <ett par meter och vind >20 m/s.',
+    'Zon <a och b> utryms.',
+    'Ring <nummer> nu.',
+    'Gå in <!-- och stäng.',
+    'Gå in </ och stäng.',
+  ])('"%s" in an HTML body keeps every word', (text) => {
+    expect(readBody({ bodyText: `<p>${text}</p>` })).toBe(text);
+  });
+
+  test('uncommon tags and comments are markup', () => {
+    expect(readBody({ bodyText: '<font color="red">Gå</font> <o:p>in.</o:p><!-- 1 -->' })).toBe(
+      'Gå in.',
     );
   });
 
@@ -95,10 +116,37 @@ describe('areas of a VMA', () => {
     ],
     [['Åhus'], ['1290']],
     [['Skåne län', 'Okändby'], SKANE_CODES],
-    [['Lunds kommun', 'Okändby'], ALL_MUNICIPALITY_CODES],
-    [[], ALL_MUNICIPALITY_CODES],
-  ])('%j', (areas, expectedCodes) => {
-    expect(readAreas(areas)).toEqual(expectedCodes);
+    [['Malmö kommun (Skåne län)'], [CODES.malmo]],
+    [['MALMÖ KOMMUN  ( skåne län )'], [CODES.malmo]],
+    [['Malmö Municipality (Skåne County)'], [CODES.malmo]],
+    [['Högsby kommun, Mönsterås kommun (Kalmar län)'], ['0821', '0861']],
+    [['Uppsala kommun (Uppsala län), Malmö kommun (Skåne län)'], [CODES.uppsala, CODES.malmo]],
+    [['Lunds och Malmö kommuner'], [CODES.malmo, CODES.lund]],
+    [['Uppsala och Skåne län'], [...findCounty('03').municipalityCodes, ...SKANE_CODES]],
+    [['Åhus i Kristianstads kommun.'], ['1290']],
+    [['Viken (Skåne län)'], ['1284']],
+  ])('%j is exact', (areas, expectedCodes) => {
+    expect(readAreas(areas)).toEqual([expectedCodes, []]);
+  });
+
+  test.each([
+    [['Malmö kommun', 'Norra hamnen'], [CODES.malmo], SKANE_CODES],
+    [['Norra hamnen (Malmö kommun)'], [CODES.malmo], SKANE_CODES],
+    [['Malmö kommun', 'Skåne län'], [CODES.malmo], SKANE_CODES],
+    [['Norra hamnen (Skåne län)'], [], SKANE_CODES],
+    [['Sverige', 'Norra hamnen'], [], ALL_MUNICIPALITY_CODES],
+    [[], [], ALL_MUNICIPALITY_CODES],
+  ])('%j widens', (areas, certainCodes, widenedCodes) => {
+    const uncertainCodes = widenedCodes.filter((code) => !certainCodes.includes(code));
+    expect(readAreas(areas)).toEqual([certainCodes, uncertainCodes]);
+  });
+
+  test("every municipality's name with its county in brackets means that municipality", () => {
+    const misread = MUNICIPALITIES.filter(({ code, name }) => {
+      const description = `${name} kommun (${findCounty(code.slice(0, 2)).name})`;
+      return readAreas([description]).flat().join() !== code;
+    });
+    expect(misread).toEqual([]);
   });
 
   test('the area type tells the county Uppsala from the municipality', () => {
@@ -128,9 +176,12 @@ describe('areas of a VMA', () => {
 
 describe('identity', () => {
   test.each([null, 7, 'text', [], {}, { identifier: {}, area: 3 }])(
-    '%j is still a nationwide VMA',
+    '%j is still a VMA that reaches everyone',
     (item) => {
-      expect(readVmaItem(item)).toMatchObject({ kind: 'vma', areas: ALL_MUNICIPALITY_CODES });
+      expect(readVmaItem(item)).toMatchObject({
+        kind: 'vma',
+        uncertainAreas: ALL_MUNICIPALITY_CODES,
+      });
     },
   );
 

@@ -16,9 +16,9 @@ test.each([
   [['accident', 'closure'], 'closure', 'severe', false],
   [['roadwork', 'closure'], 'closure', 'severe', true],
   [['roadwork', 'accident', 'closure'], 'closure', 'severe', false],
-  [['fallenTrees'], 'disruption', 'moderate', false],
+  [['fallenTrees'], 'disruption', 'moderate', true],
   [['notice'], 'disruption', 'moderate', false],
-  [['ferryCancelled'], 'disruption', 'moderate', false],
+  [['ferryCancelled'], 'disruption', 'moderate', true],
 ])('deviations %j make one %s of severity %s', async (types, kind, severity, isRoutine) => {
   const app = await launchWithSituation(types);
   expect(app.getEvents('traffic')).toMatchObject([{ kind, severity, isRoutine }]);
@@ -47,7 +47,7 @@ test('an eleven-week street closure does not take the banner', async () => {
   expect(app.getBanner().type).toBe('calm');
 });
 
-test('a situation appears when its time comes, without a new reply', async () => {
+test('a situation appears when its time comes, without a new response', async () => {
   const app = await launchWithSituation([{ type: 'roadwork', startTime: START_TIME + HOUR_MS }]);
   expect(app.getEvents('traffic')).toHaveLength(0);
   advanceClock(HOUR_MS);
@@ -92,6 +92,7 @@ describe('road conditions', () => {
 
   test('a normal road is on the map only', async () => {
     const app = await launchAndPoll({ roadCondition: [createRoadCondition({ code: 1 })] });
+    await app.runtime.loadAllRoads();
     expect(app.getFeed().bySource.roadCondition).toMatchObject({ items: [], mapOnlyItems: [{}] });
   });
 });

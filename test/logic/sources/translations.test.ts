@@ -41,7 +41,7 @@ test('a failing English list leaves the Swedish VMA shown and its source healthy
   await app.pollSource('vma');
 
   expect(getEnglish(app)).toEqual([null]);
-  expect(app.getStatus('vma').lastError).toBeNull();
+  expect(app.getErrorCode('vma')).toBeNull();
 });
 
 test('the translation of an earlier wording is dropped', async () => {
@@ -69,4 +69,35 @@ test('a new translation follows an edit that left the times unchanged', async ()
   app.server.updateData({ englishVma: [createEnglishVma({ body: 'Leave the area.' })] });
   await app.pollSource('vma', [createVma({ body: 'Lämna området.' })]);
   expect(getEnglish(app)).toEqual(['Leave the area.']);
+});
+
+describe('after the Swedish changes to an evacuation', () => {
+  const updatedTime = START_TIME + MINUTE_MS;
+
+  async function getEnglishAfterUpdate(englishOptions) {
+    const app = await launchAndPoll({ vma: [createVma()], englishVma: [createEnglishVma()] });
+    advanceClock(MINUTE_MS);
+    app.server.updateData({ englishVma: [createEnglishVma({ updatedTime, ...englishOptions })] });
+    await app.pollSource('vma', [createVma({ body: 'Utrym området.', updatedTime })]);
+    return getEnglish(app)[0];
+  }
+
+  test.each([
+    ['its old text', {}],
+    ['a new headline over its old body', { headline: 'Update: toxic smoke' }],
+    ['the old Swedish text', { body: createVma().bodyText }],
+    ['the new Swedish text', { body: 'Utrym området.' }],
+    ['other Swedish text', { body: 'Alla uppmanas att gå in och stänga fönster.' }],
+  ])('English with the new time but %s is not shown', async (_name, englishOptions) => {
+    expect(await getEnglishAfterUpdate(englishOptions)).toBeNull();
+  });
+
+  test('new English text with the old time is not shown', async () => {
+    const englishOptions = { body: 'Please go indoors.', updatedTime: undefined };
+    expect(await getEnglishAfterUpdate(englishOptions)).toBeNull();
+  });
+
+  test('new English text with the new time is shown', async () => {
+    expect(await getEnglishAfterUpdate({ body: 'Evacuate.' })).toBe('Evacuate.');
+  });
 });

@@ -4,7 +4,7 @@ import { DAY_MS, MINUTE_MS, SECOND_MS } from '@/domain/time/durations';
 import { buildScenarioData } from '../../../dev/scenarios/scenarios';
 import { SERVER_ERROR } from '../../../dev/sources/sourceServer';
 import { advanceClock, installFakeClock } from '../../support/clock';
-import { BAD_REPLIES } from '../../support/faults';
+import { BAD_RESPONSES } from '../../support/faults';
 import { createVma, createWarning, START_TIME } from '../../support/items';
 import { launchAndPoll, launchTestApp } from '../../support/testApp';
 
@@ -14,17 +14,17 @@ test('the banner is calm when VMA and weather are fresh and empty', async () => 
   expect((await launchAndPoll({})).getBanner().type).toBe('calm');
 });
 
-test('the banner is not calm before the first reply', async () => {
+test('the banner is not calm before the first response', async () => {
   expect((await launchTestApp()).getBanner().type).toBe('cannotCheck');
 });
 
 describe.each(['vma', 'weather'])('when %s answers with', (sourceId) => {
-  test.each(BAD_REPLIES)('%s, the banner is not calm', async (_name, fault, expectedError) => {
+  test.each(BAD_RESPONSES)('%s, the banner is not calm', async (_name, fault, expectedError) => {
     const app = await launchTestApp();
     app.server.setFault(sourceId, fault);
     await app.pollAllSources();
 
-    expect(app.getStatus(sourceId).lastError).toBe(expectedError);
+    expect(app.getErrorCode(sourceId)).toBe(expectedError);
     expect(app.getBanner().type).toBe('cannotCheck');
   });
 });
@@ -32,16 +32,19 @@ describe.each(['vma', 'weather'])('when %s answers with', (sourceId) => {
 test.each([
   ['vma', 'weather', 3],
   ['weather', 'vma', 15],
-])('calm ends when the last good %s reply is too old', async (_staleId, freshId, maxAgeMinutes) => {
-  const app = await launchAndPoll({});
-  advanceClock(maxAgeMinutes * MINUTE_MS - SECOND_MS);
-  await app.pollSource(freshId);
-  expect(app.getBanner().type).toBe('calm');
-  advanceClock(SECOND_MS);
-  expect(app.getBanner().type).toBe('cannotCheck');
-});
+])(
+  'calm ends when the last good %s response is too old',
+  async (_staleId, freshId, maxAgeMinutes) => {
+    const app = await launchAndPoll({});
+    advanceClock(maxAgeMinutes * MINUTE_MS - SECOND_MS);
+    await app.pollSource(freshId);
+    expect(app.getBanner().type).toBe('calm');
+    advanceClock(SECOND_MS);
+    expect(app.getBanner().type).toBe('cannotCheck');
+  },
+);
 
-describe('a minute after a calm reply', () => {
+describe('a minute after a calm response', () => {
   const UNREADABLE_WARNINGS = [createWarning({ level: 'RED', areaIds: [], geometry: undefined })];
   let app;
   beforeEach(async () => {
@@ -49,19 +52,32 @@ describe('a minute after a calm reply', () => {
     advanceClock(MINUTE_MS);
   });
 
-  test('one dropped connection leaves the banner calm', async () => {
-    app.server.setFault('vma', 'disconnect');
-    await app.pollSource('vma');
-    expect(app.getBanner().type).toBe('calm');
+  test('going offline ends calm at once', () => {
+    app.setConnectivity({ isOnline: false });
+    expect(app.getBanner().type).toBe('cannotCheck');
+  });
+
+  test('a restart is not calm before its own responses', async () => {
+    await app.restartApp();
+    expect(app.getCoverage()).toMatchObject({ health: 'checking' });
+  });
+
+  test('a failure after a restart gives the time of the last good response', async () => {
+    app.server.setFault('vma', SERVER_ERROR);
+    await app.restartApp();
+    await app.pollAllSources();
+    expect(app.getCoverage().checkedAt).toBe(new Date(START_TIME).toISOString());
   });
 
   describe.each([
+    ['status 503 for VMA', 'vma', '', {}, 503],
+    ['status 503 for weather', 'weather', '', {}, 503],
     ['an unreadable weather warning', 'weather', JSON.stringify(UNREADABLE_WARNINGS)],
     ['a VMA list in an unknown envelope', 'vma', JSON.stringify({ items: [createVma()] })],
     ['a weather list over 20 MB', 'weather', '[]', { 'Content-Length': '20000001' }],
-  ])('%s', (_name, sourceId, body, headers) => {
+  ])('%s', (_name, sourceId, body, headers = {}, status = 200) => {
     beforeEach(async () => {
-      app.server.setFault(sourceId, { status: 200, body, headers });
+      app.server.setFault(sourceId, { status, body, headers });
       await app.pollSource(sourceId);
     });
 
@@ -76,11 +92,37 @@ describe('a minute after a calm reply', () => {
       expect(app.getBanner().type).toBe('cannotCheck');
     });
 
-    test('is cleared by the next good reply', async () => {
+    test('is cleared by the next good response', async () => {
       app.server.setFault(sourceId, null);
       await app.pollSource(sourceId);
       expect(app.getBanner().type).toBe('calm');
     });
+  });
+});
+
+describe('an unreadable warning', () => {
+  function createUnreadableWarning(areaIds) {
+    const warning = createWarning({ id: 9, areaIds });
+    delete warning.warningAreas[0].id;
+    return warning;
+  }
+
+  test.each([
+    ['in the own county', [25, 3], 'cannotCheck'],
+    ['in another county', [25], 'calm'],
+    ['at sea', [57], 'calm'],
+    ['with an unknown area id', [25, 99], 'cannotCheck'],
+    ['without counties', [], 'cannotCheck'],
+  ])('%s gives the banner state for its area', async (_name, areaIds, expectedType) => {
+    const app = await launchAndPoll({ weather: [createUnreadableWarning(areaIds)] });
+    expect(app.getBanner().type).toBe(expectedType);
+  });
+
+  test('still rules out calm after a restart, with the list unchanged', async () => {
+    const app = await launchAndPoll({ weather: [createUnreadableWarning([3])] });
+    await app.restartApp();
+    await app.pollAllSources();
+    expect(app.getBanner().type).toBe('cannotCheck');
   });
 });
 

@@ -2,10 +2,10 @@ import { readdirSync } from 'node:fs';
 
 import { FORMAT_VERSION } from '@/redux/migrations';
 import { updateSettings } from '@/redux/slices/settingsSlice';
-import { createUserData } from '@/redux/store';
-import { USER_DATA_KEY } from '@/redux/userDataStorage';
+import { createUserData, USER_DATA_KEY } from '@/services/storage/userData';
 
 import formatOne from '../../fixtures/userData.v1.json';
+import currentFormat from '../../fixtures/userData.v2.json';
 import { createMemoryStorage } from '../../support/memoryStorage';
 import { waitForPendingTasks } from '../../support/testApp';
 
@@ -35,26 +35,33 @@ test('format 1 opens whole', async () => {
   expect({ version: 1, ...store.getState() }).toMatchObject(formatOne);
 });
 
+test.each([formatOne, currentFormat])(
+  'format $version is not reported as damaged',
+  async (document) => {
+    expect((await openUserData(createStorageWith(document))).problem.get()).toBeNull();
+  },
+);
+
 test('a change is written at once, and everything else with it', async () => {
-  const storage = createStorageWith(formatOne);
+  const storage = createStorageWith(currentFormat);
   await changeTheme(await openUserData(storage));
   expect(readDocument(storage)).toEqual({
-    ...formatOne,
-    settings: { ...formatOne.settings, theme: 'light' },
+    ...currentFormat,
+    settings: { ...currentFormat.settings, theme: 'light' },
   });
 });
 
 test('one damaged field falls back alone', async () => {
   const storage = createStorageWith({
-    ...formatOne,
-    settings: { ...formatOne.settings, notifyVma: 'nej' },
+    ...currentFormat,
+    settings: { ...currentFormat.settings, notifyVma: 'nej' },
   });
   const { store } = await openUserData(storage);
-  expect(store.getState().settings).toEqual({ ...formatOne.settings, notifyVma: true });
+  expect(store.getState().settings).toEqual({ ...currentFormat.settings, notifyVma: true });
 });
 
 test('data from a newer version is shown but not overwritten', async () => {
-  const newerDocument = { ...formatOne, version: FORMAT_VERSION + 1, laterFeature: [1] };
+  const newerDocument = { ...currentFormat, version: FORMAT_VERSION + 1, laterFeature: [1] };
   const storage = createStorageWith(newerDocument);
   const userData = await openUserData(storage);
   await changeTheme(userData);
@@ -64,24 +71,90 @@ test('data from a newer version is shown but not overwritten', async () => {
 });
 
 test('data that could not be read is not overwritten', async () => {
-  const storage = createStorageWith(formatOne);
+  const storage = createStorageWith(currentFormat);
   storage.getItem = () => Promise.reject(new Error('database is locked'));
   const userData = await openUserData(storage);
   await changeTheme(userData);
-  expect([userData.problem.get(), readDocument(storage)]).toEqual(['readFailed', formatOne]);
+  expect([userData.problem.get(), readDocument(storage)]).toEqual(['readFailed', currentFormat]);
 });
 
-test('unparsable data is reported and kept under another key', async () => {
-  const storage = createMemoryStorage({ [USER_DATA_KEY]: '{"version":1,"sett' });
+test('a retried read replaces the defaults with the stored data', async () => {
+  const storage = createStorageWith(currentFormat);
+  const getItem = jest.spyOn(storage, 'getItem').mockRejectedValue(new Error('database is locked'));
   const userData = await openUserData(storage);
-  await changeTheme(userData);
+  getItem.mockRestore();
+  await userData.retryRead();
+  await waitForPendingTasks();
 
-  expect(userData.problem.get()).toBe('damaged');
-  expect([...storage.values.values()]).toContain('{"version":1,"sett');
+  expect(userData.store.getState().settings).toEqual(currentFormat.settings);
+  expect([userData.problem.get(), readDocument(storage)]).toEqual([null, currentFormat]);
+});
+
+describe('damaged data', () => {
+  const { prepare, ...otherSlices } = currentFormat;
+  const withPrepare = (changes) =>
+    JSON.stringify({ ...currentFormat, prepare: { ...prepare, ...changes } });
+  const TRUNCATED_TEXT = JSON.stringify(currentFormat).slice(0, 400);
+  const getStoredTexts = (storage) => [...storage.values.values()];
+
+  async function openDamagedText(text, storage = createMemoryStorage()) {
+    storage.values.set(USER_DATA_KEY, text);
+    const userData = await openUserData(storage);
+    await changeTheme(userData);
+    return { storage, userData };
+  }
+
+  describe.each([
+    ['truncated text', TRUNCATED_TEXT],
+    ['a JSON array', '[1]'],
+    ['ownItems as an object', withPrepare({ ownItems: { ...prepare.ownItems } })],
+    ['a misspelt key', JSON.stringify({ ...otherSlices, prepaer: prepare })],
+    ['a contact that is a string', withPrepare({ contacts: ['Mormor'] })],
+    ['a note that is a number', withPrepare({ plan: { notes: 4711 } })],
+    ['a version that is no number', JSON.stringify({ ...currentFormat, version: 'two' })],
+  ])('%s', (_name, text) => {
+    test('is kept under another key', async () => {
+      expect(getStoredTexts((await openDamagedText(text)).storage)).toContain(text);
+    });
+
+    test('is still reported at the next launch', async () => {
+      const { storage } = await openDamagedText(text);
+      expect((await openUserData(storage)).problem.get()).toBe('damaged');
+    });
+  });
+
+  test('is no longer reported once the user has dismissed the notice', async () => {
+    const { storage, userData } = await openDamagedText(TRUNCATED_TEXT);
+    await userData.dismissDamageNotice();
+    expect((await openUserData(storage)).problem.get()).toBeNull();
+  });
+
+  test('a second time keeps the first copy too', async () => {
+    const { storage } = await openDamagedText(TRUNCATED_TEXT);
+    await openDamagedText('{"ver', storage);
+    expect(getStoredTexts(storage)).toEqual(expect.arrayContaining([TRUNCATED_TEXT, '{"ver']));
+  });
+
+  test('is not overwritten while its copy cannot be written', async () => {
+    const storage = createMemoryStorage();
+    const { setItem } = storage;
+    storage.setItem = (key, value) =>
+      key === USER_DATA_KEY ? setItem(key, value) : Promise.reject(new Error('disk is full'));
+    await openDamagedText(TRUNCATED_TEXT, storage);
+    expect(storage.values.get(USER_DATA_KEY)).toBe(TRUNCATED_TEXT);
+  });
+
+  test('leaves no copy after the data is cleared', async () => {
+    const { storage } = await openDamagedText(TRUNCATED_TEXT);
+    const { userData } = await openDamagedText('{"ver', storage);
+    await userData.clearUserData();
+    await waitForPendingTasks();
+    expect([...storage.values.keys()]).toEqual([USER_DATA_KEY]);
+  });
 });
 
 test('a write to full storage is reported, and a retry saves the change', async () => {
-  const storage = createStorageWith(formatOne);
+  const storage = createStorageWith(currentFormat);
   const userData = await openUserData(storage);
   storage.isFull = true;
   await changeTheme(userData);

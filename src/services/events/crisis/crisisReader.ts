@@ -2,22 +2,33 @@ import hashText from '@emotion/hash';
 
 import type { EventLink, IncomingEvent } from '@/domain/events/event';
 import { createIncomingEvent } from '@/domain/events/incomingEvent';
+import { isNationwide } from '@/domain/events/matching';
 import { PUBLISHERS } from '@/domain/events/publishers';
+import { isAllClearText } from '@/domain/events/vmaArticles';
+import type { MunicipalityLocator } from '@/domain/places/locator';
 import { collapseWhitespace, truncateText } from '@/domain/text/normalization';
 import { parseWebUrl } from '@/domain/text/webUrl';
 
 import { toPlainText } from '../plainText';
-import { readCrisisAreas } from './crisisAreas';
+import { readLocalEntries, readNewsAreas, readVmaAreas } from './crisisAreas';
 import { type CrisisItem, crisisItemSchema } from './crisisSchemas';
 
 const PORTAL_ORIGIN = PUBLISHERS.crisis.homepageUrl;
 const DERIVED_HEADLINE_LENGTH = 80;
 const MAX_LINK_TEXT_LENGTH = 300;
 
+export function hasAreaShapes(rawItem: unknown): boolean {
+  const entries = readLocalEntries(crisisItemSchema.parse(rawItem).area);
+  return entries.some(({ shapes }) => shapes.length > 0);
+}
+
 /** Never throws: whatever the portal lists as a VMA is one, even without id, text or area. */
-export function readVmaItem(rawItem: unknown): IncomingEvent {
+export function readVmaItem(
+  rawItem: unknown,
+  locator: MunicipalityLocator | null = null,
+): IncomingEvent {
   const item = crisisItemSchema.parse(rawItem);
-  const content = { ...readContent(item), ...readCrisisAreas(item.area, 'vma') };
+  const content = { ...readContent(item), ...readVmaAreas(item.area, locator) };
   const id = item.identifier ?? hashText(`${content.headline}${content.body}${content.areaLabel}`);
   return createIncomingEvent({
     ...content,
@@ -35,9 +46,11 @@ export function readNewsItem(rawItem: unknown): IncomingEvent {
   if (!item.identifier || !headline) {
     throw new Error(`News item lacks an identifier or text: identifier=${item.identifier}`);
   }
+  const areaFields = readNewsAreas(item.area);
   return createIncomingEvent({
     ...content,
-    ...readCrisisAreas(item.area, 'news'),
+    ...areaFields,
+    isRoutine: isNationwide(areaFields) || isAllClearText(`${headline}\n${content.summary}`),
     id: `news-${item.identifier}`,
     source: 'news',
     kind: 'news',
@@ -50,6 +63,7 @@ function readContent(item: CrisisItem) {
   return {
     headline: collapseWhitespace(toPlainText(item.headline)),
     body: readBody(item),
+    summary: toPlainText(item.preamble) || toPlainText(item.pushmessage),
     sender: item.sendername,
     isTest: item.istest,
     issuedAt: item.published,

@@ -1,13 +1,14 @@
 import type { IncomingEvent } from '@/domain/events/event';
 import type { Language } from '@/domain/text/language';
 
-import type { HttpFetch } from '../../http/httpClient';
-import { type SourceError, toSourceError } from '../../http/sourceError';
-import { createUnchangedUpdate, fetchList, type ListReply } from '../conditionalList';
+import { createErrorLogger } from '../../diagnostics/errorLog';
+import type { RequestSender } from '../../http/httpClient';
+import { SourceError, toSourceError } from '../../http/sourceError';
+import { fetchList, readListResponse, toIncompleteUpdate } from '../conditionalList';
 import { createMemoizedListReader, readList } from '../listReader';
 import type { Source, SourceDependencies, SyncState } from '../source';
-import { readNewsItem, readVmaItem } from './crisisReader';
-import { addPointAreas, combineSharedIds } from './vmaList';
+import { hasAreaShapes, readNewsItem, readVmaItem } from './crisisReader';
+import { combineSharedIds } from './vmaList';
 
 const API_BASE_URL = 'https://api.krisinformation.se/v3';
 
@@ -19,59 +20,66 @@ function buildListUrl(path: 'vmas' | 'news', language: Language, filter = '&allC
 const NEWS_URLS = [buildListUrl('news', 'sv'), buildListUrl('news', 'sv', '')];
 
 function createEnglishFetcher(
-  fetch: HttpFetch,
   url: string,
   readItem: (item: unknown) => IncomingEvent,
-) {
-  let previous: { sync: SyncState; events: IncomingEvent[] } = { sync: {}, events: [] };
-  return async () => {
-    const { items, sync } = await fetchList(fetch, url, previous.sync);
-    if (items) previous = { sync, ...(await readList(items, readItem)) };
-    return previous.events;
+): Source['fetchEnglishList'] {
+  return async (sendRequest, previous = { items: [], sync: {} }) => {
+    const { items, sync } = await fetchList(sendRequest, url, previous.sync);
+    return items ? { sync, items: (await readList(items, readItem)).events } : previous;
   };
 }
 
-export function createVmaSource({ fetch, getLocator }: SourceDependencies): Source {
-  const readItems = createMemoizedListReader();
+export function createVmaSource({ getLocator }: SourceDependencies): Source {
+  async function readVmaList(items: readonly unknown[]) {
+    // Most VMAs have names only, and must not wait for the boundaries to load.
+    const locator = items.some(hasAreaShapes)
+      ? await getLocator().catch(createErrorLogger('Load boundaries'))
+      : null;
+    const list = await readList(items, (item) => readVmaItem(item, locator));
+    return { ...list, events: combineSharedIds(list.events) };
+  }
+
   return {
-    async fetchUpdate(request) {
-      const { items, sync } = await fetchList(fetch, buildListUrl('vmas', 'sv'), request.sync);
-      if (!items) return createUnchangedUpdate(sync);
-      const list = await readItems(items, readVmaItem);
-      const events = await Promise.all(
-        combineSharedIds(list.events).map((event) => addPointAreas(event, getLocator)),
-      );
-      return { events, error: list.error, coverage: 'complete', sync };
-    },
-    fetchEnglishItems: createEnglishFetcher(fetch, buildListUrl('vmas', 'en'), readVmaItem),
+    fetchUpdate: async ({ sendRequest, sync }) =>
+      readListResponse(await fetchList(sendRequest, buildListUrl('vmas', 'sv'), sync), readVmaList),
+    fetchEnglishList: createEnglishFetcher(buildListUrl('vmas', 'en'), (item) => readVmaItem(item)),
   };
 }
 
-export function createNewsSource({ fetch }: SourceDependencies): Source {
+/** Both news lists as one response. `error` is set when only one of them could be fetched. */
+async function fetchNewsLists(sendRequest: RequestSender, sync: SyncState) {
+  const results = await Promise.all(
+    NEWS_URLS.map((url) => fetchList(sendRequest, url, sync).catch(toSourceError)),
+  );
+  const isUnchanged = (result: (typeof results)[number]) => 'items' in result && !result.items;
+  if (results.every(isUnchanged)) return { items: null, sync };
+
+  // Absence is judged on both lists together, so an unchanged one is fetched in full too.
+  const fullResults = await Promise.all(
+    NEWS_URLS.map((url, index) => {
+      const result = results[index];
+      return result && !isUnchanged(result)
+        ? result
+        : fetchList(sendRequest, url).catch(toSourceError);
+    }),
+  );
+  const error = fullResults.find((result) => result instanceof SourceError);
+  const responses = fullResults.flatMap((result) => (result instanceof SourceError ? [] : result));
+  if (responses.length === 0) throw error;
+  const validators = Object.assign({}, ...responses.map((response) => response.sync.validators));
+  return { items: responses.flatMap(({ items }) => items ?? []), sync: { validators }, error };
+}
+
+export function createNewsSource(): Source {
   const readItems = createMemoizedListReader();
   return {
-    async fetchUpdate({ sync }) {
-      let requestError: SourceError | undefined;
-      const fetchOrRecordError = (url: string, listSync?: SyncState) =>
-        fetchList(fetch, url, listSync).catch((error: unknown): Omit<ListReply, 'serverTime'> => {
-          requestError = toSourceError(error);
-          return { items: [], sync: {} };
-        });
-
-      const replies = await Promise.all(
-        NEWS_URLS.map(async (url) => ({ url, ...(await fetchOrRecordError(url, sync)) })),
-      );
-      if (replies.every(({ items }) => !items)) return createUnchangedUpdate(sync);
-
-      // Absence is judged on both lists together, so an unchanged one is fetched in full too.
-      const fullReplies = await Promise.all(
-        replies.map((reply) => (reply.items ? reply : fetchOrRecordError(reply.url))),
-      );
-      const items = fullReplies.flatMap((reply) => reply.items ?? []);
-      const validators = Object.assign({}, ...fullReplies.map((reply) => reply.sync.validators));
-      const { events, error } = await readItems(items, readNewsItem);
-      return { events, error: requestError ?? error, coverage: 'complete', sync: { validators } };
+    async fetchUpdate({ sendRequest, sync }) {
+      const response = await fetchNewsLists(sendRequest, sync);
+      const update = await readListResponse(response, (items) => readItems(items, readNewsItem));
+      return response.error ? toIncompleteUpdate(update, response.error) : update;
     },
-    fetchEnglishItems: createEnglishFetcher(fetch, buildListUrl('news', 'en'), readNewsItem),
+    fetchEnglishList: createEnglishFetcher(buildListUrl('news', 'en'), (item) =>
+      readNewsItem(item),
+    ),
   };
 }

@@ -1,6 +1,5 @@
 import type { IncomingEvent } from '@/domain/events/event';
 import { createIncomingEvent } from '@/domain/events/incomingEvent';
-import type { MunicipalityLocator } from '@/domain/places/locator';
 import { expandAreaCodes } from '@/domain/places/municipalities';
 
 function joinDistinct(texts: readonly string[], separator: string): string {
@@ -18,6 +17,8 @@ export function combineSharedIds(events: readonly IncomingEvent[]): IncomingEven
 
   return [...groups.values()].map((group) => {
     if (group.length === 1) return group[0];
+    const areas = expandAreaCodes(group.flatMap((event) => event.areas));
+    const widenedAreas = expandAreaCodes(group.flatMap((event) => event.uncertainAreas));
     return createIncomingEvent({
       ...group[0],
       headline: joinDistinct(
@@ -32,26 +33,10 @@ export function combineSharedIds(events: readonly IncomingEvent[]): IncomingEven
         group.map(({ areaLabel }) => areaLabel),
         ', ',
       ),
-      areas: expandAreaCodes(group.flatMap(({ areas }) => areas)),
+      areas,
+      uncertainAreas: widenedAreas.filter((code) => !areas.includes(code)),
       shapes: group.flatMap(({ shapes }) => shapes),
       isTest: group.every(({ isTest }) => isTest),
     });
-  });
-}
-
-/**
- * Adds the municipality of each point, since a district can share its name with towns elsewhere.
- * The locator is loaded only for a VMA that has a point.
- */
-export async function addPointAreas(
-  event: IncomingEvent,
-  getLocator: () => Promise<MunicipalityLocator>,
-): Promise<IncomingEvent> {
-  const points = event.shapes.filter(({ type }) => type === 'Point');
-  const locator = points.length > 0 ? await getLocator().catch(() => null) : null;
-  if (!locator) return event;
-  return createIncomingEvent({
-    ...event,
-    areas: expandAreaCodes([...event.areas, ...locator.findInShapes(points)]),
   });
 }

@@ -4,16 +4,13 @@ import type { IncomingEvent } from '@/domain/events/event';
 import { createIncomingEvent } from '@/domain/events/incomingEvent';
 import { PUBLISHERS } from '@/domain/events/publishers';
 import { toPointShape } from '@/domain/places/geometry';
-import { expandAreaCodes, findMunicipality } from '@/domain/places/municipalities';
+import { expandAreaCodes, findMunicipality, getCountyCode } from '@/domain/places/municipalities';
 import { resolvePlaceName } from '@/domain/places/placeNames';
 import { idField, lineField, textField, timeField } from '@/domain/schemas/fieldSchemas';
 import { parseWebUrl } from '@/domain/text/webUrl';
-import { DAY_MS } from '@/domain/time/durations';
-import { toTimestamp } from '@/domain/time/timestamps';
 
 import { toPlainText } from '../plainText';
 
-const MAX_EVENT_AGE_MS = DAY_MS;
 /** Qualifiers such as "försök" and "misstänkt" follow a comma. */
 const SERIOUS_TYPE_PATTERN = /^(?:explosion|detonation|skottlossning|bombhot|mord\/dråp)(?:$| ?,)/i;
 
@@ -34,6 +31,13 @@ function readAreaCodes(title: string, locationName: string): readonly string[] {
   return titleCodes.length === 1 ? titleCodes : resolvePlaceName(locationName, 'municipality');
 }
 
+/** The county of an otherwise unreadable item, or null. */
+export function readPoliceCounties(rawItem: unknown): string[] | null {
+  const item = policeItemSchema.pick({ location: true }).safeParse(rawItem).data;
+  const codes = resolvePlaceName(item?.location.name ?? '', 'municipality');
+  return codes.length > 0 ? codes.map(getCountyCode) : null;
+}
+
 export function readPoliceItem(rawItem: unknown): IncomingEvent {
   const item = policeItemSchema.parse(rawItem);
   const areaCodes = readAreaCodes(item.name, item.location.name);
@@ -49,7 +53,6 @@ export function readPoliceItem(rawItem: unknown): IncomingEvent {
     headline: toPlainText(item.name || item.type),
     body: toPlainText(item.summary),
     issuedAt: item.datetime,
-    expiresAt: toTimestamp(Date.parse(item.datetime) + MAX_EVENT_AGE_MS),
     areas: expandAreaCodes(areaCodes),
     shapes: seat ? [toPointShape(seat)] : [],
     isApproximate: seat !== undefined,

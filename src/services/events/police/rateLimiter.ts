@@ -7,11 +7,12 @@ const MAX_REQUESTS_PER_HOUR = 60;
 export function createRateLimiter() {
   let requestTimes: number[] = [];
   return {
-    /** `lastReplyTime` carries the spacing across a restart. */
-    getNextRequestTime(now: number, lastReplyTime: number): number {
+    /** `lastResponseTime` carries the spacing across a restart. */
+    getNextRequestTime(now: number, lastResponseTime: number): number {
       // Times in the future mean that the clock was set back.
       requestTimes = requestTimes.filter((time) => time <= now).slice(-MAX_REQUESTS_PER_HOUR);
-      const lastTime = requestTimes.at(-1) ?? (lastReplyTime <= now ? lastReplyTime : -Infinity);
+      const lastTime =
+        requestTimes.at(-1) ?? (lastResponseTime <= now ? lastResponseTime : -Infinity);
       const windowStart = requestTimes.at(-MAX_REQUESTS_PER_HOUR) ?? -Infinity;
       return Math.max(lastTime + MIN_REQUEST_SPACING_MS, windowStart + HOUR_MS);
     },

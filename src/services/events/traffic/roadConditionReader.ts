@@ -12,6 +12,7 @@ import {
   timeField,
 } from '@/domain/schemas/fieldSchemas';
 
+import type { RoadShapeScope } from '../source';
 import { countyCodesField, findTrafficAreas, TRAFFIC_PAGE_URL } from './trafficAreas';
 
 const NORMAL_CONDITION_CODE = '1';
@@ -47,17 +48,24 @@ export function toRoadEventId(roadId: string): string {
   return `roadCondition-${roadId}`;
 }
 
+export function isShapeInScope(conditionCode: string, scope: RoadShapeScope): boolean {
+  if (scope === 'alerts') return SEVERITY_BY_CONDITION_CODE.get(conditionCode) === 'severe';
+  return scope === 'all' || conditionCode !== NORMAL_CONDITION_CODE;
+}
+
+/** Null for a normal road without a shape, which can be neither listed nor drawn. */
 export function readRoadCondition(
   rawItem: unknown,
   shapesByEventId: ReadonlyMap<string, readonly Shape[]>,
   locator: MunicipalityLocator,
 ): IncomingEvent | null {
   const road = roadConditionSchema.parse(rawItem);
-  if (road.Deleted) return null;
   if (!road.ConditionCode) throw new Error(`Road condition Id=${road.Id} has no ConditionCode`);
 
   const id = toRoadEventId(road.Id);
   const shapes = shapesByEventId.get(id) ?? [];
+  const isMapOnly = road.ConditionCode === NORMAL_CONDITION_CODE;
+  if (isMapOnly && shapes.length === 0) return null;
   const severity = SEVERITY_BY_CONDITION_CODE.get(road.ConditionCode) ?? 'info';
   // The labels are Swedish because the values are, and the text is marked as Swedish as a whole.
   const details = {
@@ -73,7 +81,7 @@ export function readRoadCondition(
     kind: 'roadCondition',
     severity,
     isRoutine: severity !== 'severe',
-    isMapOnly: road.ConditionCode === NORMAL_CONDITION_CODE,
+    isMapOnly,
     headline: [road.ConditionText, road.LocationText].filter(Boolean).join(': '),
     body: Object.entries(details)
       .flatMap(([label, words]) => (words ? `${label}: ${words}` : []))

@@ -14,11 +14,12 @@ const ACCIDENT: Category = {
   severity: 'moderate',
   markers: ['accident', 'roadaccident', 'olycka'],
 };
-const OBSTRUCTION: Category = {
+const IMPORTANT_NOTICE: Category = {
   kind: 'disruption',
   severity: 'moderate',
-  markers: ['hinder', 'viktig trafikinformation'],
+  markers: ['viktig trafikinformation', 'emergencyinformation'],
 };
+const OBSTRUCTION: Category = { kind: 'disruption', severity: 'moderate', markers: ['hinder'] };
 const ROADWORK: Category = {
   kind: 'roadwork',
   severity: 'info',
@@ -34,7 +35,10 @@ const RESTRICTION: Category = {
 };
 
 /** In order of precedence. */
-const CATEGORIES = [CLOSURE, ACCIDENT, OBSTRUCTION, ROADWORK, OTHER, RESTRICTION];
+const CATEGORIES = [CLOSURE, IMPORTANT_NOTICE, ACCIDENT, OBSTRUCTION, ROADWORK, OTHER, RESTRICTION];
+const ALERT_CATEGORIES = [CLOSURE, IMPORTANT_NOTICE, ACCIDENT];
+/** A closure beside one of these is not planned, even within roadworks. */
+const INCIDENT_CATEGORIES = [IMPORTANT_NOTICE, ACCIDENT, OBSTRUCTION];
 
 export interface CategorizedDeviation extends Deviation {
   category: Category;
@@ -63,7 +67,7 @@ export function classifySituation(
   const isPlannedClosure =
     primary.category === CLOSURE &&
     allDeviations.some(({ category }) => category === ROADWORK) &&
-    !activeDeviations.some(({ category }) => category === ACCIDENT || category === OBSTRUCTION);
+    !activeDeviations.some(({ category }) => INCIDENT_CATEGORIES.includes(category));
   const label = primary.MessageCode || primary.MessageType;
   const subject = primary.Header || primary.RoadNumber || primary.RoadName;
   const paragraphs = [
@@ -74,7 +78,7 @@ export function classifySituation(
   return {
     kind,
     severity,
-    isRoutine: severity === 'info' || isPlannedClosure,
+    isRoutine: !ALERT_CATEGORIES.includes(primary.category) || isPlannedClosure,
     headline: [label, subject].filter(Boolean).join(': '),
     body: [...new Set(paragraphs)].filter(Boolean).join('\n\n'),
   };

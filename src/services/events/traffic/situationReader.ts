@@ -10,7 +10,7 @@ import {
   categorizeDeviation,
   classifySituation,
 } from './situationClassification';
-import { type Deviation, situationSchema } from './situationSchema';
+import { type Deviation, partialSituationSchema, situationSchema } from './situationSchema';
 import { findTrafficAreas, readWktShapes, TRAFFIC_PAGE_URL } from './trafficAreas';
 
 /** Sorts before every timestamp; stands for a deviation without a start time. */
@@ -55,13 +55,19 @@ function buildPhases(
   });
 }
 
-/** Null for a situation that is deleted or has nothing to report. */
+/** The counties of an otherwise unreadable situation, or null. */
+export function readSituationCounties(rawItem: unknown): string[] | null {
+  const deviations = partialSituationSchema.safeParse(rawItem).data?.Deviation ?? [];
+  const countyCodes = deviations.flatMap(({ CountyNo }) => CountyNo);
+  return countyCodes.length > 0 ? countyCodes : null;
+}
+
+/** Null for a situation that has nothing to report. */
 export function readSituation(
   rawItem: unknown,
   locator: MunicipalityLocator,
 ): IncomingEvent | null {
   const situation = situationSchema.parse(rawItem);
-  if (situation.Deleted) return null;
   // Every field is optional in the service's schema, the situation's own id included.
   const id = situation.Id ?? situation.Deviation?.[0]?.Id;
   if (!id) throw new Error('Situation has neither Id nor Deviation.Id');

@@ -1,6 +1,13 @@
 import { z } from 'zod/v3';
 
-import { flagField, idField, lineField, textField, timeField } from '@/domain/schemas/fieldSchemas';
+import {
+  createListField,
+  flagField,
+  idField,
+  lineField,
+  textField,
+  timeField,
+} from '@/domain/schemas/fieldSchemas';
 
 import { countyCodesField } from './trafficAreas';
 
@@ -40,6 +47,9 @@ export const situationSchema = z.object({
   Deleted: flagField,
   Deviation: z.array(deviationSchema).max(MAX_DEVIATION_COUNT).optional(),
 });
+
+/** What can be read of a situation that `situationSchema` rejects. */
+export const partialSituationSchema = z.object({ Deviation: createListField(deviationSchema) });
 
 export type Deviation = z.output<typeof deviationSchema>;
 

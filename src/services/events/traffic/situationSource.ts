@@ -1,6 +1,6 @@
 import { readList } from '../listReader';
 import type { Source, SourceDependencies } from '../source';
-import { readSituation } from './situationReader';
+import { readSituation, readSituationCounties } from './situationReader';
 import { SITUATION_FIELDS } from './situationSchema';
 import { fetchTrafficUpdate, type SyncPlan } from './trafficSync';
 
@@ -14,8 +14,9 @@ export function createSituationSource(dependencies: SourceDependencies): Source 
     listingFilter: { operator: 'NE', name: 'Deviation.Suspended', value: 'true' },
     async readItems(items) {
       const locator = await dependencies.getLocator();
-      return readList(items, (item) => readSituation(item, locator));
+      return readList(items, (item) => readSituation(item, locator), readSituationCounties);
     },
   };
-  return { fetchUpdate: (request) => fetchTrafficUpdate(dependencies, plan, request) };
+  const { trafficApiKey } = dependencies;
+  return { fetchUpdate: (request) => fetchTrafficUpdate(plan, { ...request, trafficApiKey }) };
 }

@@ -3,9 +3,8 @@ import { z } from 'zod/v3';
 
 import { lineField } from '@/domain/schemas/fieldSchemas';
 
-import { parseJsonBody, sendRequest } from '../../http/httpClient';
+import { parseJsonBody, type RequestSender } from '../../http/httpClient';
 import { SourceError, toSourceError } from '../../http/sourceError';
-import type { SourceDependencies } from '../source';
 
 const API_URL = 'https://api.trafikinfo.trafikverket.se/v2/data.json';
 
@@ -29,7 +28,7 @@ export interface TrafficPage {
 }
 
 const itemsField = z.custom<unknown[]>(Array.isArray).optional();
-const replySchema = z.object({
+const responseSchema = z.object({
   RESPONSE: z.object({
     RESULT: z
       .array(
@@ -74,20 +73,25 @@ function rethrowWithBody(error: unknown): never {
   throw new SourceError(code, `${message} ${details.body?.slice(0, 300) ?? ''}`.trim(), details);
 }
 
+export interface TrafficConnection {
+  sendRequest: RequestSender;
+  trafficApiKey: string | null;
+}
+
 export async function sendTrafficQuery(
-  { fetch, trafficApiKey }: SourceDependencies,
+  { sendRequest, trafficApiKey }: TrafficConnection,
   query: TrafficQuery,
 ): Promise<TrafficPage> {
   if (!trafficApiKey) throw new SourceError('notConfigured', 'TRAFIKVERKET_API_KEY is not set');
-  const { status, body } = await sendRequest(fetch, API_URL, {
+  const { status, body } = await sendRequest(API_URL, {
     method: 'POST',
     headers: { 'Content-Type': 'application/xml' },
     body: buildRequestBody(trafficApiKey, query),
   }).catch(rethrowWithBody);
 
-  const [result] = replySchema.parse(parseJsonBody(body)).RESPONSE.RESULT;
+  const [result] = responseSchema.parse(parseJsonBody(body)).RESPONSE.RESULT;
   const page = { items: result[query.objectType.name] ?? [], cursor: result.INFO.LASTCHANGEID };
   if (status !== 206 && !result.ERROR) return page;
-  const message = `${API_URL} answered status=${status}, error=${result.ERROR?.MESSAGE}`;
+  const message = `${API_URL} responded with status=${status}, error=${result.ERROR?.MESSAGE}`;
   return { ...page, error: new SourceError(status === 206 ? 'incomplete' : 'http', message) };
 }

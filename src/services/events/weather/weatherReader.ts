@@ -43,8 +43,7 @@ const HAZARDS_BY_CODE = new Map<string, Hazard[]>([
   ['HIGH_TEMPERATURES', ['heat']],
 ]);
 
-/** SMHI's order varies. The summary and the advice lead; codes not listed here come last. */
-const DESCRIPTION_ORDER = ['INCIDENT', 'AFFECT', 'HAPPENS', 'WHERE'];
+const SUMMARY_DESCRIPTION_CODE = 'INCIDENT';
 
 const codeField = lineField.transform((code) => code.toUpperCase());
 const codedTextField = z
@@ -53,6 +52,8 @@ const codedTextField = z
 const descriptionsField = createListField(
   z.object({ title: codedTextField, text: z.object({ sv: textField, en: textField }) }),
 );
+
+const affectedAreasField = createListField(z.object({ id: idField, sv: lineField, en: lineField }));
 
 const warningAreaSchema = z.object({
   warning: z.object({
@@ -70,7 +71,7 @@ const warningAreaSchema = z.object({
     warningLevel: codedTextField,
     eventDescription: codedTextField,
     areaName: codedTextField,
-    affectedAreas: createListField(z.object({ id: idField, sv: lineField, en: lineField })),
+    affectedAreas: affectedAreasField,
     descriptions: descriptionsField,
     area: z.unknown().transform(readShapes),
   }),
@@ -87,6 +88,23 @@ export function splitIntoWarningAreas(rawWarning: unknown): unknown[] {
   return warningAreas.map((area) => ({ warning, area }));
 }
 
+const affectedAreasSchema = z.object({
+  area: z.object({ affectedAreas: z.array(z.object({ id: idField })).nonempty() }),
+});
+
+function toCountyCodes(affectedAreas: readonly { id: string }[]): string[] {
+  return affectedAreas.map(({ id }) => id.padStart(2, '0')).filter(findCounty);
+}
+
+/** The counties of an otherwise unreadable item; empty at sea. Null unless every area is known. */
+export function readWarningCounties(rawItem: unknown): string[] | null {
+  const affectedAreas = affectedAreasSchema.safeParse(rawItem).data?.area.affectedAreas;
+  if (!affectedAreas) return null;
+  const landAreas = affectedAreas.filter(({ id }) => !isSeaDistrictId(id));
+  const countyCodes = toCountyCodes(landAreas);
+  return countyCodes.length === landAreas.length ? countyCodes : null;
+}
+
 export function readWarningArea(rawItem: unknown, locator: MunicipalityLocator): IncomingEvent {
   const item = warningAreaSchema.parse(rawItem);
   const { warning, area } = item;
@@ -94,7 +112,7 @@ export function readWarningArea(rawItem: unknown, locator: MunicipalityLocator):
   const level =
     WEATHER_LEVELS.find((name) => name === area.warningLevel.code.toLowerCase()) ?? null;
 
-  const countyCodes = area.affectedAreas.map(({ id }) => id.padStart(2, '0')).filter(findCounty);
+  const countyCodes = toCountyCodes(area.affectedAreas);
   const isAtSea =
     countyCodes.length === 0 &&
     (SEA_EVENT_CODES.includes(code) || area.affectedAreas.some(({ id }) => isSeaDistrictId(id)));
@@ -112,7 +130,7 @@ export function readWarningArea(rawItem: unknown, locator: MunicipalityLocator):
     kind: 'weatherWarning',
     severity: level ? SEVERITY_BY_LEVEL[level] : 'moderate',
     weather: { level, hazards: HAZARDS_BY_CODE.get(code) ?? ['other'], code, isAtSea },
-    isRoutine: code === 'WATER_SHORTAGE' && level === 'message',
+    isRoutine: isAtSea || (code === 'WATER_SHORTAGE' && level === 'message'),
     issuedAt: area.created,
     updatedAt: area.published,
     startsAt: area.approximateStart,
@@ -141,27 +159,25 @@ function findMunicipalities(
   return codes.length > 0 ? codes : expandAreaCodes(countyCodes);
 }
 
-function getDescriptionRank({ title }: { title: { code: string } }): number {
-  const index = DESCRIPTION_ORDER.indexOf(title.code);
-  return index < 0 ? DESCRIPTION_ORDER.length : index;
-}
-
 /** The body is one paragraph per description, with SMHI's title on its first line. */
 function readText({ warning, area }: WarningArea, language: Language): EventText {
   const selectText = (text: Record<Language, string>) => text[language] || text.sv;
-  const paragraphs = [...warning.descriptions, ...area.descriptions]
-    .filter(({ text }) => selectText(text).trim())
-    .sort((a, b) => getDescriptionRank(a) - getDescriptionRank(b))
-    .map(({ title, text }) => {
+  const descriptions = [...warning.descriptions, ...area.descriptions]
+    .map(({ title, text }) => ({
+      title,
       // Flood warnings have held a literal backslash and "n" in place of a line break.
-      const lines = `${selectText(title)}\n${selectText(text).replace(/\\n/g, '\n')}`;
-      return normalizeParagraphs(lines).replace(/\n+/g, '\n');
-    });
+      text: normalizeParagraphs(selectText(text).replace(/\\n/g, '\n')).replace(/\n+/g, '\n'),
+    }))
+    .filter(({ text }) => text);
+  const paragraphs = descriptions.map(({ title, text }) => `${selectText(title)}\n${text}`.trim());
+  const summary =
+    descriptions.find(({ title }) => title.code === SUMMARY_DESCRIPTION_CODE) ?? descriptions[0];
   const areaNames = [warning.areaName, area.areaName].map(selectText).filter(Boolean);
 
   return {
     headline: selectText(area.eventDescription) || selectText(warning.event),
     body: paragraphs.join('\n\n'),
+    summary: summary?.text ?? '',
     areaLabel: (areaNames.length > 0 ? areaNames : area.affectedAreas.map(selectText)).join(', '),
   };
 }

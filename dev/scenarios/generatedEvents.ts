@@ -17,15 +17,32 @@ const DEVIATION_SETS: readonly DeviationType[][] = [
   ['accident'],
 ];
 
-/**
- * A nationwide storm for tests and benchmarks. At 5,000 events it has 100 warning areas of 200 to
- * 800 vertices, 800 roads of 150 to 300, 3,600 situations and 500 police events.
- */
-export function generateStorm(eventCount: number, now: number, seed = 1) {
+interface GeneratorOptions {
+  counts: Record<'weather' | 'roadCondition' | 'traffic' | 'police', number>;
+  now: number;
+  seed: number;
+  /** Each road gets one of these at random. */
+  roadConditionCodes?: readonly (1 | 2 | 3 | 4)[];
+}
+
+/** At 5,000 events: 100 warning areas, 800 roads, 3,600 situations and 500 police events. */
+export function generateLargeEventSet(eventCount: number, now: number, seed = 1) {
+  const counts = {
+    weather: eventCount * 0.02,
+    roadCondition: eventCount * 0.16,
+    traffic: eventCount * 0.72,
+    police: eventCount * 0.1,
+  };
+  return generateEvents({ counts, now, seed });
+}
+
+/** Nationwide events, with 200 to 800 vertices in a warning area and 150 to 300 in a road. */
+export function generateEvents(options: GeneratorOptions) {
+  const { counts, now, seed, roadConditionCodes = [1, 2, 3, 4] } = options;
   const { getNumber, getInteger, pickItem } = createSeededRandom(seed);
 
-  function createOrigins(share: number) {
-    return Array.from({ length: Math.round(eventCount * share) }, (_, index) => {
+  function createOrigins(count: number) {
+    return Array.from({ length: Math.round(count) }, (_, index) => {
       const town = pickItem(TOWNS);
       const countyCode = getCountyCode(town.code);
       return { id: index + 1, town, countyCode, time: now - getInteger(1, 20 * HOUR_MS) };
@@ -56,7 +73,7 @@ export function generateStorm(eventCount: number, now: number, seed = 1) {
 
   const endTime = now + 30 * HOUR_MS;
   return {
-    weather: createOrigins(0.02).map(({ id, town, countyCode, time }) =>
+    weather: createOrigins(counts.weather).map(({ id, town, countyCode, time }) =>
       buildWarning({
         ...{ id, time, endTime },
         code: 'WIND',
@@ -71,18 +88,18 @@ export function generateStorm(eventCount: number, now: number, seed = 1) {
         ],
       }),
     ),
-    roadCondition: createOrigins(0.16).map(({ id, town, countyCode, time }) =>
+    roadCondition: createOrigins(counts.roadCondition).map(({ id, town, countyCode, time }) =>
       buildRoadCondition({
         id: String(id),
         time,
-        code: pickItem([1, 2, 3, 4] as const),
+        code: pickItem(roadConditionCodes),
         surface: 'Lössnö',
         location: `Väg ${getInteger(10, 400)} ${town.name}`,
         counties: [Number(countyCode)],
         path: createRoad(town, getInteger(150, 300)),
       }),
     ),
-    traffic: createOrigins(0.72).map(({ id, town, countyCode, time }) =>
+    traffic: createOrigins(counts.traffic).map(({ id, town, countyCode, time }) =>
       buildSituation({
         id: `GUID${String(id).padStart(36, '0')}`,
         time,
@@ -95,7 +112,7 @@ export function generateStorm(eventCount: number, now: number, seed = 1) {
         path: createRoad(town, getInteger(2, 40)),
       }),
     ),
-    police: createOrigins(0.1).map(({ id, town, countyCode, time }) =>
+    police: createOrigins(counts.police).map(({ id, town, countyCode, time }) =>
       buildPoliceItem({
         ...{ id, time },
         type: pickItem(['Trafikolycka', 'Trafikhinder', 'Brand', 'Räddningsinsats']),

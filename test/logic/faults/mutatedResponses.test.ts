@@ -63,6 +63,7 @@ describe.each(Object.entries(ITEM_FACTORIES))('%s', (sourceId, createItem) => {
           describePeriod(polledItem.event, Date.now(), getTranslator('en'));
         }
         await app.restartApp();
+        await app.runtime.repository.restoreSources([sourceId]);
 
         expect(app.getEvents(sourceId)).toContainEqual(goodEvent);
         expect(app.getItems(sourceId)).toHaveLength(polledItems.length);
@@ -81,7 +82,7 @@ describe.each(Object.entries(ITEM_FACTORIES))('%s', (sourceId, createItem) => {
         app.server.setFault(sourceId, { status: 200, body: body.slice(0, body.length * fraction) });
         await pollInSequence(app, sourceId, [[], []]);
 
-        expect(app.getStatus(sourceId).lastError).toBe('unreadable');
+        expect(app.getErrorCode(sourceId)).toBe('unreadable');
         expect(app.getItems(sourceId)).toMatchObject([{ isEnded: false }]);
       }),
       { numRuns: 10 },
