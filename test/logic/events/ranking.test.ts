@@ -6,7 +6,7 @@ import { HOUR_MS, MINUTE_MS } from '@/domain/time/durations';
 import { saveFollowedPlace } from '@/redux/slices/placesSlice';
 
 import { buildScenarioData } from '../../../dev/scenarios/scenarios';
-import { advanceClock, installFakeClock } from '../../support/clock';
+import { installFakeClock } from '../../support/clock';
 import {
   CODES,
   createNews,

@@ -1,3 +1,4 @@
+import { createErrorLogger } from '../../diagnostics/errorLog';
 import { fetchList, readListResponse } from '../conditionalList';
 import { createMemoizedListReader } from '../listReader';
 import type { Source, SourceDependencies } from '../source';
@@ -9,6 +10,8 @@ export function createWeatherSource({ getLocator }: SourceDependencies): Source 
   const readItems = createMemoizedListReader();
   return {
     async fetchUpdate({ sendRequest, sync }) {
+      // Without validators a full list is certain, so the boundaries load while it downloads.
+      if (!sync.validators) getLocator().catch(createErrorLogger('Load boundaries'));
       const response = await fetchList(sendRequest, WARNINGS_URL, sync);
       return readListResponse(response, async (warnings) => {
         const locator = await getLocator();
