@@ -26,7 +26,7 @@ async function replayDay(...args) {
 // prettier-ignore
 test.each([
   ['weather', 'weather/2026-08-orange-flood-fire-full.json', '2026-08-24T12:00Z', {
-    Boden: 'severe: Översvämning', Uppsala: 'info: Risk för skogsbrand', Luleå: 'calm', Malmö: 'calm',
+    Boden: 'severe: Översvämning', Uppsala: 'info: Risk för skogsbrand', Luleå: 'calm', Umeå: 'calm',
   }],
   ['weather', 'weather/2026-11-20T22Z-rebuilt-current-and-future.json', '2026-11-20T22:00Z', {
     Stockholm: 'moderate: Snöfall', Trosa: 'upcoming moderate: Snöfall i kombination med vind', Göteborg: 'calm',
