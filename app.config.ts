@@ -11,6 +11,7 @@ const LOCATION_PURPOSE = {
 };
 
 const androidMapKey = process.env.GOOGLE_MAPS_ANDROID_KEY?.trim() || undefined;
+const hasCriticalAlerts = process.env.IOS_CRITICAL_ALERTS?.trim().toLowerCase() === 'true';
 const iosMapKey = process.env.GOOGLE_MAPS_IOS_KEY?.trim() || undefined;
 
 /** `assetDirectory` is relative to the Expo project root, which differs for the dev entry. */
@@ -36,7 +37,10 @@ export function createAppConfig(assetDirectory: string): ExpoConfig {
       bundleIdentifier: APP_ID,
       infoPlist: { RCTAsyncStorageExcludeFromBackup: true },
       config: { usesNonExemptEncryption: false },
-      entitlements: { 'com.apple.developer.usernotifications.time-sensitive': true },
+      entitlements: {
+        'com.apple.developer.usernotifications.time-sensitive': true,
+        ...(hasCriticalAlerts && { 'com.apple.developer.usernotifications.critical-alerts': true }),
+      },
     },
     android: {
       package: APP_ID,
@@ -65,7 +69,14 @@ export function createAppConfig(assetDirectory: string): ExpoConfig {
           motionUsagePermission: false,
         },
       ],
-      ['expo-notifications', { icon: getImagePath('notification-icon'), color: BRAND_COLOR }],
+      [
+        'expo-notifications',
+        {
+          icon: getImagePath('notification-icon'),
+          color: BRAND_COLOR,
+          sounds: [`${assetDirectory}/sounds/vma_alarm.wav`],
+        },
+      ],
       [
         'expo-splash-screen',
         {
@@ -86,6 +97,7 @@ export function createAppConfig(assetDirectory: string): ExpoConfig {
     ],
     extra: {
       trafficApiKey: process.env.TRAFIKVERKET_API_KEY ?? '',
+      hasCriticalAlerts,
       hasMapKey: { android: Boolean(androidMapKey), ios: Boolean(iosMapKey) },
     },
   };

@@ -1,6 +1,8 @@
 import type { AppNotification, NotificationService } from '@/services/alerts/alertServices';
 import { createObservable } from '@/services/async/observable';
 
+import { sharedText } from './ShareSheet';
+
 /** setTimeout overflows above this delay. */
 const MAX_TIMER_DELAY_MS = 2 ** 31 - 1;
 
@@ -9,7 +11,7 @@ export const trayNotifications = createObservable<readonly AppNotification[]>([]
 const tapListeners = new Set<(path: string) => void>();
 let scheduledTimers: ReturnType<typeof setTimeout>[] = [];
 
-export function dismissNotification({ id }: AppNotification): void {
+export function dismissNotification({ id }: Pick<AppNotification, 'id'>): void {
   trayNotifications.set(trayNotifications.get().filter((shown) => shown.id !== id));
 }
 
@@ -28,8 +30,11 @@ export const browserNotifications: NotificationService = {
   requestPermission: async () => 'granted',
   // A browser has no channels.
   configureChannels: async () => {},
-  getBlockedChannels: async () => [],
+  findSoundProblems: async () => [],
+  openSettings: async () => sharedText.set('On a phone, the notification settings open here.'),
   showNotification,
+  getPresented: async () => trayNotifications.get(),
+  dismissNotification: async (id) => dismissNotification({ id }),
   async replaceScheduled(notifications) {
     scheduledTimers.forEach(clearTimeout);
     scheduledTimers = notifications.flatMap((notification) => {

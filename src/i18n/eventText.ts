@@ -1,4 +1,4 @@
-import type { Event } from '@/domain/events/event';
+import type { Event, EventKind, WeatherLevel } from '@/domain/events/event';
 import type { FeedItem } from '@/domain/events/ranking';
 import { SOURCE_POLICIES } from '@/domain/events/sourcePolicies';
 import { getEventText, type LocalizedEventText } from '@/domain/events/translations';
@@ -9,16 +9,23 @@ import {
   getMunicipalityName,
 } from '@/domain/places/municipalities';
 
-import { formatUpcomingTime } from './timeFormat';
+import { formatDayAndTime, formatUpcomingTime } from './timeFormat';
 import type { Translator } from './translator';
 
 const MAX_AREA_NAMES_IN_LABEL = 3;
 
+export function getKindLabel(
+  kind: EventKind,
+  level: WeatherLevel | null | undefined,
+  { t }: Translator,
+): string {
+  return level ? t(`events.weatherLevels.${level}`) : t(`events.kinds.${kind}`);
+}
+
 /** "VMA", "VMA (test)", "Weather warning – orange" */
-export function getEventLabel(event: Event, { t }: Translator): string {
-  const level = event.weather?.level;
-  const kind = level ? t(`events.weatherLevels.${level}`) : t(`events.kinds.${event.kind}`);
-  return event.isTest ? t('events.testLabel', { kind }) : kind;
+export function getEventLabel(event: Event, translator: Translator): string {
+  const kind = getKindLabel(event.kind, event.weather?.level, translator);
+  return event.isTest ? translator.t('events.testLabel', { kind }) : kind;
 }
 
 export function getEndedLabel(event: Event, { t }: Translator): string {
@@ -68,18 +75,33 @@ export function describeItemArea(item: FeedItem, translator: Translator): string
   });
 }
 
-/** When the event applies, or null for kinds that have no period. */
-export function describePeriod(event: Event, now: number, translator: Translator): string | null {
-  const { t, language } = translator;
-  if (SOURCE_POLICIES[event.source].period === 'none') return null;
-
-  const { startsAt, expiresAt } = event;
-  const end = expiresAt && formatUpcomingTime(expiresAt, now, language);
-  if (!startsAt || Date.parse(startsAt) <= now) {
+function formatPeriod(start: string | null, end: string | null, { t }: Translator): string {
+  if (!start)
     return end ? t('events.period.until', { end }) : t('events.period.untilFurtherNotice');
-  }
-  const start = formatUpcomingTime(startsAt, now, language);
   return end
     ? t('events.period.fromUntil', { start, end })
     : t('events.period.fromUntilFurtherNotice', { start });
+}
+
+/** When the event applies, or null for kinds that have no period. */
+export function describePeriod(event: Event, now: number, translator: Translator): string | null {
+  if (SOURCE_POLICIES[event.source].period === 'none') return null;
+  const { startsAt, expiresAt } = event;
+  const { language } = translator;
+  const isUpcoming = startsAt !== null && Date.parse(startsAt) > now;
+  return formatPeriod(
+    isUpcoming ? formatUpcomingTime(startsAt, now, language) : null,
+    expiresAt && formatUpcomingTime(expiresAt, now, language),
+    translator,
+  );
+}
+
+/** The whole period in words that stay true, for text that may be read days later. */
+export function describeFullPeriod({ startsAt, expiresAt }: Event, translator: Translator): string {
+  const { language } = translator;
+  return formatPeriod(
+    startsAt && formatDayAndTime(startsAt, language),
+    expiresAt && formatDayAndTime(expiresAt, language),
+    translator,
+  );
 }

@@ -36,6 +36,11 @@ export function formatUpcomingTime(time: Time, now: number, language: Language):
   return formatPattern(time, 'EEEE HH:mm', language);
 }
 
+/** "Thu 14 Jan 07:00" */
+export function formatDayAndTime(time: Time, language: Language): string {
+  return formatPattern(time, 'EEE d MMM HH:mm', language);
+}
+
 /** For text that is read elsewhere and later: "8 Jan 2027 14:05 (GMT+1)". */
 export function formatAbsoluteTime(time: Time, language: Language): string {
   return formatPattern(time, 'd MMM yyyy HH:mm (O)', language);

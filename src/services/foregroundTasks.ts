@@ -1,7 +1,7 @@
 import { focusManager, onlineManager, QueryObserver } from '@tanstack/react-query';
 
 import { SOURCE_IDS } from '@/domain/events/event';
-import { HIGH_PRIORITY_SOURCE_IDS, NOTIFYING_SOURCE_IDS } from '@/domain/events/sourcePolicies';
+import { HIGH_PRIORITY_SOURCE_IDS } from '@/domain/events/sourcePolicies';
 import { getSourceHealth } from '@/domain/status/sourceHealth';
 import { MINUTE_MS, SECOND_MS } from '@/domain/time/durations';
 
@@ -55,16 +55,18 @@ function startShelterRefresh({ repository, shelterStore, connectivity }: Runtime
 
 function startNotifications(runtime: Runtime, syncReminders: () => unknown): StopTask[] {
   const { services, store, repository, notifier, areaContext, queryClient } = runtime;
-  const announceEvents = () => NOTIFYING_SOURCE_IDS.forEach(notifier.announceEvents);
+  const { syncNotifications } = notifier;
   const permission = new QueryObserver(queryClient, getPermissionQuery(services, 'notifications'));
 
   // A refusal shows in the self-check, as a missing background check.
   services.background.setEnabled(true).catch(createErrorLogger('Enable background checks'));
+  // After an update, this puts the new channels in the system's settings before they are needed.
+  notifier.configureChannels().catch(createErrorLogger('Configure channels'));
   // Retries a failure, follows a new time zone and refills the capped schedule.
   void repository.waitForAttempts(HIGH_PRIORITY_SOURCE_IDS).then(syncReminders);
   return [
-    areaContext.subscribe(announceEvents),
-    subscribeToValue(store, () => store.getState().settings, announceEvents),
+    areaContext.subscribe(syncNotifications),
+    subscribeToValue(store, () => store.getState().settings, syncNotifications),
     subscribeToValue(store, () => store.getState().prepare, syncReminders),
     subscribeToValue(store, runtime.getLanguage, syncReminders),
     subscribeToValue(
@@ -72,7 +74,7 @@ function startNotifications(runtime: Runtime, syncReminders: () => unknown): Sto
       // Granted is assumed until the first read, so that launch alone is not a change.
       () => permission.getCurrentResult().data ?? 'granted',
       () => {
-        announceEvents();
+        syncNotifications();
         syncReminders();
       },
     ),

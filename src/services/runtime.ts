@@ -1,6 +1,6 @@
 import { QueryCache, QueryClient } from '@tanstack/react-query';
 
-import { HIGH_PRIORITY_SOURCE_IDS } from '@/domain/events/sourcePolicies';
+import { HIGH_PRIORITY_SOURCE_IDS, SOURCE_POLICIES } from '@/domain/events/sourcePolicies';
 import { resolveLanguage } from '@/domain/text/language';
 import { getTranslator } from '@/i18n/translator';
 
@@ -71,7 +71,8 @@ function assembleRuntime(services: Services) {
         appVersion: config.version,
       }),
     isEnglishSelected: () => getLanguage() === 'en',
-    onStored: (sourceId): unknown => notifier.announceEvents(sourceId),
+    onSettled: (sourceId): unknown =>
+      SOURCE_POLICIES[sourceId].canNotify && notifier.syncNotifications(),
   });
 
   const notifier = createNotifier({
@@ -130,11 +131,10 @@ function assembleRuntime(services: Services) {
         positionTracker.refreshPosition(),
         repository.clearEvents(),
         shelterStore.clearDownload(),
-        notifier.clearAnnouncements(),
+        notifier.clearNotifications(),
         clearLastBackgroundCheck(storage),
         services.background.setEnabled(false),
         services.notifications.replaceScheduled([]),
-        services.notifications.dismissAll(),
       ]);
     },
   };

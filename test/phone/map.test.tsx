@@ -5,7 +5,7 @@ import MapView from 'react-native-maps';
 import { findMunicipality } from '@/domain/places/municipalities';
 
 import { CODES, createRoadCondition, createSituation, createWarning } from '../support/items';
-import { renderApp, resetPhone } from '../support/phoneApp';
+import { renderApp, renderAppWithServices, resetPhone } from '../support/phoneApp';
 
 const getMap = () => screen.UNSAFE_getByType('MapView');
 const { animateToRegion } = MapView.prototype;
@@ -84,7 +84,7 @@ test('when tiles do not load, the items show as a list', async () => {
 });
 
 test('without a key, the items show as a list', async () => {
-  renderApp('map', { MapView: null });
+  renderAppWithServices('map', { MapView: null });
   await screen.findByText(/Besvärligt/);
 
   expect(screen.getByText(/The map is not set up/)).toBeOnTheScreen();

@@ -29,8 +29,8 @@ test('the background task alone, with no screen mounted, fetches, stores and not
     [
       {
         identifier: 'vma-1',
-        content: { title: 'VMA: Uppsala', sound: true, data: { path: '/event/vma-1' } },
-        trigger: Platform.OS === 'android' ? { channelId: 'vma' } : null,
+        content: { title: 'VMA: Uppsala', sound: 'vma_alarm.wav', data: { path: '/event/vma-1' } },
+        trigger: Platform.OS === 'android' ? { channelId: 'vma-alarm' } : null,
       },
     ],
   ]);

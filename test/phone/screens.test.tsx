@@ -1,6 +1,6 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { registerTaskAsync } from 'expo-background-task';
-import { openSettings, openURL } from 'expo-linking';
+import { openSettings, openURL, sendIntent } from 'expo-linking';
 import { getLastNotificationResponse, getPermissionsAsync } from 'expo-notifications';
 import { speak } from 'expo-speech';
 import { AccessibilityInfo, AppState, Platform, RefreshControl, Share } from 'react-native';
@@ -11,7 +11,7 @@ import { packShelters } from '@/services/shelters/packShelters';
 import { getStandInShelters } from '../../dev/sources/shelterStandIn';
 import { SERVER_ERROR } from '../../dev/sources/sourceServer';
 import { createVma } from '../support/items';
-import { pressButton, renderApp, resetPhone } from '../support/phoneApp';
+import { pressButton, renderApp, renderAppWithServices, resetPhone } from '../support/phoneApp';
 
 let server;
 beforeEach(async () => {
@@ -121,7 +121,7 @@ test('with notifications denied, Settings links to system settings', async () =>
   renderApp('settings');
   await screen.findByText(/Notifications are turned off/);
   await pressButton('Open system settings');
-  expect(openSettings).toHaveBeenCalled();
+  expect(Platform.OS === 'ios' ? openSettings : sendIntent).toHaveBeenCalled();
 });
 
 test("Directions opens walking directions in the platform's maps app", async () => {
@@ -129,7 +129,7 @@ test("Directions opens walking directions in the platform's maps app", async () 
   const pack = packShelters([shelter], Date.now());
   await jest.advanceTimersByTimeAsync(1000);
   const files = { ...deviceFiles, openStoredFile: async () => ({ arrayBuffer: async () => pack }) };
-  renderApp(`shelter/${shelter.id}`, { files });
+  renderAppWithServices(`shelter/${shelter.id}`, { files });
   await pressButton('Directions');
 
   expect(openURL).toHaveBeenCalledWith(
@@ -145,7 +145,7 @@ test('a screen that throws shows the recovery view with 112 and 113 13', async (
   function BrokenMapView() {
     throw new Error('render failure');
   }
-  renderApp('map', { MapView: BrokenMapView });
+  renderAppWithServices('map', { MapView: BrokenMapView });
 
   expect(await screen.findByRole('button', { name: /^Call 112/ })).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: /^Call 113 13/ })).toBeOnTheScreen();

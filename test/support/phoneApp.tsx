@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { registerRootComponent } from 'expo';
 import { getForegroundPermissionsAsync } from 'expo-location';
 import { getLastNotificationResponse, getPermissionsAsync } from 'expo-notifications';
 import { Linking } from 'react-native';
@@ -9,18 +10,20 @@ import { createDeviceServices } from '@/services/device/deviceServices';
 import { createRuntime } from '@/services/runtime';
 import { USER_DATA_KEY } from '@/services/storage/userData';
 
+import { resetMockSystem } from './expoNotificationsMock';
 import { CODES, START_TIME } from './items';
 import { createSourceServer } from '../../dev/sources/sourceServer';
 
 /** Resets the mocked phone: onboarded in Uppsala, notifications allowed, location denied. */
-export async function resetPhone(data = {}) {
+export async function resetPhone(data = {}, settingOverrides = {}) {
   jest.clearAllMocks();
+  resetMockSystem();
   jest.useFakeTimers({ now: START_TIME });
   getPermissionsAsync.mockResolvedValue({ granted: true });
   getLastNotificationResponse.mockReturnValue(null);
   getForegroundPermissionsAsync.mockResolvedValue({ granted: false, canAskAgain: true });
 
-  const settings = { isOnboarded: true, homeMunicipality: CODES.uppsala };
+  const settings = { isOnboarded: true, homeMunicipality: CODES.uppsala, ...settingOverrides };
   await AsyncStorage.clear();
   await AsyncStorage.setItem(USER_DATA_KEY, JSON.stringify({ version: 1, settings }));
 
@@ -30,9 +33,30 @@ export async function resetPhone(data = {}) {
   return server;
 }
 
-/** Renders the app with the production services, opened by a link to `path` if one is given. */
-export function renderApp(path, serviceOverrides = {}) {
+/** Evaluates index.ts again. The modules that it imports are shared, since loading them is slow. */
+export function launchProductionEntry() {
+  for (const name of ['react', '@/App', '@/services/runtime', '@/services/device/deviceServices']) {
+    const sharedModule = jest.requireActual(name);
+    jest.doMock(name, () => sharedModule);
+  }
+  jest.isolateModules(() => require('../../index'));
+}
+
+/** Launches and renders the production entry, opened by a link to `path` if one is given. */
+export function renderApp(path) {
   Linking.getInitialURL.mockResolvedValue(path ? `varsko://${path}` : null);
+  launchProductionEntry();
+  const [RootComponent] = registerRootComponent.mock.lastCall;
+  render(<RootComponent />);
+}
+
+export function advanceTime(durationMs) {
+  return act(() => jest.advanceTimersByTimeAsync(durationMs));
+}
+
+/** Like `renderApp`, with some of the production services replaced. */
+export function renderAppWithServices(path, serviceOverrides) {
+  Linking.getInitialURL.mockResolvedValue(`varsko://${path}`);
   const runtime = createRuntime({ ...createDeviceServices(), ...serviceOverrides });
   render(<App runtime={runtime} />);
 }

@@ -32,13 +32,18 @@ jest.mock('expo-constants', () => ({
   default: {
     expoConfig: {
       version: '1.2.3',
+      android: { package: 'se.varsko.app' },
       extra: { trafficApiKey: 'test-key', hasMapKey: { ios: true, android: true } },
     },
   },
 }));
 
 jest.mock('expo-localization', () => ({ getLocales: () => [{ languageTag: 'en-GB' }] }));
-jest.mock('expo-linking', () => ({ openURL: jest.fn(), openSettings: jest.fn() }));
+jest.mock('expo-linking', () => ({
+  openURL: jest.fn(),
+  openSettings: jest.fn(),
+  sendIntent: jest.fn(),
+}));
 jest.mock('expo-speech', () => ({ speak: jest.fn(), stop: jest.fn(), maxSpeechInputLength: 4000 }));
 jest.mock('expo-task-manager', () => ({ defineTask: jest.fn() }));
 
@@ -58,20 +63,7 @@ jest.mock('expo-location', () => ({
   getCurrentPositionAsync: jest.fn(),
 }));
 
-jest.mock('expo-notifications', () => ({
-  AndroidImportance: { NONE: 2, LOW: 4, HIGH: 6, MAX: 7 },
-  AndroidNotificationVisibility: { PUBLIC: 1 },
-  SchedulableTriggerInputTypes: { DATE: 'date' },
-  addNotificationResponseReceivedListener: jest.fn(() => ({ remove() {} })),
-  cancelAllScheduledNotificationsAsync: jest.fn(async () => {}),
-  clearLastNotificationResponse: jest.fn(),
-  getLastNotificationResponse: jest.fn(),
-  getNotificationChannelsAsync: jest.fn(async () => []),
-  getPermissionsAsync: jest.fn(),
-  scheduleNotificationAsync: jest.fn(async () => {}),
-  setNotificationChannelAsync: jest.fn(async () => {}),
-  setNotificationHandler: jest.fn(),
-}));
+jest.mock('expo-notifications', () => require('./expoNotificationsMock'));
 
 jest.mock('react-native-maps', () => {
   const { Component, createElement } = require('react');

@@ -11,7 +11,7 @@ import { CODES } from './items';
 import { createMemoryStorage } from './memoryStorage';
 import { createSourceServer } from '../../dev/sources/sourceServer';
 
-function createTestServices(server, requests, notifications) {
+function createTestServices(server, requests, notifications, tray) {
   const storedFiles = new Map();
   return {
     config: { version: '1.2.3', trafficApiKey: 'test-key' },
@@ -38,9 +38,14 @@ function createTestServices(server, requests, notifications) {
     notifications: {
       getPermission: jest.fn(async () => 'granted'),
       configureChannels: jest.fn(async () => {}),
-      showNotification: jest.fn(async (notification) => notifications.push(notification)),
+      showNotification: jest.fn(async (notification) => {
+        notifications.push(notification);
+        tray.set(notification.id, notification);
+      }),
+      getPresented: async () => [...tray.values()],
+      dismissNotification: async (id) => tray.delete(id),
       replaceScheduled: jest.fn(async () => {}),
-      dismissAll: jest.fn(async () => {}),
+      dismissAll: async () => tray.clear(),
       getPushToken: jest.fn(async () => 'token-1'),
       subscribeToPushToken: jest.fn(),
     },
@@ -56,7 +61,8 @@ export async function launchTestApp({ data = {}, settings = {}, services: overri
   const server = createSourceServer(data);
   const requests = [];
   const notifications = [];
-  const services = { ...createTestServices(server, requests, notifications), ...overrides };
+  const tray = new Map();
+  const services = { ...createTestServices(server, requests, notifications, tray), ...overrides };
 
   let connectivity = { isOnline: true, isMetered: false };
   const reportForeground = (value) => services.subscribeToForeground.mock.lastCall?.[0](value);
@@ -65,7 +71,10 @@ export async function launchTestApp({ data = {}, settings = {}, services: overri
     server,
     services,
     requests,
+    /** Every notification that has been posted. */
     notifications,
+    /** The notifications that are showing, by id. */
+    tray,
     runtime: null,
 
     /** Starts a new runtime on the same storage. */

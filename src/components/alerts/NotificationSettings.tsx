@@ -21,6 +21,7 @@ export function NotificationSettings() {
   const permissionProblem = usePermissionProblem();
   const pushState = useObservable(useRuntime().pushCoordinator.state);
   const [notifyVma, setNotifyVma] = useSetting('notifyVma');
+  const [notifyNews, setNotifyNews] = useSetting('notifyNews');
   const [threshold, setThreshold] = useSetting('notifyWeatherMinLevel');
   const [hazards, setHazards] = useSetting('notifyHazards');
 
@@ -45,6 +46,12 @@ export function NotificationSettings() {
           subtitle={t('alerts.settings.vmaText')}
           value={notifyVma}
           onChange={setNotifyVma}
+        />
+        <SwitchRow
+          title={t('alerts.settings.news')}
+          subtitle={t('alerts.settings.newsText')}
+          value={notifyNews}
+          onChange={setNotifyNews}
         />
         {pushState !== 'unavailable' && (
           <ListRow

@@ -2,6 +2,7 @@ import { useNotificationPermission } from '@/hooks/alerts/useNotificationPermiss
 import { usePermission } from '@/hooks/usePermission';
 import { useTranslator } from '@/hooks/useTranslator';
 import { useSetting } from '@/hooks/useUserData';
+import { PLATFORM_KEY } from '@/i18n/platformKey';
 
 import { StepLayout } from './StepLayout';
 import { ScreenTitle } from '../layout/ScreenTitle';
@@ -81,7 +82,10 @@ export function NotificationStep({ onNext }: StepProps) {
       }}
       skipAction={{ label: t('onboarding.skip'), onPress: onNext }}
     >
-      <Notice title={t('onboarding.notifications.limitsTitle')} text={t('alerts.limits')} />
+      <Notice
+        title={t('onboarding.notifications.limitsTitle')}
+        text={`${t(`alerts.platforms.${PLATFORM_KEY}.background`)} ${t('alerts.limits')}`}
+      />
     </StepLayout>
   );
 }

@@ -26,10 +26,11 @@ interface BannerFrameProps {
   /** Controls of its own, below the part that `action` covers. */
   footer?: ReactNode;
   children: ReactNode;
+  testID?: string;
 }
 
 export function BannerFrame(props: BannerFrameProps) {
-  const { tone, icon, title, subtitle, action, footer, children } = props;
+  const { tone, icon, title, subtitle, action, footer, children, testID = 'status-banner' } = props;
   const colors = useColors();
   const { fontScale } = useWindowDimensions();
   const cardStyle = useCardStyle(tone);
@@ -48,7 +49,7 @@ export function BannerFrame(props: BannerFrameProps) {
     </>
   );
   return (
-    <View testID="status-banner" style={[cardStyle, styles.frame]}>
+    <View testID={testID} style={[cardStyle, styles.frame]}>
       {action ? (
         <Touchable {...action} style={styles.content}>
           {content}

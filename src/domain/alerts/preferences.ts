@@ -4,6 +4,7 @@ export const WEATHER_THRESHOLDS = ['orange', 'red', 'off'] as const;
 
 export interface AlertPreferences {
   notifyVma: boolean;
+  notifyNews: boolean;
   notifyWeatherMinLevel: (typeof WEATHER_THRESHOLDS)[number];
   notifyHazards: readonly Hazard[];
 }
@@ -13,12 +14,16 @@ export function getSubscribedLevels({ notifyWeatherMinLevel }: AlertPreferences)
   return WEATHER_LEVELS.slice(WEATHER_LEVELS.indexOf(notifyWeatherMinLevel));
 }
 
-export function isSubscribedTo(event: Event, preferences: AlertPreferences): boolean {
-  if (event.kind === 'vma') return preferences.notifyVma;
-  const { weather } = event;
-  if (!weather?.level) return false;
+export function isSubscribedTo(
+  { kind, weather }: Event,
+  preferences: AlertPreferences,
+  level = weather?.level,
+): boolean {
+  if (kind === 'vma') return preferences.notifyVma;
+  if (kind === 'news') return preferences.notifyNews;
+  if (!weather || !level) return false;
   return (
-    getSubscribedLevels(preferences).includes(weather.level) &&
+    getSubscribedLevels(preferences).includes(level) &&
     weather.hazards.some((hazard) => preferences.notifyHazards.includes(hazard))
   );
 }

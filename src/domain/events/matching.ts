@@ -1,7 +1,7 @@
 import type { EventContent } from './event';
-import { ALL_MUNICIPALITY_CODES, getMunicipalityName } from '../places/municipalities';
+import { ALL_MUNICIPALITY_CODES } from '../places/municipalities';
 import { isWithinDistance } from '../places/proximity';
-import { type FollowedPlace, getPlaceName, type UserArea } from '../places/userArea';
+import type { FollowedPlace, UserArea } from '../places/userArea';
 
 const LOCAL_RADIUS_METERS = 25_000;
 
@@ -54,17 +54,4 @@ export function selectCoveredPlaces(
   places: readonly FollowedPlace[],
 ): FollowedPlace[] {
   return places.filter(({ municipalityCode }) => event.areas.includes(municipalityCode));
-}
-
-/** Names each of the user's places that `event` covers, once. A label replaces its municipality. */
-export function getAffectedPlaceNames(event: EventContent, area: UserArea): string[] {
-  const followedPlaces = selectCoveredPlaces(event, area.followedPlaces);
-  const unlabeledCodes = area.localCodes.filter(
-    (code) =>
-      event.areas.includes(code) &&
-      !followedPlaces.some((place) => place.municipalityCode === code),
-  );
-  return [
-    ...new Set([...unlabeledCodes.map(getMunicipalityName), ...followedPlaces.map(getPlaceName)]),
-  ];
 }

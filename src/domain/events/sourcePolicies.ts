@@ -49,7 +49,7 @@ export const SOURCE_POLICIES: Readonly<Record<SourceId, SourcePolicy>> = {
     pollIntervalMs: MINUTE_MS,
     priority: 'high',
     isWarningSource: false,
-    canNotify: false,
+    canNotify: true,
     storage: 'keyValue',
     period: 'none',
     alertDurationsMs: { news: DAY_MS },

@@ -18,14 +18,14 @@ export function useNotificationPermission() {
 /** Why notifications cannot be shown, with the remedy. Null when they can. */
 export function usePermissionProblem() {
   const { t } = useTranslator();
-  const { openSystemSettings } = useServices();
+  const { notifications } = useServices();
   const { permission, requestPermission } = useNotificationPermission();
   if (!permission || permission === 'granted') return null;
   return {
     text: t(`alerts.settings.${permission}`),
     action:
       permission === 'denied'
-        ? { label: t('common.openSystemSettings'), onPress: openSystemSettings }
+        ? { label: t('common.openSystemSettings'), onPress: () => notifications.openSettings() }
         : { label: t('alerts.settings.allow'), onPress: requestPermission },
   };
 }

@@ -23,7 +23,7 @@ export const onboarding = {
   },
   notifications: {
     title: 'Be told when it matters',
-    text: 'Get a notification for a VMA (Sweden’s official emergency warning), or an orange or red weather warning, in your area.',
+    text: 'Get a notification for a VMA (Sweden’s official emergency warning), an orange or red weather warning, or crisis news in your area.',
     limitsTitle: 'Do not rely on Varsko alone',
   },
   home: {

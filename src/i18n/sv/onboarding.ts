@@ -25,7 +25,7 @@ export const onboarding: typeof english = {
   },
   notifications: {
     title: 'Få veta när det gäller',
-    text: 'Få en notis vid VMA och vid orange eller röd vädervarning i ditt område.',
+    text: 'Få en notis vid VMA, orange eller röd vädervarning och krisnyheter i ditt område.',
     limitsTitle: 'Lita inte bara på Varsko',
   },
   home: {

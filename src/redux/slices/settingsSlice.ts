@@ -19,6 +19,7 @@ export const settingsSchema = createStoredObject({
   theme: z.enum(THEME_OPTIONS).catch('system'),
   language: z.enum(LANGUAGE_OPTIONS).catch('system'),
   notifyVma: z.boolean().catch(true),
+  notifyNews: z.boolean().catch(true),
   notifyWeatherMinLevel: z.enum(WEATHER_THRESHOLDS).catch('orange'),
   notifyHazards: z.array(z.enum(HAZARDS)).catch([...HAZARDS]),
   mapFilters: createStoredObject({

@@ -1,7 +1,8 @@
+import type { SoundProblem } from '@/domain/alerts/selfCheck';
+
 import type { PermissionService } from '../permissions';
 
-/** Android channel ids. Users' own channel settings are tied to them, so they never change. */
-export type NotificationChannel = 'vma' | 'weather' | 'quiet';
+export type NotificationChannel = 'vma' | 'weather' | 'news' | 'quiet';
 
 export interface AppNotification {
   /** A notification replaces an earlier one with the same id. */
@@ -11,6 +12,8 @@ export interface AppNotification {
   body: string;
   /** The app path that a tap opens, such as `/event/vma-1`. */
   path: string;
+  /** JSON data that `getPresented` returns, also in a later run of the app. */
+  record?: unknown;
 }
 
 export interface ScheduledNotification extends AppNotification {
@@ -19,9 +22,15 @@ export interface ScheduledNotification extends AppNotification {
 
 export interface NotificationService extends PermissionService {
   configureChannels(names: Record<NotificationChannel, string>): Promise<void>;
-  /** The channels that the user has switched off in system settings. */
-  getBlockedChannels(): Promise<NotificationChannel[]>;
+  /** Requires that the channels are configured. */
+  findSoundProblems(): Promise<SoundProblem[]>;
+  /** Opens the system's settings for `channel`, or for all of the app's notifications. */
+  openSettings(channel?: NotificationChannel): Promise<void>;
+  /** Rejects unless the system has shown it. */
   showNotification(notification: AppNotification): Promise<void>;
+  /** The notifications that are in the tray. */
+  getPresented(): Promise<readonly Pick<AppNotification, 'id' | 'record'>[]>;
+  dismissNotification(id: string): Promise<void>;
   /** Cancels everything scheduled and schedules `notifications` instead. */
   replaceScheduled(notifications: readonly ScheduledNotification[]): Promise<void>;
   dismissAll(): Promise<void>;

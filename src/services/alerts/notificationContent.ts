@@ -1,44 +1,106 @@
-import type { Announcement } from '@/domain/alerts/announcements';
-import { getAffectedPlaceNames, isPlaced } from '@/domain/events/matching';
+import type { NotificationContext } from '@/domain/alerts/notificationPlan';
+import type { NotificationRecord, Reach } from '@/domain/alerts/notificationRecord';
+import { isWarningInForce } from '@/domain/alerts/relatedWarnings';
+import type { Event } from '@/domain/events/event';
 import { getPublisher } from '@/domain/events/sourcePolicies';
-import type { UserArea } from '@/domain/places/userArea';
-import { getDisplayText, getEventLabel } from '@/i18n/eventText';
+import { expandAreaCodes, getMunicipalityName } from '@/domain/places/municipalities';
+import { getPlaceName, type UserArea } from '@/domain/places/userArea';
+import { describeAreas, describeFullPeriod, getDisplayText, getKindLabel } from '@/i18n/eventText';
 import type { Translator } from '@/i18n/translator';
 
-import type { AppNotification } from './alertServices';
-
 /** Holds a whole VMA several times over, and stays under the systems' payload limits. */
-const MAX_BODY_LENGTH = 2000;
+const MAX_TEXT_LENGTH = 2000;
 
-export function buildEventNotification(
-  { event, type }: Announcement,
-  area: UserArea,
+interface NotificationText {
+  title: string;
+  lines: (string | null | false)[];
+}
+
+/** The user's own names for the covered places. A label replaces its municipality's name. */
+function namePlaces(reaches: readonly Reach[], { followedPlaces }: UserArea): string {
+  const names = reaches
+    .filter(({ relation }) => relation === 'covered')
+    .map(({ code }) => {
+      const place = followedPlaces.find(({ municipalityCode }) => municipalityCode === code);
+      return place ? getPlaceName(place) : getMunicipalityName(code);
+    });
+  return [...new Set(names)].join(', ');
+}
+
+function describeActiveEvent(
+  event: Event,
+  record: NotificationRecord,
+  { area }: NotificationContext,
   translator: Translator,
-): AppNotification {
+): NotificationText {
   const { t } = translator;
-  const { headline, body, areaLabel } = getDisplayText(event, translator);
-  const placeNames = getAffectedPlaceNames(event, area);
-  const isAreaUncertain = placeNames.length === 0 && event.uncertainAreas.length > 0;
-  const places = placeNames.join(', ') || areaLabel;
-  const title = t(`alerts.titles.${type}`, {
-    label: getEventLabel({ ...event, isTest: false }, translator),
-    places,
+  const { headline, body, summary, areaLabel } = getDisplayText(event, translator);
+  const kind = getKindLabel(record.kind, record.level, translator);
+  const isUncertain = record.reaches.every(({ relation }) => relation === 'uncertain');
+  const title = t(record.isUpdate ? 'alerts.titles.updated' : 'alerts.titles.issued', {
+    label: isUncertain ? t('alerts.titles.uncertainLabel', { kind }) : kind,
+    places: namePlaces(record.reaches, area) || areaLabel,
   });
-  const text = `${headline}\n${body}`;
-  const excerpt = text.length > MAX_BODY_LENGTH ? `${text.slice(0, MAX_BODY_LENGTH)}…` : text;
-  const credit = t('events.sourceCredit', { publisher: getPublisher(event.source).name });
-  const isEnding = type === 'ended' || type === 'partlyEnded';
-  const loudChannel = event.kind === 'vma' ? 'vma' : 'weather';
-
+  if (event.weather) {
+    return {
+      title,
+      lines: [`${headline} · ${areaLabel}`, describeFullPeriod(event, translator), summary],
+    };
+  }
+  const text = event.kind === 'vma' ? body : summary;
   return {
-    id: event.id,
-    channel:
-      isEnding || event.isTest || (isAreaUncertain && isPlaced(event) && area.localCodes.length > 0)
-        ? 'quiet'
-        : loudChannel,
-    title: event.isTest ? `${t('events.marks.test')}: ${title}` : title,
-    // Instructions that no longer apply are not repeated.
-    body: `${isEnding ? headline : excerpt}\n${credit}`,
-    path: `/event/${encodeURIComponent(event.id)}`,
+    title,
+    lines: [headline, text.length > MAX_TEXT_LENGTH ? `${text.slice(0, MAX_TEXT_LENGTH)}…` : text],
+  };
+}
+
+/** Names the level and places that the user was told of, whatever the event has become since. */
+function describeEnding(
+  event: Event,
+  record: NotificationRecord,
+  { area, events, now }: NotificationContext,
+  translator: Translator,
+): NotificationText {
+  const { t } = translator;
+  const isStillWarned = ({ code }: Reach) => isWarningInForce(events[event.source], code, now);
+  const warnedPlaces = namePlaces(record.reaches.filter(isStillWarned), area);
+  const clearPlaces = namePlaces(
+    record.reaches.filter((reach) => !isStillWarned(reach)),
+    area,
+  );
+  // A VMA's headline names its place, which may be another one by now.
+  const headline =
+    (event.weather !== null || record.state === 'ended') &&
+    getDisplayText(event, translator).headline;
+
+  if (warnedPlaces && !clearPlaces) {
+    return { title: t('alerts.titles.partlyEnded', { places: warnedPlaces }), lines: [headline] };
+  }
+  const title = t(record.state === 'ended' ? 'alerts.titles.ended' : 'alerts.titles.movedAway', {
+    label: getKindLabel(record.kind, record.state === 'ended' ? record.level : null, translator),
+    places:
+      clearPlaces ||
+      record.areaLabel ||
+      describeAreas(expandAreaCodes(record.areaCodes), translator),
+  });
+  return {
+    title,
+    lines: [headline, warnedPlaces && t('alerts.stillWarned', { places: warnedPlaces })],
+  };
+}
+
+export function buildNotificationContent(
+  event: Event,
+  record: NotificationRecord,
+  context: NotificationContext,
+  translator: Translator,
+): { title: string; body: string } {
+  const { t } = translator;
+  const describeEvent = record.state === 'active' ? describeActiveEvent : describeEnding;
+  const { title, lines } = describeEvent(event, record, context, translator);
+  const credit = t('events.sourceCredit', { publisher: getPublisher(event.source).name });
+  return {
+    title: record.isTest ? `${t('events.marks.test')}: ${title}` : title,
+    body: [...lines, credit].filter(Boolean).join('\n'),
   };
 }

@@ -15,3 +15,12 @@ export function readAppConfig(): AppConfig {
 export function hasMapKey(): boolean {
   return Constants.expoConfig?.extra?.hasMapKey?.[Platform.OS] === true;
 }
+
+/** True when the iOS build has Apple's entitlement for sounds that pass the mute switch. */
+export function hasCriticalAlerts(): boolean {
+  return Platform.OS === 'ios' && Constants.expoConfig?.extra?.hasCriticalAlerts === true;
+}
+
+export function getAndroidPackageName(): string {
+  return Constants.expoConfig?.android?.package ?? '';
+}

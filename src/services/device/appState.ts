@@ -1,7 +1,7 @@
 import { AppState } from 'react-native';
 
 /** iOS reports `inactive` under system dialogs and at launch, when the app is still on screen. */
-function isInForeground(): boolean {
+export function isInForeground(): boolean {
   return AppState.currentState !== 'background';
 }
 

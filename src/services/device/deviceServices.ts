@@ -19,9 +19,9 @@ import { DeviceDatePicker } from './DeviceDatePicker';
 import { deviceFiles } from './deviceFiles';
 import { keepScreenAwake } from './deviceKeepAwake';
 import { DeviceMapView } from './DeviceMapView';
-import { deviceNotifications } from './deviceNotifications';
 import { devicePosition } from './devicePosition';
 import { deviceSpeech } from './deviceSpeech';
+import { deviceNotifications } from './notifications/deviceNotifications';
 
 /** iOS rejects with this code when the user closes the print dialog. */
 const PRINT_CANCELLED_CODE = 'ERR_PRINT_INCOMPLETE';

@@ -18,8 +18,8 @@ interface RepositoryOptions extends Pick<SourceQueryOptions, 'services' | 'clock
   queryClient: QueryClient;
   createSource(sourceId: SourceId): Source;
   isEnglishSelected(): boolean;
-  /** Runs after every attempt to store a source's data. */
-  onStored(sourceId: SourceId): unknown;
+  /** Runs after each poll, failed or not, and each change of events, once the data is stored. */
+  onSettled(sourceId: SourceId): unknown;
 }
 
 /** The queries of all sources, with their events and statuses in the form that the rules take. */
@@ -61,8 +61,8 @@ export function createEventRepository(options: RepositoryOptions) {
   }
 
   async function storeSource(sourceId: SourceId): Promise<void> {
-    await queries[sourceId].storeData();
-    await options.onStored(sourceId);
+    if (queries[sourceId].getData() !== EMPTY_SOURCE_DATA) await queries[sourceId].storeData();
+    await options.onSettled(sourceId);
   }
 
   /** Never rejects: on failure the Swedish text stays, marked as Swedish. */
@@ -89,16 +89,16 @@ export function createEventRepository(options: RepositoryOptions) {
 
   for (const sourceId of SOURCE_IDS) {
     let previous = { data: EMPTY_SOURCE_DATA, isFetching: false };
-    queries[sourceId].subscribe(({ data = EMPTY_SOURCE_DATA, isFetching, isSuccess }) => {
+    queries[sourceId].subscribe(({ data = EMPTY_SOURCE_DATA, isFetching }) => {
       const hasNewEvents = data.events !== previous.data.events;
-      const hasNewResponse = previous.isFetching && !isFetching && isSuccess;
+      const hasFinishedPoll = previous.isFetching && !isFetching;
       previous = { data, isFetching };
       // Events go first: a fresh status beside the previous events could read as calm.
       if (hasNewEvents) publishEvents();
       publishStatuses();
-      if (data.receivedAt === null || !(hasNewEvents || hasNewResponse)) return;
-      void storeSource(sourceId);
-      if (hasNewResponse) void translateSource(sourceId);
+      // Without `receivedAt`, new events are the stored ones.
+      if (hasFinishedPoll || (hasNewEvents && data.receivedAt !== null)) void storeSource(sourceId);
+      if (hasFinishedPoll) void translateSource(sourceId);
     });
   }
 
@@ -110,6 +110,7 @@ export function createEventRepository(options: RepositoryOptions) {
     statuses,
     /** Never rejects. */
     pollSources,
+    isPolling: (sourceId: SourceId) => queries[sourceId].isPolling(),
     waitForAttempts,
     translateSource,
     storeSource,

@@ -104,6 +104,7 @@ export function createSourceQuery(sourceId: SourceId, options: SourceQueryOption
     pollSource: () => observer.refetch({ cancelRefetch: false }),
     /** Settles with the running attempt. Undefined when there is none. */
     getRunningAttempt: () => query.promise,
+    isPolling: () => query.state.fetchStatus === 'fetching',
     setPollingEnabled: (enabled: boolean) => observer.setOptions({ ...observerOptions, enabled }),
 
     updateEvents(transform: (events: readonly Event[]) => readonly Event[]): void {

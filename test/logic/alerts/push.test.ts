@@ -32,7 +32,7 @@ async function restartAndSync(app) {
 }
 
 describe('messages', () => {
-  test('a VMA polled ten times, pushed, and seen again after a restart rings once', async () => {
+  test('a VMA polled ten times, pushed, and seen again after a restart notifies once', async () => {
     const { app, push } = await launchWithPush();
     await pollInSequence(app, 'vma', Array(10).fill([vma]));
     expect(await push.emitMessage(message)).toBe(true);
@@ -41,7 +41,7 @@ describe('messages', () => {
     expect(app.notifications).toHaveLength(1);
   });
 
-  test('a VMA pushed and then listed rings once and is not marked as updated', async () => {
+  test('a VMA pushed and then listed notifies once and is not marked as updated', async () => {
     const { app, push } = await launchWithPush();
     await push.emitMessage(message);
     await app.pollSource('vma', [vma]);

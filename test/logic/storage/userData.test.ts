@@ -42,6 +42,11 @@ test.each([formatOne, currentFormat])(
   },
 );
 
+test('crisis news notifications are on for format 1', async () => {
+  const { store } = await openUserData(createStorageWith(formatOne));
+  expect(store.getState().settings.notifyNews).toBe(true);
+});
+
 test('a change is written at once, and everything else with it', async () => {
   const storage = createStorageWith(currentFormat);
   await changeTheme(await openUserData(storage));
