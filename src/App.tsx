@@ -6,7 +6,7 @@ import { Provider as StoreProvider } from 'react-redux';
 import { AppearanceProvider } from '@/components/layout/AppearanceProvider';
 import { AppFrame } from '@/components/layout/AppFrame';
 import { RuntimeContext } from '@/hooks/useRuntime';
-import { LaunchSequence } from '@/navigation/LaunchSequence';
+import { NavigationRoot } from '@/navigation/NavigationRoot';
 import { createErrorLogger } from '@/services/diagnostics/errorLog';
 import type { Runtime } from '@/services/runtime';
 
@@ -27,7 +27,7 @@ export function App({ runtime }: { runtime: Runtime }) {
           <SafeAreaProvider initialMetrics={initialWindowMetrics}>
             <AppearanceProvider>
               <AppFrame>
-                <LaunchSequence />
+                <NavigationRoot />
               </AppFrame>
             </AppearanceProvider>
           </SafeAreaProvider>

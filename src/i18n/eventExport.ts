@@ -24,6 +24,7 @@ export function getLabeledTimes({ event }: FeedItem, { t }: Translator) {
     [t('events.detail.updated'), event.updatedAt === event.issuedAt ? null : event.updatedAt],
     [t('events.detail.starts'), event.startsAt],
     [t('events.detail.expires'), event.expiresAt],
+    [t('events.detail.endSeen'), event.endedAt],
   ];
   return times.flatMap(([label, time]) => (time ? { label, time } : []));
 }
@@ -34,6 +35,7 @@ export function buildShareText(item: FeedItem, translator: Translator): string {
   const { headline, body, areaLabel } = getDisplayText(event, translator);
   const factLines = [
     `${t('events.detail.area')}: ${areaLabel}`,
+    ...(event.sender ? [`${t('events.detail.issuer')}: ${event.sender}`] : []),
     ...getLabeledTimes(item, translator).map(
       ({ label, time }) => `${label}: ${formatAbsoluteTime(time, language)}`,
     ),

@@ -2,6 +2,7 @@ import type { Event, EventKind, WeatherLevel } from '@/domain/events/event';
 import type { FeedItem } from '@/domain/events/ranking';
 import { SOURCE_POLICIES } from '@/domain/events/sourcePolicies';
 import { getEventText, type LocalizedEventText } from '@/domain/events/translations';
+import { parseVmaMessage } from '@/domain/events/vmaMessage';
 import {
   compactAreaCodes,
   COUNTRY_CODE,
@@ -13,6 +14,8 @@ import { formatDayAndTime, formatUpcomingTime } from './timeFormat';
 import type { Translator } from './translator';
 
 const MAX_AREA_NAMES_IN_LABEL = 3;
+/** "22 augusti 11.48, " */
+const POLICE_TIME_PREFIX_PATTERN = /^\d{1,2} [a-z]+ \d{1,2}[.:]\d{2}, ?/i;
 
 export function getKindLabel(
   kind: EventKind,
@@ -63,6 +66,17 @@ export function getDisplayText(event: Event, translator: Translator): LocalizedE
     areaLabel: areaLabel || describeAreas(event.areas, translator, MAX_AREA_NAMES_IN_LABEL),
     language: hasText ? language : translator.language,
   };
+}
+
+/** The text for a row or the banner, which lead with what matters and show the time themselves. */
+export function getShortText(event: Event, translator: Translator): LocalizedEventText {
+  const text = getDisplayText(event, translator);
+  if (event.kind === 'policeEvent') {
+    return { ...text, headline: text.headline.replace(POLICE_TIME_PREFIX_PATTERN, '') };
+  }
+  if (event.kind !== 'vma') return text;
+  const { instructions, otherSentences } = parseVmaMessage({ headline: '', body: text.body });
+  return { ...text, summary: (instructions.length > 0 ? instructions : otherSentences).join(' ') };
 }
 
 /** For a user whom a VMA only may concern, this says so and quotes the issuer. */

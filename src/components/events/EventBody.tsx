@@ -1,19 +1,40 @@
-import { View } from 'react-native';
+import { StyleSheet, Text, View } from 'react-native';
 
+import type { EventKind } from '@/domain/events/event';
+import { isInstruction } from '@/domain/events/vmaMessage';
 import type { Language } from '@/domain/text/language';
+import { splitSentences } from '@/domain/text/sentences';
+import { FONTS } from '@/theme/textStyles';
 
 import { Typography } from '../ui/Typography';
 
-interface EventBodyProps {
+interface BodyProps {
   body: string;
   language: Language;
-  /** True when each paragraph starts with a title line, as in weather warnings. */
-  hasTitles?: boolean;
 }
 
-export function EventBody({ body, language, hasTitles }: EventBodyProps) {
+/** One text, so that the whole message can be selected at once. */
+function VmaBody({ body, language }: BodyProps) {
+  return (
+    <Typography variant="lead" language={language} selectable>
+      {splitSentences(body).map((sentence, index) =>
+        isInstruction(sentence) ? (
+          <Text key={index} style={styles.instruction}>
+            {sentence}
+          </Text>
+        ) : (
+          sentence
+        ),
+      )}
+    </Typography>
+  );
+}
+
+export function EventBody({ body, language, kind }: BodyProps & { kind: EventKind }) {
+  if (kind === 'vma') return <VmaBody body={body} language={language} />;
   return body.split('\n\n').map((paragraph, index) => {
-    const titleLength = hasTitles ? paragraph.indexOf('\n') : -1;
+    // Each paragraph of a weather warning starts with a title line.
+    const titleLength = kind === 'weatherWarning' ? paragraph.indexOf('\n') : -1;
     return (
       <View key={index}>
         {titleLength > 0 && (
@@ -28,3 +49,7 @@ export function EventBody({ body, language, hasTitles }: EventBodyProps) {
     );
   });
 }
+
+const styles = StyleSheet.create({
+  instruction: { fontFamily: FONTS.bold },
+});

@@ -4,7 +4,7 @@ import type { FeedItem } from '@/domain/events/ranking';
 import { getPublisher } from '@/domain/events/sourcePolicies';
 import { useClockValue } from '@/hooks/useClock';
 import { useTranslator } from '@/hooks/useTranslator';
-import { describePeriod, getDisplayText, getEventLabel } from '@/i18n/eventText';
+import { describeItemArea, describePeriod, getDisplayText, getEventLabel } from '@/i18n/eventText';
 import { formatTime } from '@/i18n/timeFormat';
 import { SPACE } from '@/theme/metrics';
 import { useColors } from '@/theme/useColors';
@@ -18,6 +18,8 @@ import {
   SeverityChip,
 } from './EventChips';
 import { getEventIcon } from './eventIcons';
+import { VmaChanges } from './VmaChanges';
+import { getEnglishHelp, VmaEnglishHelp } from './VmaEnglishHelp';
 import { ScreenTitle } from '../layout/ScreenTitle';
 import { SourceErrors } from '../status/SourceErrors';
 import { Card } from '../ui/Card';
@@ -32,11 +34,17 @@ export function EventMessage({ item }: { item: FeedItem }) {
   const translator = useTranslator();
   const { t } = translator;
   const toneColor = useColors().tones[getEventTone(item)].text;
-  const { headline, body, areaLabel, language } = getDisplayText(event, translator);
+  const { headline, body, language } = getDisplayText(event, translator);
   const time = useClockValue((now) => formatTime(event.updatedAt, now, translator.language));
   const period = useClockValue((now) => (isEnded ? null : describePeriod(event, now, translator)));
   // The portal's English is a separate text that may say less than the Swedish.
   const showsOriginal = language === 'en' && event.english !== null && !event.weather;
+  const englishHelp = !isEnded && getEnglishHelp(event, translator);
+  const originParts = [
+    event.sender && `${t('events.detail.issuer')}: ${event.sender}`,
+    t('events.sourceCredit', { publisher: getPublisher(event.source).name }),
+    `${t(event.updatedAt === event.issuedAt ? 'events.detail.issued' : 'events.detail.updated')} ${time}`,
+  ];
 
   return (
     <>
@@ -48,14 +56,16 @@ export function EventMessage({ item }: { item: FeedItem }) {
           </Typography>
           <MarkChips marks={getStatusMarks(item, translator)} />
         </WrappingRow>
-        <ScreenTitle language={language}>{headline}</ScreenTitle>
-        <Typography>{[areaLabel, period].filter(Boolean).join('\n')}</Typography>
+        <ScreenTitle variant="heading" language={language} selectable>{headline}</ScreenTitle>
+        <Typography>{[describeItemArea(item, translator), period].filter(Boolean).join('\n')}</Typography>
         <WrappingRow>
           <SeverityChip item={item} />
           <MarkChips marks={getContextMarks(item, language, translator)} />
         </WrappingRow>
       </Card>
       <SourceErrors sourceIds={[event.source]} />
+      {englishHelp && <VmaEnglishHelp help={englishHelp} isSelectable />}
+      {!isEnded && <VmaChanges event={event} />}
       {event.isTest && <Notice text={t('events.detail.testNotice')} />}
       {!isEnded && event.kind === 'vma' && event.missingSince && (
         <Notice text={t('events.detail.unlistedVmaNotice')} />
@@ -65,10 +75,10 @@ export function EventMessage({ item }: { item: FeedItem }) {
       )}
       <Card style={styles.body}>
         {body !== '' && (
-          <EventBody body={body} language={language} hasTitles={event.weather !== null} />
+          <EventBody body={body} language={language} kind={event.kind} />
         )}
         <Typography variant="caption" isMuted>
-          {t('events.sourceCredit', { publisher: getPublisher(event.source).name })} · {time}
+          {originParts.filter(Boolean).join(' · ')}
         </Typography>
       </Card>
       {showsOriginal && (

@@ -1,64 +1,69 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { FeedItem } from '@/domain/events/ranking';
 import { getPublisher, isWarningSource } from '@/domain/events/sourcePolicies';
-import { joinSentences } from '@/domain/text/normalization';
+import { joinSentences, truncateText } from '@/domain/text/normalization';
 import { useIsUnread } from '@/hooks/events/useUnread';
 import { useClockValue } from '@/hooks/useClock';
 import { useTranslator } from '@/hooks/useTranslator';
-import { describePeriod, getDisplayText, getEventLabel } from '@/i18n/eventText';
+import { describePeriod, getEventLabel, getShortText } from '@/i18n/eventText';
 import { formatRelativeTime } from '@/i18n/timeFormat';
 import { RADIUS, SPACE } from '@/theme/metrics';
 import { useColors } from '@/theme/useColors';
 
-import {
-  getContextMarks,
-  getEventTone,
-  getStatusMarks,
-  MarkChips,
-  SeverityChip,
-} from './EventChips';
+import { getContextMarks, getEventTone, getStatusMarks, MarkChips } from './EventChips';
 import { getEventIcon } from './eventIcons';
-import { ActionHint } from '../ui/ActionHint';
+import { SeverityShape } from './SeverityShape';
 import { useCardStyle } from '../ui/Card';
-import { WrappingRow } from '../ui/Chip';
 import { Icon } from '../ui/Icon';
 import { Touchable } from '../ui/Touchable';
 import { Typography } from '../ui/Typography';
 
-export const EventRow = memo(function EventRow({ item }: { item: FeedItem }) {
+const MAX_SUMMARY_LENGTH = 160;
+
+interface EventRowProps {
+  item: FeedItem;
+  /** For Home: a row within a card, without the summary and the marks that Home makes plain. */
+  isCompact?: boolean;
+}
+
+const joinParts = (parts: readonly (string | false | null)[]) => parts.filter(Boolean).join(' · ');
+
+export const EventRow = memo(function EventRow({ item, isCompact }: EventRowProps) {
   const { event } = item;
   const navigation = useNavigation();
   const colors = useColors();
+  const cardStyle = useCardStyle();
   const translator = useTranslator();
   const { t } = translator;
   const isUnread = useIsUnread(item);
   const age = useClockValue((now) => formatRelativeTime(event.updatedAt, now, translator));
-  const period = useClockValue((now) =>
-    item.isEnded ? null : describePeriod(event, now, translator),
-  );
+  const period = useClockValue((now) => (item.isEnded ? null : describePeriod(event, now, translator)));
+  // Larger text needs more lines for the same words.
+  const lineCount = Math.round(useWindowDimensions().fontScale);
 
-  const { headline, areaLabel, language } = getDisplayText(event, translator);
+  const { headline, summary, areaLabel, language } = getShortText(event, translator);
+  const lead = truncateText(summary, MAX_SUMMARY_LENGTH);
   const label = getEventLabel(event, translator);
+  const severity = t(`events.severities.${event.severity}`);
+  const publisher = getPublisher(event.source).name;
+  const toneColor = colors.tones[getEventTone(item)].text;
   const statusMarks = getStatusMarks(item, translator);
-  const contextMarks = getContextMarks(item, language, translator);
-  const credit = t('events.sourceCredit', { publisher: getPublisher(event.source).name });
-  const isActionable =
-    isWarningSource(event.source) &&
-    item.affectsUser &&
-    !item.isRoutine &&
-    statusMarks.length === 0;
+  const contextLabels = getContextMarks(item, language, translator).map((mark) => mark.label);
+  // A police headline ends with its place.
+  const area = !headline.endsWith(areaLabel) && areaLabel;
   const spokenText = joinSentences([
     isUnread && t('events.marks.unread'),
     ...statusMarks.map((mark) => mark.label),
-    `${label}, ${t(`events.severities.${event.severity}`)}`,
+    `${label}, ${severity}`,
     headline,
-    areaLabel,
+    !isCompact && lead,
+    area,
     period,
-    ...contextMarks.map((mark) => mark.label),
-    `${credit}, ${age}`,
+    ...contextLabels,
+    `${t('events.sourceCredit', { publisher })}, ${age}`,
   ]);
 
   return (
@@ -66,70 +71,46 @@ export const EventRow = memo(function EventRow({ item }: { item: FeedItem }) {
       testID="event-row"
       label={spokenText}
       onPress={() => navigation.navigate('EventDetail', { id: event.id })}
-      style={useCardStyle()}
+      style={isCompact ? styles.compactRow : [cardStyle, styles.card]}
     >
-      <WrappingRow>
-        <MarkChips marks={statusMarks} />
-        <SeverityChip item={item} />
-        <View style={styles.iconLine}>
-          <Icon
-            name={getEventIcon(event)}
-            size={18}
-            color={colors.tones[getEventTone(item)].text}
-          />
-          <Typography variant="captionStrong" style={styles.text}>
-            {label}
-          </Typography>
-        </View>
-      </WrappingRow>
-      <View>
-        <View style={styles.headline}>
-          {isUnread && <View style={[styles.unreadDot, { backgroundColor: colors.primary }]} />}
-          <Typography
-            variant="subheading"
-            color={colors.primary}
-            language={language}
-            style={styles.text}
-          >
-            {headline}
-          </Typography>
-        </View>
-        <Typography isMuted>{areaLabel}</Typography>
-      </View>
-      {period && (
-        <View style={styles.iconLine}>
-          <Icon name="time-outline" size={16} color={colors.mutedText} />
-          <Typography variant="caption" isMuted style={styles.text}>
-            {period}
-          </Typography>
-        </View>
-      )}
-      {contextMarks.length > 0 && (
-        <WrappingRow>
-          <MarkChips marks={contextMarks} />
-        </WrappingRow>
-      )}
-      <View style={styles.footer}>
-        <Typography variant="caption" isMuted style={styles.credit}>
-          {credit} · {age}
+      <View style={styles.typeLine}>
+        <SeverityShape severity={event.severity} size={12} color={toneColor} />
+        <Typography variant="captionStrong" color={toneColor} style={styles.typeText}>
+          {joinParts([severity, (!isCompact || isWarningSource(event.source)) && label])}
         </Typography>
-        {isActionable ? (
-          <ActionHint label={t('events.whatToDo')} />
-        ) : (
-          <Typography variant="captionStrong" color={colors.primary}>
-            {t('events.readMore')}
-          </Typography>
-        )}
+        <MarkChips marks={statusMarks} />
+        <Typography variant="caption" isMuted style={styles.origin}>
+          {publisher} · {age}
+        </Typography>
       </View>
+      <View style={styles.headlineLine}>
+        <Icon name={getEventIcon(event)} size={18} color={toneColor} />
+        <Typography variant={isCompact ? 'label' : 'subheading'} color={colors.primary} language={language} numberOfLines={2 * lineCount} style={styles.headline}>
+          {isCompact ? joinParts([headline, area]) : headline}
+        </Typography>
+        {isUnread && <View style={[styles.unreadDot, { backgroundColor: colors.primary }]} />}
+      </View>
+      {!isCompact && lead !== '' && (
+        <Typography variant="caption" language={language} numberOfLines={lineCount}>
+          {lead}
+        </Typography>
+      )}
+      {!isCompact && (
+        <Typography variant="caption" isMuted numberOfLines={2 * lineCount}>
+          {joinParts([area, period, ...contextLabels])}
+        </Typography>
+      )}
     </Touchable>
   );
 });
 
 const styles = StyleSheet.create({
-  iconLine: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs, maxWidth: '100%' },
-  text: { flexShrink: 1 },
-  headline: { flexDirection: 'row', gap: SPACE.sm },
-  unreadDot: { width: 9, height: 9, marginTop: 7, borderRadius: RADIUS.round },
-  footer: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACE.sm },
-  credit: { flexGrow: 1, flexShrink: 1, flexBasis: 140 },
+  card: { gap: 2, paddingHorizontal: SPACE.md, paddingVertical: SPACE.sm },
+  compactRow: { paddingVertical: SPACE.sm },
+  typeLine: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACE.xs },
+  typeText: { flexShrink: 1, maxWidth: '90%' },
+  origin: { marginLeft: 'auto' },
+  headlineLine: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },
+  headline: { flex: 1 },
+  unreadDot: { width: 9, height: 9, borderRadius: RADIUS.round },
 });

@@ -1,34 +1,51 @@
 import { useNavigation } from '@react-navigation/native';
+import { useMemo } from 'react';
 
-import type { SourceId } from '@/domain/events/event';
+import { selectHomeItems } from '@/domain/events/homeSelection';
 import type { FeedItem } from '@/domain/events/ranking';
 import { SEGMENT_SOURCE_IDS } from '@/domain/events/segments';
 import { isWarningSource } from '@/domain/events/sourcePolicies';
+import { findCounty } from '@/domain/places/municipalities';
 import { useFeedItems } from '@/hooks/events/useFeed';
-import { usePoliceRegion } from '@/hooks/events/usePoliceRegion';
+import { useOwnCountyCode, usePoliceItems } from '@/hooks/events/usePoliceRegion';
+import { useUserArea } from '@/hooks/places/useUserArea';
+import { useIsNetworkDown, useSourceHealth } from '@/hooks/status/useSourceStatus';
 import { useTranslator } from '@/hooks/useTranslator';
 
-import { EmptyFeedMessage } from './EmptyFeedMessage';
 import { EventRow } from './EventRow';
 import { Section } from '../layout/Section';
 import { SourceErrors } from '../status/SourceErrors';
+import { RowCard } from '../ui/Card';
+import { Typography } from '../ui/Typography';
 
-const ROW_COUNT = 3;
+type Segment = 'crisis' | 'weather' | 'traffic' | 'police';
 
-type Subject = 'crisis' | 'weather' | 'traffic' | 'police';
-
-function getSourceIds(subject: Subject): readonly SourceId[] {
-  return subject === 'crisis' ? ['vma', 'news'] : SEGMENT_SOURCE_IDS[subject];
+interface TopEventsProps {
+  segment: Segment;
+  title: string;
+  items: readonly FeedItem[];
+  /** The default is the whole country. */
+  areaCodes?: readonly string[];
+  /** Opens the feed on the user's own county, whichever the picker has. */
+  isForOwnCounty?: boolean;
 }
 
-function TopEvents({ subject, items }: { subject: Subject; items: readonly FeedItem[] }) {
+function TopEvents({ segment, title, items, areaCodes, isForOwnCounty }: TopEventsProps) {
   const navigation = useNavigation();
   const { t } = useTranslator();
-  const title = t(`events.sections.${subject}`);
-  const sourceIds = getSourceIds(subject);
-  // The crisis section spans two segments; its first row decides which one opens.
-  const crisisSegment = items[0]?.event.kind === 'news' ? 'news' : 'vma';
-  const segment = subject === 'crisis' ? crisisSegment : subject;
+  const { localCodes } = useUserArea();
+  const sourceIds = SEGMENT_SOURCE_IDS[segment];
+  const health = useSourceHealth(sourceIds, areaCodes);
+  const rows = useMemo(() => selectHomeItems(items, localCodes), [items, localCodes]);
+  // The banner reports on the warning sources, and on a network that fails for all.
+  const flaggedIds = useIsNetworkDown() ? [] : sourceIds.filter((id) => !isWarningSource(id));
+  const isFlagged = useSourceHealth(flaggedIds, areaCodes) === 'unavailable';
+
+  const emptyTexts = {
+    fresh: t(items[0]?.isEnded === false ? 'events.empty.nearby' : `events.empty.${segment}`),
+    checking: t('status.checking'),
+    unavailable: t('events.empty.notKnown'),
+  };
 
   return (
     <Section
@@ -36,25 +53,34 @@ function TopEvents({ subject, items }: { subject: Subject; items: readonly FeedI
       action={{
         label: t('common.viewAll'),
         spokenLabel: t('common.viewAllOf', { section: title }),
-        onPress: () => navigation.navigate('Tabs', { screen: 'Feed', params: { segment } }),
+        onPress: () =>
+          navigation.navigate('Tabs', { screen: 'Feed', params: { segment, isForOwnCounty, openedAt: Date.now() } }),
       }}
     >
-      {/* The banner reports on the warning sources. */}
-      <SourceErrors sourceIds={sourceIds.filter((id) => !isWarningSource(id))} />
-      {items.slice(0, ROW_COUNT).map((item) => (
-        <EventRow key={item.event.id} item={item} />
-      ))}
-      {items.length === 0 && (
-        <EmptyFeedMessage sourceIds={sourceIds} emptyText={t(`events.empty.${subject}`)} />
+      {isFlagged && <SourceErrors sourceIds={flaggedIds} />}
+      {rows.length > 0 && (
+        <RowCard>
+          {rows.map((item) => (
+            <EventRow key={item.event.id} item={item} isCompact />
+          ))}
+        </RowCard>
       )}
+      {rows.length === 0 && !isFlagged && <Typography isMuted>{emptyTexts[health]}</Typography>}
     </Section>
   );
 }
 
-export function EventSection({ subject }: { subject: Exclude<Subject, 'police'> }) {
-  return <TopEvents subject={subject} items={useFeedItems(getSourceIds(subject))} />;
+export function EventSection({ segment }: { segment: Exclude<Segment, 'police'> }) {
+  const { t } = useTranslator();
+  const items = useFeedItems(SEGMENT_SOURCE_IDS[segment]);
+  return <TopEvents segment={segment} title={t(`events.sections.${segment}`)} items={items} />;
 }
 
 export function PoliceSection() {
-  return <TopEvents subject="police" items={usePoliceRegion().items} />;
+  const { t } = useTranslator();
+  const countyCode = useOwnCountyCode();
+  const items = usePoliceItems(countyCode);
+  const county = findCounty(countyCode)?.name;
+  const title = county ? t('events.sections.policeIn', { county }) : t('events.sections.police');
+  return <TopEvents segment="police" title={title} items={items} areaCodes={[countyCode]} isForOwnCounty />;
 }

@@ -19,7 +19,7 @@ export function EventTimeline({ item }: { item: FeedItem }) {
   const colors = useColors();
   const now = useNow();
   const entries = buildTimeline(item);
-  if (entries.length === 1 && item.event.kind !== 'vma') return null;
+  if (entries.length === 1) return null;
 
   return (
     <Section title={t('events.detail.timeline')}>

@@ -32,6 +32,6 @@ export function VirtualList<Item>({ header, ...listProps }: VirtualListProps<Ite
 }
 
 const styles = StyleSheet.create({
-  header: { gap: SPACE.md, paddingTop: SPACE.sm, paddingBottom: SPACE.md },
-  gap: { height: SPACE.md },
+  header: { gap: SPACE.sm, paddingTop: SPACE.sm, paddingBottom: SPACE.md },
+  gap: { height: SPACE.sm },
 });

@@ -4,19 +4,17 @@ import type { Position } from '@/domain/places/geometry';
 import { useShelterOrigin, useShelterState } from '@/hooks/shelters/useShelters';
 import { useTranslator } from '@/hooks/useTranslator';
 
-import { MissingRegister, OriginNotice, ShelterAdvice } from './RegisterNotices';
 import { ShelterRow } from './ShelterRow';
 import { Section } from '../layout/Section';
+import { Typography } from '../ui/Typography';
 
 function NearestShelter({ origin }: { origin: Position }) {
-  const shelter = useShelterState().register?.findNearestUsable(origin);
-  if (!shelter) return <MissingRegister />;
-  return (
-    <>
-      <ShelterRow shelter={shelter} />
-      <OriginNotice />
-    </>
-  );
+  const { t } = useTranslator();
+  const { register, status } = useShelterState();
+  const shelter = register?.findNearestUsable(origin);
+  if (shelter) return <ShelterRow shelter={shelter} />;
+  const isPending = status === 'loading' || status === 'downloading';
+  return <Typography isMuted>{t(isPending ? 'shelters.loading' : 'shelters.notDownloaded')}</Typography>;
 }
 
 export function NearestShelterSection() {
@@ -31,8 +29,7 @@ export function NearestShelterSection() {
 
   return (
     <Section title={t('shelters.nearest')} action={action}>
-      {origin ? <NearestShelter origin={origin} /> : <OriginNotice />}
-      <ShelterAdvice />
+      {origin ? <NearestShelter origin={origin} /> : <Typography isMuted>{t('shelters.noOrigin')}</Typography>}
     </Section>
   );
 }

@@ -22,7 +22,7 @@ export function ShelterList({ header }: { header: ReactNode }) {
       data={indexes}
       keyExtractor={String}
       renderItem={({ item: index }) =>
-        register && <ShelterRow shelter={register.getShelter(index)} />
+        register && <ShelterRow isOriginStated shelter={register.getShelter(index)} />
       }
       onEndReached={() => setRowCount(Math.max(rowCount, indexes.length * 2))}
       onEndReachedThreshold={1}

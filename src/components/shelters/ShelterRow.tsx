@@ -17,18 +17,25 @@ import { Chip } from '../ui/Chip';
 import { Touchable } from '../ui/Touchable';
 import { Typography } from '../ui/Typography';
 
-export function ShelterRow({ shelter }: { shelter: Shelter }) {
+interface ShelterRowProps {
+  shelter: Shelter;
+  /** True in a list whose header says what the distances are measured from. */
+  isOriginStated?: boolean;
+}
+
+export function ShelterRow({ shelter, isOriginStated }: ShelterRowProps) {
   const navigation = useNavigation();
   const translator = useTranslator();
   const { t, language } = translator;
   const colors = useColors();
-  const { origin } = useShelterOrigin();
+  const { origin, centerName } = useShelterOrigin();
   const name = getShelterName(shelter, translator);
   const details = [
     getMunicipalityName(shelter.municipalityCode),
     describeCapacity(shelter, translator),
   ];
   const distance = origin && formatDistance(getDistanceMeters(origin, shelter), language);
+  const originText = centerName && !isOriginStated && t('shelters.distanceFromCenter', { distance, municipality: centerName });
 
   return (
     <Touchable
@@ -37,7 +44,7 @@ export function ShelterRow({ shelter }: { shelter: Shelter }) {
         name,
         shelter.isRestricted && t('shelters.restricted'),
         ...details,
-        distance,
+        originText || distance,
       ])}
       onPress={() => navigation.navigate('ShelterDetail', { id: shelter.id })}
       style={[useCardStyle(), styles.row]}
@@ -53,14 +60,14 @@ export function ShelterRow({ shelter }: { shelter: Shelter }) {
           </Typography>
           {shelter.isRestricted && <Chip label={t('shelters.restricted')} tone="severe" />}
         </View>
-        {distance && <Typography variant="label">{distance}</Typography>}
+        {distance && <Typography variant="label">{originText || distance}</Typography>}
       </View>
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md },
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md, paddingVertical: SPACE.md },
   content: {
     flex: 1,
     flexDirection: 'row',

@@ -1,7 +1,11 @@
-import { StyleSheet } from 'react-native';
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
 
+import type { Event } from '@/domain/events/event';
+import { canPrepareFor } from '@/domain/events/lifecycle';
 import type { FeedItem } from '@/domain/events/ranking';
-import { getPublisher, isWarningSource } from '@/domain/events/sourcePolicies';
+import { getPublisher } from '@/domain/events/sourcePolicies';
+import { parseVmaMessage } from '@/domain/events/vmaMessage';
 import type { WarningCoverage } from '@/domain/status/warningCoverage';
 import { joinSentences, truncateText } from '@/domain/text/normalization';
 import { useUserArea } from '@/hooks/places/useUserArea';
@@ -9,29 +13,29 @@ import { useSourceStatuses } from '@/hooks/status/useSourceStatus';
 import { useNow } from '@/hooks/useClock';
 import { useTranslator } from '@/hooks/useTranslator';
 import { describeLastCheck, describeOtherWarnings } from '@/i18n/coverageText';
-import { describeItemArea, describePeriod, getDisplayText, getEventLabel } from '@/i18n/eventText';
+import { describeItemArea, describePeriod, getEventLabel, getShortText } from '@/i18n/eventText';
 import { formatTime } from '@/i18n/timeFormat';
+import type { Translator } from '@/i18n/translator';
 import { SPACE } from '@/theme/metrics';
 import { useColors } from '@/theme/useColors';
 
 import { BannerFrame } from './BannerFrame';
 import { getEventTone, getStatusMarks, MarkChips } from '../events/EventChips';
 import { getEventIcon } from '../events/eventIcons';
+import { getEnglishHelp, VmaEnglishHelp } from '../events/VmaEnglishHelp';
 import { ActionHint } from '../ui/ActionHint';
 import { Button } from '../ui/Button';
 import { Chip, WrappingRow } from '../ui/Chip';
-import { Typography } from '../ui/Typography';
+import { WholeWordText } from '../ui/WholeWordText';
 
-/** Enough to reach the instructions of a typical VMA. */
 const MAX_OPENING_LENGTH = 300;
+const MAX_DETAIL_LENGTH = 140;
 
 interface AlertBannerProps {
   item: FeedItem;
   /** All alerts that affect the user, `item` included. */
   alerts: readonly FeedItem[];
   coverage: WarningCoverage;
-  onOpenEvent?(eventId: string): void;
-  onOpenAlerts?(): void;
 }
 
 /** What else applies here, and the age of the data when the item may be outdated. */
@@ -49,9 +53,24 @@ function useNoteLines({ item, alerts, coverage }: AlertBannerProps): string[] {
     : lines;
 }
 
+/** A VMA leads with the issuer's instruction, and any other event with its headline. */
+function getBannerText(event: Event, translator: Translator) {
+  const { headline, body, summary, language } = getShortText(event, translator);
+  if (event.kind !== 'vma') {
+    return { lead: headline, detail: truncateText(summary, MAX_DETAIL_LENGTH), language };
+  }
+  const { instructions, otherSentences } = parseVmaMessage({ headline, body });
+  if (instructions.length === 0) {
+    return { lead: headline, detail: truncateText(summary, MAX_OPENING_LENGTH), language };
+  }
+  const detail = truncateText(joinSentences(otherSentences), MAX_OPENING_LENGTH);
+  return { lead: instructions.join(' '), detail, language };
+}
+
 export function AlertBanner(props: AlertBannerProps) {
-  const { item, alerts, onOpenEvent, onOpenAlerts } = props;
+  const { item, alerts } = props;
   const { event } = item;
+  const navigation = useNavigation();
   const translator = useTranslator();
   const { t } = translator;
   const now = useNow();
@@ -59,65 +78,78 @@ export function AlertBanner(props: AlertBannerProps) {
   const borderColor = useColors().tones[tone].border;
   const noteLines = useNoteLines(props);
 
-  const { headline, body, summary, language } = getDisplayText(event, translator);
+  const isVma = event.kind === 'vma';
+  const { lead, detail, language } = getBannerText(event, translator);
   const title = getEventLabel(event, translator);
-  const origin = `${getPublisher(event.source).name} · ${formatTime(event.updatedAt, now, translator.language)}`;
-  const opening = truncateText(event.kind === 'vma' ? body : summary, MAX_OPENING_LENGTH);
+  const time = formatTime(event.updatedAt, now, translator.language);
+  const origin = `${getPublisher(event.source).name} · ${time}`;
   const scope = [describeItemArea(item, translator), describePeriod(event, now, translator)]
     .filter(Boolean)
     .join(' · ');
   const marks = getStatusMarks(item, translator);
-  const markLabels = marks.map(({ label }) => label);
+  if (event.status === 'updated') marks.push({ label: t('events.marks.updatedAt', { time }), tone, isSolid: true });
+  const englishHelp = getEnglishHelp(event, translator);
   const otherCount = alerts.length - 1;
-  const isActionable = isWarningSource(event.source) && !event.isTest;
+  const canPrepare = canPrepareFor(item);
+  const spokenText = joinSentences([
+    title,
+    ...marks.map(({ label }) => label),
+    scope,
+    ...Object.values(englishHelp ?? {}),
+    lead,
+    detail,
+    origin,
+    ...noteLines,
+  ]);
+
+  const buttons = (canPrepare || otherCount > 0) && (
+    <WrappingRow>
+      {canPrepare && (
+        <Button label={t('events.beforeItStarts')} onPress={() => navigation.navigate('BeforeItStarts', { id: event.id })} style={styles.button} />
+      )}
+      {otherCount > 0 && (
+        <Button appearance="outlined" label={t('status.otherAlerts', { otherCount })} onPress={() => navigation.navigate('Alerts')} style={styles.button} />
+      )}
+    </WrappingRow>
+  );
 
   return (
     <BannerFrame
       tone={tone}
       icon={getEventIcon(event)}
       title={title}
-      subtitle={<Typography variant="caption">{origin}</Typography>}
-      action={{
-        label: joinSentences([
-          title,
-          ...markLabels,
-          headline,
-          scope,
-          opening,
-          origin,
-          ...noteLines,
-        ]),
-        onPress: () => onOpenEvent?.(event.id),
-      }}
-      footer={
-        otherCount > 0 && (
-          <Button
-            appearance="outlined"
-            label={t('status.otherAlerts', { otherCount })}
-            onPress={() => onOpenAlerts?.()}
-          />
-        )
-      }
+      subtitle={origin}
+      action={{ label: spokenText, onPress: () => navigation.navigate('EventDetail', { id: event.id }) }}
+      footer={buttons}
     >
-      <Typography variant="subheading" language={language}>
-        {headline}
-      </Typography>
-      <Typography variant="captionStrong">{scope}</Typography>
-      {opening !== '' && <Typography language={language}>{opening}</Typography>}
+      {marks.length > 0 && (
+        <WrappingRow>
+          <MarkChips marks={marks} />
+        </WrappingRow>
+      )}
+      {isVma && <WholeWordText variant="subheading">{scope}</WholeWordText>}
+      {englishHelp && <VmaEnglishHelp help={englishHelp} />}
+      <View>
+        <WholeWordText variant={isVma ? 'heading' : 'subheading'} language={language}>
+          {lead}
+        </WholeWordText>
+        {!isVma && <WholeWordText variant="captionStrong">{scope}</WholeWordText>}
+      </View>
+      {detail !== '' && <WholeWordText language={language}>{detail}</WholeWordText>}
       <WrappingRow>
-        <ActionHint label={t(isActionable ? 'events.whatToDo' : 'events.readMore')} />
-        <MarkChips marks={marks} />
+        <ActionHint label={t(isVma ? 'events.wholeMessage' : 'events.readMore')} />
         {language !== translator.language && <Chip label={t('events.marks.inSwedish')} />}
       </WrappingRow>
       {noteLines.length > 0 && (
-        <Typography variant="captionStrong" style={[styles.note, { borderColor }]}>
+        <WholeWordText variant="captionStrong" style={[styles.note, { borderColor }]}>
           {noteLines.join('\n')}
-        </Typography>
+        </WholeWordText>
       )}
     </BannerFrame>
   );
 }
 
 const styles = StyleSheet.create({
-  note: { marginTop: SPACE.xs, paddingTop: SPACE.md, borderTopWidth: 1 },
+  note: { paddingTop: SPACE.sm, borderTopWidth: 1 },
+  button: { flexGrow: 1 },
 });

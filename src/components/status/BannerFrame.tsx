@@ -10,17 +10,18 @@ import { useCardStyle } from '../ui/Card';
 import type { IconName } from '../ui/Icon';
 import { IconCircle } from '../ui/IconCircle';
 import { Touchable } from '../ui/Touchable';
-import { Typography } from '../ui/Typography';
+import { WholeWordText } from '../ui/WholeWordText';
 
 /** With less room than this, scaled by the text size, the title moves below the icon. */
 const MIN_TITLE_WIDTH = 150;
+const MIN_REGULAR_WIDTH = 360;
 
 interface BannerFrameProps {
   tone: Tone;
   icon: IconName;
   title: string;
   /** Under the title, beside the icon. */
-  subtitle?: ReactNode;
+  subtitle?: string;
   /** Makes the banner a button; the label is all that a screen reader says of it. */
   action?: Action;
   /** Controls of its own, below the part that `action` covers. */
@@ -32,17 +33,18 @@ interface BannerFrameProps {
 export function BannerFrame(props: BannerFrameProps) {
   const { tone, icon, title, subtitle, action, footer, children, testID = 'status-banner' } = props;
   const colors = useColors();
-  const { fontScale } = useWindowDimensions();
+  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = width < MIN_REGULAR_WIDTH;
   const cardStyle = useCardStyle(tone);
   const content = (
     <>
       <View style={styles.header}>
-        <IconCircle name={icon} size={56} tone={tone} isSolid />
+        <IconCircle name={icon} size={isNarrow ? 28 : 48} tone={tone} isSolid />
         <View style={[styles.titles, { flexBasis: MIN_TITLE_WIDTH * fontScale }]}>
-          <Typography variant="heading" color={colors.tones[tone].text}>
+          <WholeWordText variant={isNarrow ? 'subheading' : 'heading'} color={colors.tones[tone].text}>
             {title}
-          </Typography>
-          {subtitle}
+          </WholeWordText>
+          {subtitle && <WholeWordText variant="caption">{subtitle}</WholeWordText>}
         </View>
       </View>
       {children}
@@ -68,6 +70,6 @@ const styles = StyleSheet.create({
   frame: { padding: 0, gap: 0 },
   content: { padding: SPACE.lg, gap: SPACE.sm },
   footer: { padding: SPACE.lg, paddingTop: 0, gap: SPACE.sm },
-  header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACE.md },
+  header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACE.sm },
   titles: { flexGrow: 1, flexShrink: 1 },
 });

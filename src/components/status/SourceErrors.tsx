@@ -2,9 +2,12 @@ import { StyleSheet, View } from 'react-native';
 
 import type { SourceId } from '@/domain/events/event';
 import { getErrorCode, type SourceErrorCode } from '@/domain/status/sourceHealth';
+import { getOldestFetchTime } from '@/domain/status/warningCoverage';
 import { useSourceStatuses } from '@/hooks/status/useSourceStatus';
+import { useNow } from '@/hooks/useClock';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useTranslator } from '@/hooks/useTranslator';
+import { describeLastCheck } from '@/i18n/coverageText';
 import { formatList } from '@/i18n/listFormat';
 import { SPACE } from '@/theme/metrics';
 import { useColors } from '@/theme/useColors';
@@ -44,23 +47,41 @@ function useErrorLines(sourceIds: readonly SourceId[]): string[] {
   return source ? [t('status.sourceRetrying', { source }), ...lines] : lines;
 }
 
-/** Names the failing sources. Offline, the offline bar says it once for all of them. */
+/** Names the failing sources and their last check. Offline, the offline bar gives the cause. */
 export function SourceErrors({ sourceIds }: { sourceIds: readonly SourceId[] }) {
+  const translator = useTranslator();
   const color = useColors().tones.severe.text;
-  const lines = useErrorLines(sourceIds);
-  if (!useIsOnline()) return null;
+  const now = useNow();
+  const isOnline = useIsOnline();
+  const errorLines = useErrorLines(sourceIds);
+  const statuses = useSourceStatuses();
+  if (errorLines.length === 0) return null;
 
-  return lines.map((line) => (
-    <View key={line} style={styles.line}>
+  const lastCheckTime = getOldestFetchTime(
+    sourceIds.map((id) => statuses[id]).filter(({ failure, fetchedAt }) => failure && fetchedAt),
+  );
+  const lines = isOnline ? errorLines : [];
+  if (lines.length === 0 && !lastCheckTime) return null;
+  return (
+    <View style={styles.errors}>
       <Icon name="alert-circle-outline" size={18} color={color} />
-      <Typography variant="captionStrong" color={color} style={styles.text}>
-        {line}
-      </Typography>
+      <View style={styles.lines}>
+        {lines.map((line) => (
+          <Typography key={line} variant="captionStrong" color={color}>
+            {line}
+          </Typography>
+        ))}
+        {lastCheckTime && (
+          <Typography variant="caption" color={color}>
+            {describeLastCheck(lastCheckTime, now, translator)}
+          </Typography>
+        )}
+      </View>
     </View>
-  ));
+  );
 }
 
 const styles = StyleSheet.create({
-  line: { flexDirection: 'row', gap: SPACE.xs },
-  text: { flex: 1 },
+  errors: { flexDirection: 'row', gap: SPACE.xs },
+  lines: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACE.sm },
 });

@@ -1,3 +1,5 @@
+import { useNavigation } from '@react-navigation/native';
+
 import { getPublisher, WARNING_SOURCE_IDS } from '@/domain/events/sourcePolicies';
 import { getMunicipalityName } from '@/domain/places/municipalities';
 import { getAreaStatus } from '@/domain/status/areaStatus';
@@ -15,13 +17,7 @@ import { formatTime } from '@/i18n/timeFormat';
 import { AlertBanner } from './AlertBanner';
 import { BannerFrame } from './BannerFrame';
 import { ActionHint } from '../ui/ActionHint';
-import { Typography } from '../ui/Typography';
-
-interface StatusBannerProps {
-  onOpenEvent?(eventId: string): void;
-  onOpenAlerts?(): void;
-  onChooseArea?(): void;
-}
+import { WholeWordText } from '../ui/WholeWordText';
 
 function CannotCheckBanner({ coverage }: { coverage: WarningCoverage }) {
   const translator = useTranslator();
@@ -30,13 +26,13 @@ function CannotCheckBanner({ coverage }: { coverage: WarningCoverage }) {
 
   const { outage, healthBySource } = coverage;
   const noVmaText = healthBySource.vma === 'fresh' && (
-    <Typography variant="label">{t('status.absent.vma')}</Typography>
+    <WholeWordText variant="label">{t('status.absent.vma')}</WholeWordText>
   );
 
   if (!outage) {
     return (
       <BannerFrame tone="neutral" icon="sync" title={t('status.checking')}>
-        <Typography>{t('status.checkingText')}</Typography>
+        <WholeWordText>{t('status.checkingText')}</WholeWordText>
         {noVmaText}
       </BannerFrame>
     );
@@ -47,24 +43,25 @@ function CannotCheckBanner({ coverage }: { coverage: WarningCoverage }) {
       icon="help"
       title={t('status.cannotCheck')}
     >
-      <Typography>{describeOutage(coverage, now, translator)}</Typography>
+      <WholeWordText>{describeOutage(coverage, now, translator)}</WholeWordText>
       {noVmaText}
       {outage.isProlonged && (
-        <Typography variant="subheading">{t('status.listenToRadio')}</Typography>
+        <WholeWordText variant="subheading">{t('status.listenToRadio')}</WholeWordText>
       )}
     </BannerFrame>
   );
 }
 
-function NoAreaBanner({ onChooseArea }: Pick<StatusBannerProps, 'onChooseArea'>) {
+function NoAreaBanner() {
+  const navigation = useNavigation();
   const { t } = useTranslator();
   const action = {
     label: joinSentences([t('status.noArea'), t('status.noAreaText'), t('status.noAreaAction')]),
-    onPress: () => onChooseArea?.(),
+    onPress: () => navigation.navigate('HomeMunicipality'),
   };
   return (
     <BannerFrame tone="info" icon="location" title={t('status.noArea')} action={action}>
-      <Typography>{t('status.noAreaText')}</Typography>
+      <WholeWordText>{t('status.noAreaText')}</WholeWordText>
       <ActionHint label={t('status.noAreaAction')} />
     </BannerFrame>
   );
@@ -82,13 +79,13 @@ function CalmBanner({ coverage }: { coverage: WarningCoverage }) {
   const time = coverage.checkedAt && formatTime(coverage.checkedAt, now, language);
   return (
     <BannerFrame tone="success" icon="checkmark" title={t('status.calm')}>
-      <Typography variant="subheading">{localCodes.map(getMunicipalityName).join(', ')}</Typography>
-      <Typography variant="caption">{t('status.calmSources', { publishers, time })}</Typography>
+      <WholeWordText variant="subheading">{localCodes.map(getMunicipalityName).join(', ')}</WholeWordText>
+      <WholeWordText variant="caption">{t('status.calmSources', { publishers, time })}</WholeWordText>
     </BannerFrame>
   );
 }
 
-export function StatusBanner({ onOpenEvent, onOpenAlerts, onChooseArea }: StatusBannerProps) {
+export function StatusBanner() {
   const { localCodes } = useUserArea();
   const coverage = useWarningCoverage(localCodes);
   const alerts = useUserAlerts();
@@ -101,14 +98,12 @@ export function StatusBanner({ onOpenEvent, onOpenAlerts, onChooseArea }: Status
           item={status.item}
           alerts={alerts}
           coverage={coverage}
-          onOpenEvent={onOpenEvent}
-          onOpenAlerts={onOpenAlerts}
         />
       );
     case 'cannotCheck':
       return <CannotCheckBanner coverage={coverage} />;
     case 'noArea':
-      return <NoAreaBanner onChooseArea={onChooseArea} />;
+      return <NoAreaBanner />;
     case 'calm':
       return <CalmBanner coverage={coverage} />;
   }

@@ -66,6 +66,7 @@ export interface Classification {
   body: string;
   /** Routine events are listed but never take the banner. */
   isRoutine: boolean;
+  isFerryCancelled: boolean;
 }
 
 /** A scheduled change of classification. A null classification is a pause. */
@@ -116,6 +117,13 @@ export interface EarlierWording extends Wording {
   updatedAt: Timestamp;
 }
 
+export interface PreviousVersion extends Wording {
+  english: Wording | null;
+  areaLabel: string;
+  areas: readonly string[];
+  replacedAt: Timestamp;
+}
+
 export interface Event extends EventContent {
   issuedAt: Timestamp;
   /** Later than `sourceUpdatedAt` when the source changed the content but not the time. */
@@ -128,6 +136,8 @@ export interface Event extends EventContent {
   missingSince: Timestamp | null;
   /** Oldest first. */
   earlierWordings: readonly EarlierWording[];
+  /** For a VMA whose wording or area has changed: the version before the latest such change. */
+  previousVersion: PreviousVersion | null;
   /** Set while the event is known only from a push message. */
   pushedAt: Timestamp | null;
 }
@@ -143,6 +153,7 @@ export const OPTIONAL_FIELD_DEFAULTS: Omit<IncomingEvent, RequiredEventFields> =
   sender: '',
   isTest: false,
   isRoutine: false,
+  isFerryCancelled: false,
   issuedAt: null,
   updatedAt: null,
   startsAt: null,
@@ -162,6 +173,7 @@ export const INITIAL_LIFECYCLE: Omit<Event, keyof IncomingEvent | 'sourceUpdated
   endedAt: null,
   missingSince: null,
   earlierWordings: [],
+  previousVersion: null,
   pushedAt: null,
 };
 

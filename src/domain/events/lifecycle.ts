@@ -74,3 +74,9 @@ export function getEventState(event: Event, now: number): EventState {
     validUntil,
   };
 }
+
+/** True for an orange or red warning on land that has not started. */
+export function canPrepareFor({ event, hasStarted, isEnded, isRoutine }: EventState): boolean {
+  const level = event.weather?.level;
+  return (level === 'orange' || level === 'red') && !hasStarted && !isEnded && !isRoutine;
+}

@@ -150,15 +150,21 @@ function reviseEvent(known: Event, incoming: IncomingEvent, now: Timestamp): Eve
     : !hasSameContent && !isDeferredShapeArrival(known, changedFields);
   const isUntimedUpdate = isUpdate && sourceUpdatedAt <= known.updatedAt;
   const wasUpdated = known.status === 'updated' || known.earlierWordings.length > 0;
+  const updatedAt = getLatest(known.updatedAt, isUntimedUpdate ? now : sourceUpdatedAt);
+  const isNewVersion =
+    isUpdate && known.kind === 'vma' && (!hasSameWording || changedFields.includes('areaLabel'));
   return {
     ...incoming,
     ...INITIAL_LIFECYCLE,
     english,
     issuedAt: known.issuedAt,
-    updatedAt: getLatest(known.updatedAt, isUntimedUpdate ? now : sourceUpdatedAt),
+    updatedAt,
     sourceUpdatedAt,
     status: isUpdate || wasUpdated ? 'updated' : 'active',
     earlierWordings: hasSameWording ? known.earlierWordings : appendWording(known),
+    previousVersion: isNewVersion
+      ? { ...copyWordings(known), areaLabel: known.areaLabel, areas: known.areas, replacedAt: updatedAt }
+      : known.previousVersion,
   };
 }
 
@@ -171,14 +177,13 @@ function isDeferredShapeArrival(known: Event, changedFields: readonly string[]):
   );
 }
 
-function appendWording({ earlierWordings, headline, body, english, updatedAt }: Event) {
-  const wording = {
-    headline,
-    body,
-    english: english && { headline: english.headline, body: english.body },
-    updatedAt,
-  };
-  return [...earlierWordings, wording].slice(-MAX_EARLIER_WORDINGS);
+function copyWordings({ headline, body, english }: Event) {
+  return { headline, body, english: english && { headline: english.headline, body: english.body } };
+}
+
+function appendWording(event: Event) {
+  const wording = { ...copyWordings(event), updatedAt: event.updatedAt };
+  return [...event.earlierWordings, wording].slice(-MAX_EARLIER_WORDINGS);
 }
 
 function isAbsent(event: Event, { coverage }: EventUpdate, now: number): boolean {

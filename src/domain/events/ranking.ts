@@ -1,6 +1,6 @@
 import type { Event } from './event';
 import { type EventState, getEventState } from './lifecycle';
-import { type AreaMatch, matchArea } from './matching';
+import { type AreaMatch, isNationwide, matchArea } from './matching';
 import type { UserArea } from '../places/userArea';
 
 export interface FeedItem extends EventState, AreaMatch {
@@ -22,12 +22,13 @@ export type EventRanker = (events: readonly Event[], now: number) => RankedEvent
 
 /** Exceeds any epoch time in milliseconds, so that the group dominates the sort key. */
 const GROUP_WEIGHT = 1e15;
+const ELSEWHERE_GROUP = 4;
 
 function getFeedGroup({ event, isEnded }: EventState, match: AreaMatch): number {
   if (isEnded) return 5;
   if (match.affectsUser && event.kind === 'vma') return event.isTest ? 1 : 0;
-  if (match.isLocal) return 2;
-  return match.followedPlaces.length > 0 ? 3 : 4;
+  if (match.isLocal || isNationwide(event)) return 2;
+  return match.followedPlaces.length > 0 ? 3 : ELSEWHERE_GROUP;
 }
 
 function compareFeedOrder(a: FeedItem, b: FeedItem): number {
@@ -66,6 +67,11 @@ export function compareBannerOrder(a: FeedItem, b: FeedItem): number {
     Date.parse(b.event.updatedAt) - Date.parse(a.event.updatedAt) ||
     (a.event.id < b.event.id ? -1 : 1)
   );
+}
+
+/** True for the active items that come after the user's own and followed places in the feed. */
+export function isElsewhere(item: FeedItem): boolean {
+  return getFeedGroup(item, item) === ELSEWHERE_GROUP;
 }
 
 export function isAlert(item: FeedItem): boolean {

@@ -19,6 +19,7 @@ const TEST_MONTH_INDEXES = [2, 5, 8, 11];
 const MONDAY = 1;
 /** The only public holiday that can fall on the first Monday of a test month. */
 const NATIONAL_DAY = { monthIndex: 5, day: 6 };
+const MORNING_OFFSET_MS = 5 * HOUR_MS;
 /** The all clear, which sounds at 15:05 Swedish time, has ended by then. */
 const TEST_END_OFFSET_MS = 15 * HOUR_MS + 6 * MINUTE_MS;
 
@@ -38,4 +39,10 @@ export function getNextSirenTestDate(now: number): CalendarDate {
       (dayMs) => dayMs + TEST_END_OFFSET_MS - getSwedishOffsetMs(dayMs) > now,
     ) ?? getTestDayMs(year + 1, Math.min(...TEST_MONTH_INDEXES));
   return toTimestamp(testDayMs).slice(0, 'yyyy-MM-dd'.length);
+}
+
+/** True on a test day, from the morning until the test is over. */
+export function isSirenTestUpcoming(now: number): boolean {
+  const swedishTime = now + getSwedishOffsetMs(now);
+  return toTimestamp(swedishTime - MORNING_OFFSET_MS).startsWith(getNextSirenTestDate(now));
 }

@@ -1,22 +1,22 @@
 import { useMemo } from 'react';
 
+import type { FeedItem } from '@/domain/events/ranking';
 import { SEGMENT_SOURCE_IDS } from '@/domain/events/segments';
 import { COUNTRY_CODE, getCountyCode } from '@/domain/places/municipalities';
 
-import { useUserArea } from '../places/useUserArea';
-import { useSetting } from '../useUserData';
 import { useFeedItems } from './useFeed';
+import { useUserArea } from '../places/useUserArea';
 
-/** The chosen county, else the user's own, else the whole country; with its police events. */
-export function usePoliceRegion() {
-  const [chosenRegion, setRegion] = useSetting('policeRegion');
+/** The country code when the user has no area. */
+export function useOwnCountyCode(): string {
   const [localCode] = useUserArea().localCodes;
-  const region = chosenRegion ?? (localCode ? getCountyCode(localCode) : COUNTRY_CODE);
+  return localCode ? getCountyCode(localCode) : COUNTRY_CODE;
+}
 
-  const allItems = useFeedItems(SEGMENT_SOURCE_IDS.police);
-  const items = useMemo(
-    () => allItems.filter(({ event }) => region === COUNTRY_CODE || event.countyCode === region),
-    [allItems, region],
+export function usePoliceItems(regionCode: string): readonly FeedItem[] {
+  const items = useFeedItems(SEGMENT_SOURCE_IDS.police);
+  return useMemo(
+    () => items.filter(({ event }) => regionCode === COUNTRY_CODE || event.countyCode === regionCode),
+    [items, regionCode],
   );
-  return { region, setRegion, items };
 }

@@ -1,5 +1,6 @@
 import type { SourceId } from '@/domain/events/event';
-import { getSourceHealth, getWorstHealth, type SourceHealth } from '@/domain/status/sourceHealth';
+import { WARNING_SOURCE_IDS } from '@/domain/events/sourcePolicies';
+import { getSourceHealth, getWorstHealth, isFailureCurrent, type SourceHealth } from '@/domain/status/sourceHealth';
 import { getWarningCoverage, type WarningCoverage } from '@/domain/status/warningCoverage';
 
 import { useNow } from '../useClock';
@@ -22,4 +23,14 @@ export function useSourceHealth(
 
 export function useWarningCoverage(municipalityCodes: readonly string[]): WarningCoverage {
   return getWarningCoverage(useSourceStatuses(), useNow(), municipalityCodes);
+}
+
+/** True when the phone is offline, or no warning source can be reached. */
+export function useIsNetworkDown(): boolean {
+  const statuses = useSourceStatuses();
+  const now = useNow();
+  return WARNING_SOURCE_IDS.every((id) => {
+    const { failure } = statuses[id];
+    return failure !== null && isFailureCurrent(failure, now);
+  });
 }

@@ -25,6 +25,8 @@ export const events = {
     unread: 'Unread',
     inSwedish: 'In Swedish',
     ended: 'Ended',
+    updatedAt: 'Updated {{time}}',
+    ferryCancelled: 'Ferry cancelled',
     notStarted: 'Not started yet',
     areaUncertain: 'Area uncertain',
     noLongerListed: 'No longer listed',
@@ -33,6 +35,17 @@ export const events = {
   vmaName: 'Important Public Announcement',
   unreadableVma:
     'The text of this announcement could not be read. Go to Krisinformation.se or listen to Sveriges Radio P4.',
+  englishHelp: {
+    explanation: 'A VMA is Sweden’s official warning of immediate danger. Call 113 13, English is spoken.',
+    translationLabel: 'Varsko’s own translation, not the issuer’s:',
+  },
+  changes: {
+    title: 'What changed at {{time}}',
+    added: 'New',
+    removed: 'Removed',
+    newArea: 'New area',
+    earlierArea: 'Earlier area',
+  },
   area: {
     nationwide: 'All of Sweden',
     unknown: 'Area not stated',
@@ -47,9 +60,10 @@ export const events = {
     untilFurtherNotice: 'Until further notice',
   },
   sourceCredit: 'Source: {{publisher}}',
-  whatToDo: 'What to do',
+  wholeMessage: 'Whole message',
+  beforeItStarts: 'Before it starts',
   readMore: 'Read more',
-  sections: { crisis: 'Crisis feed', weather: 'Weather', traffic: 'Traffic', police: 'Police' },
+  sections: { crisis: 'Crisis feed', weather: 'Weather', traffic: 'Traffic', police: 'Police', policeIn: 'Police, {{county}}' },
   segments: {
     all: 'All',
     vma: 'VMA',
@@ -63,6 +77,10 @@ export const events = {
     search: 'Search events',
     markAllRead: 'Mark all read',
     policeRegion: 'County',
+    ownCounty: 'My county',
+    elsewhere: 'Elsewhere in Sweden',
+    aroundSweden: 'Around Sweden',
+    ended: 'Ended',
     noMatches: 'None of the fetched events match “{{query}}”. Try another word or place.',
   },
   empty: {
@@ -74,6 +92,8 @@ export const events = {
     traffic: 'No traffic disruptions reported right now',
     police: 'No police events in this region in the last 24 h',
     place: 'Nothing is reported for this place right now',
+    nearby: 'Nothing reported near you',
+    notKnown: 'Unknown',
     unknown: 'This cannot be checked right now, so there may be events that are not shown.',
   },
   detail: {
@@ -96,6 +116,7 @@ export const events = {
     updated: 'Updated',
     starts: 'Starts',
     expires: 'Expires',
+    endSeen: 'Ended no later than',
     share: 'Share',
     readAloud: 'Read aloud',
     stopReading: 'Stop reading',

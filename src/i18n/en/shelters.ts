@@ -13,6 +13,8 @@ export const shelters = {
   restrictedNotice:
     'The register marks this shelter as temporarily restricted. Do not count on it.',
   fromCenter: 'Your position is not known, so distances are from the centre of {{municipality}}.',
+  distanceFromCenter: '{{distance}} from the centre of {{municipality}}',
+  notDownloaded: 'The register is not on this phone yet',
   noOrigin: 'Allow location or choose a home municipality to see the nearest shelter.',
   dataDate: 'Source: Myndigheten för civilt försvar. Data from {{date}}.',
   loading: 'Loading shelters…',

@@ -27,6 +27,8 @@ export const events: typeof english = {
     unread: 'Oläst',
     inSwedish: 'På svenska',
     ended: 'Avslutad',
+    updatedAt: 'Uppdaterat {{time}}',
+    ferryCancelled: 'Inställd färja',
     notStarted: 'Har inte börjat än',
     areaUncertain: 'Oklart område',
     noLongerListed: 'Listas inte längre',
@@ -35,6 +37,17 @@ export const events: typeof english = {
   vmaName: 'Viktigt meddelande till allmänheten',
   unreadableVma:
     'Texten i meddelandet gick inte att läsa. Gå till Krisinformation.se eller lyssna på Sveriges Radio P4.',
+  englishHelp: {
+    explanation: 'Ett VMA är Sveriges officiella varning för omedelbar fara. Ring 113 13 om du har frågor.',
+    translationLabel: 'Varskos egen översättning, inte avsändarens:',
+  },
+  changes: {
+    title: 'Det här ändrades {{time}}',
+    added: 'Nytt',
+    removed: 'Borttaget',
+    newArea: 'Nytt område',
+    earlierArea: 'Tidigare område',
+  },
   area: {
     nationwide: 'Hela Sverige',
     unknown: 'Område saknas',
@@ -49,9 +62,10 @@ export const events: typeof english = {
     untilFurtherNotice: 'Tills vidare',
   },
   sourceCredit: 'Källa: {{publisher}}',
-  whatToDo: 'Gör så här',
+  wholeMessage: 'Hela meddelandet',
+  beforeItStarts: 'Innan det börjar',
   readMore: 'Läs mer',
-  sections: { crisis: 'Krisflöde', weather: 'Väder', traffic: 'Trafik', police: 'Polis' },
+  sections: { crisis: 'Krisflöde', weather: 'Väder', traffic: 'Trafik', police: 'Polis', policeIn: 'Polis, {{county}}' },
   segments: {
     all: 'Alla',
     vma: 'VMA',
@@ -65,6 +79,10 @@ export const events: typeof english = {
     search: 'Sök händelser',
     markAllRead: 'Markera alla som lästa',
     policeRegion: 'Län',
+    ownCounty: 'Mitt län',
+    elsewhere: 'I övriga Sverige',
+    aroundSweden: 'Runt om i Sverige',
+    ended: 'Avslutade',
     noMatches:
       'Ingen av de hämtade händelserna matchar ”{{query}}”. Prova ett annat ord eller en annan plats.',
   },
@@ -77,6 +95,8 @@ export const events: typeof english = {
     traffic: 'Inga trafikstörningar är rapporterade just nu',
     police: 'Inga polishändelser i det här området det senaste dygnet',
     place: 'Inget är rapporterat för den här platsen just nu',
+    nearby: 'Inget är rapporterat nära dig',
+    notKnown: 'Okänt',
     unknown: 'Det går inte att kontrollera just nu, så det kan finnas händelser som inte visas.',
   },
   detail: {
@@ -98,6 +118,7 @@ export const events: typeof english = {
     updated: 'Uppdaterad',
     starts: 'Gäller från',
     expires: 'Gäller till',
+    endSeen: 'Upphörde senast',
     share: 'Dela',
     readAloud: 'Läs upp',
     stopReading: 'Sluta läsa',

@@ -1,6 +1,7 @@
 import { alerts } from './alerts';
 import { common } from './common';
 import { events } from './events';
+import { home } from './home';
 import { map } from './map';
 import { onboarding } from './onboarding';
 import { places } from './places';
@@ -13,6 +14,7 @@ export const SWEDISH_TEXTS = {
   alerts,
   common,
   events,
+  home,
   map,
   onboarding,
   places,

@@ -15,6 +15,8 @@ export const shelters: typeof english = {
   restrictedNotice:
     'Enligt registret har skyddsrummet en tillfällig begränsning. Räkna inte med det.',
   fromCenter: 'Din plats är inte känd, så avstånden räknas från centralorten i {{municipality}}.',
+  distanceFromCenter: '{{distance}} från centrum i {{municipality}}',
+  notDownloaded: 'Registret finns inte i telefonen än',
   noOrigin: 'Tillåt platsåtkomst eller välj hemkommun för att se närmaste skyddsrum.',
   dataDate: 'Källa: Myndigheten för civilt försvar. Uppgifter från {{date}}.',
   loading: 'Läser in skyddsrum…',

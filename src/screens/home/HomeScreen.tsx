@@ -1,7 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import { RefreshControl } from 'react-native';
+import { RefreshControl, StyleSheet } from 'react-native';
 
 import { EventSection, PoliceSection } from '@/components/events/EventSection';
+import { OutageHelp } from '@/components/home/OutageHelp';
+import { QuickActions } from '@/components/home/QuickActions';
+import { SirenTestNotice } from '@/components/home/SirenTestNotice';
 import { ScreenTitle } from '@/components/layout/ScreenTitle';
 import { ScrollContent } from '@/components/layout/ScrollScreen';
 import { TitleRow } from '@/components/layout/TitleRow';
@@ -15,18 +18,19 @@ import { IconButton } from '@/components/ui/IconButton';
 import { useRefresh } from '@/hooks/events/useRefresh';
 import { useIsFirstFrameDrawn } from '@/hooks/useIsFirstFrameDrawn';
 import { useTranslator } from '@/hooks/useTranslator';
+import { SPACE } from '@/theme/metrics';
 import { useColors } from '@/theme/useColors';
 
 function HomeSections() {
   return (
     <>
       <FollowedPlacesSection />
-      <EventSection subject="crisis" />
-      <EventSection subject="weather" />
-      <EventSection subject="traffic" />
+      <EventSection segment="crisis" />
+      <ReadinessSection />
+      <EventSection segment="weather" />
+      <EventSection segment="traffic" />
       <PoliceSection />
       <NearestShelterSection />
-      <ReadinessSection />
     </>
   );
 }
@@ -41,6 +45,7 @@ export function HomeScreen() {
 
   return (
     <ScrollContent
+      contentContainerStyle={styles.content}
       refreshControl={<RefreshControl refreshing={isRefreshing} onRefresh={refreshSources} />}
     >
       <TitleRow>
@@ -53,14 +58,17 @@ export function HomeScreen() {
           onPress={refreshSources}
         />
       </TitleRow>
-      <StatusBanner
-        onOpenEvent={(id) => navigation.navigate('EventDetail', { id })}
-        onOpenAlerts={() => navigation.navigate('Alerts')}
-        onChooseArea={() => navigation.navigate('HomeMunicipality')}
-      />
+      <StatusBanner />
+      <QuickActions />
       <VmaNotices />
+      <SirenTestNotice />
+      <OutageHelp />
       <PositionNotice />
       {showsSections && <HomeSections />}
     </ScrollContent>
   );
 }
+
+const styles = StyleSheet.create({
+  content: { gap: SPACE.sm },
+});

@@ -23,6 +23,7 @@ const classificationSchema = z.object({
   headline: z.string(),
   body: z.string().default(''),
   isRoutine: z.boolean().default(false),
+  isFerryCancelled: z.boolean().default(false),
 });
 
 const wordingSchema = z.object({ headline: z.string(), body: z.string() });
@@ -57,6 +58,12 @@ const optionalFieldsSchema = z.object({
   earlierWordings: z.array(
     wordingSchema.extend({ english: wordingSchema.nullable(), updatedAt: timestampSchema }),
   ),
+  previousVersion: wordingSchema.extend({
+    english: wordingSchema.nullable(),
+    areaLabel: z.string(),
+    areas: z.array(z.string()),
+    replacedAt: timestampSchema,
+  }),
   pushedAt: timestampSchema,
 });
 

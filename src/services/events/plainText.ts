@@ -1,7 +1,7 @@
 import { compile } from 'html-to-text';
 
 /** Parsing deeply nested markup is quadratic, so the input is bounded. */
-const MAX_FIELD_LENGTH = 60_000;
+export const MAX_FIELD_LENGTH = 60_000;
 /** A comment or a well-formed tag, with its name and attributes; otherwise a lone "<". */
 const MARKUP_PATTERN = /<(?:![^<>]*>|\/?([a-z][a-z\d:]*)(\s+[\w:-]+\s*=[^<>]*)?\s*\/?>)?/gi;
 const COMMON_TAG_NAME_PATTERN =
@@ -16,7 +16,7 @@ function convertHtml(html: string): string {
     wordwrap: false,
     limits: { maxDepth: 100 },
     selectors: [
-      { selector: 'a', options: { linkBrackets: ['(', ')'], hideLinkHrefIfSameAsText: true } },
+      { selector: 'a', options: { ignoreHref: true } },
       { selector: 'img', format: 'skip' },
       { selector: 'ul', options: { itemPrefix: '• ' } },
       ...['td', 'th'].map((selector) => ({ selector, format: 'block' })),

@@ -10,6 +10,7 @@ import { collapseWhitespace, truncateText } from '@/domain/text/normalization';
 import { parseWebUrl } from '@/domain/text/webUrl';
 
 import { toPlainText } from '../plainText';
+import { findBodyLinks } from './bodyLinks';
 import { readLocalEntries, readNewsAreas, readVmaAreas } from './crisisAreas';
 import { type CrisisItem, crisisItemSchema } from './crisisSchemas';
 
@@ -92,7 +93,8 @@ function readBody(item: CrisisItem): string {
 
 function readLinks(item: CrisisItem): EventLink[] {
   const linksByUrl = new Map<string, EventLink>();
-  for (const link of [...item.bodylinks, ...item.links]) {
+  const textLinks = [item.preamble, item.bodytext, item.mobilebody].flatMap(findBodyLinks);
+  for (const link of [...textLinks, ...item.bodylinks, ...item.links]) {
     const url = parseWebUrl(link.url, PORTAL_ORIGIN);
     if (url) linksByUrl.set(url, { text: collapseWhitespace(toPlainText(link.text)) || url, url });
   }
