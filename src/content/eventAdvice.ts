@@ -40,7 +40,7 @@ function getWeatherAdviceIds({ hazards, code, level, isAtSea }: WeatherDetail): 
 export function getEventAdviceIds({ event, isEnded, isRoutine }: EventState): AdviceId[] {
   if (event.isTest || isEnded) return [];
   if (event.weather) return getWeatherAdviceIds(event.weather);
-  if (event.kind === 'vma') return ['vma', 'calling-for-help'];
+  if (event.kind === 'vma') return ['vma'];
   if (event.kind === 'news' && !isRoutine) return ['information'];
   if (event.kind === 'roadCondition' && event.severity !== 'info') return ['winter-roads'];
   if (event.kind === 'policeEvent' && event.severity === 'severe') return ['attack'];

@@ -14,7 +14,8 @@ export interface PhoneNumber {
 }
 
 export interface Advice {
-  points: readonly LocalizedText[];
+  /** `isPreparation` marks what can be done before a forecast hazard starts. */
+  points: readonly (LocalizedText & { isPreparation?: boolean })[];
   /** What people call the topic, separated by commas. A phrase needs all its words in a query. */
   keywords: LocalizedText;
   /** Everyone whose advice the points draw on, official or not. */

@@ -79,6 +79,15 @@ export function getShortText(event: Event, translator: Translator): LocalizedEve
   return { ...text, summary: (instructions.length > 0 ? instructions : otherSentences).join(' ') };
 }
 
+/** A VMA leads with the issuer's instruction if it has one, and any other event with its headline. */
+export function getLeadingText(event: Event, translator: Translator) {
+  const { headline, body, summary, language } = getShortText(event, translator);
+  const message = event.kind === 'vma' ? parseVmaMessage({ headline, body }) : null;
+  if (!message?.instructions.length) return { lead: headline, remainder: summary, language };
+  const { instructions, otherSentences } = message;
+  return { lead: instructions.join(' '), remainder: joinSentences(otherSentences), language };
+}
+
 /** For a user whom a VMA only may concern, this says so and quotes the issuer. */
 export function describeItemArea(item: FeedItem, translator: Translator): string {
   const { t } = translator;

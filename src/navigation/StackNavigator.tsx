@@ -5,7 +5,9 @@ import { ErrorBoundary } from '@/components/layout/ErrorBoundary';
 import { useReducedMotion } from '@/hooks/useReducedMotion';
 import { SelfCheckScreen } from '@/screens/alerts/SelfCheckScreen';
 import { AlertsScreen } from '@/screens/events/AlertsScreen';
+import { BeforeItStartsScreen } from '@/screens/events/BeforeItStartsScreen';
 import { EventDetailScreen } from '@/screens/events/EventDetailScreen';
+import { SirenScreen } from '@/screens/home/SirenScreen';
 import { OnboardingScreen } from '@/screens/onboarding/OnboardingScreen';
 import { AddFollowedPlaceScreen } from '@/screens/places/AddFollowedPlaceScreen';
 import { FollowedPlacesScreen } from '@/screens/places/FollowedPlacesScreen';
@@ -50,6 +52,8 @@ export function StackNavigator({ isOnboarded }: { isOnboarded: boolean }) {
         <>
           <Stack.Screen name="Tabs" getComponent={() => TabNavigator} />
           <Stack.Screen name="Alerts" getComponent={() => AlertsScreen} />
+          <Stack.Screen name="Siren" getComponent={() => SirenScreen} />
+          <Stack.Screen name="BeforeItStarts" getComponent={() => BeforeItStartsScreen} />
           <Stack.Screen name="EventDetail" getComponent={() => EventDetailScreen} />
           <Stack.Screen name="ShelterDetail" getComponent={() => ShelterDetailScreen} />
           <Stack.Screen name="WebPage" getComponent={() => WebPageScreen} />

@@ -1,8 +1,10 @@
 import type { LinkingOptions, NavigatorScreenParams } from '@react-navigation/native';
 
+import type { FeedParams } from '@/screens/events/FeedScreen';
+
 export type TabParamList = {
   Home: undefined;
-  Feed: { segment?: string } | undefined;
+  Feed: FeedParams | undefined;
   Map: undefined;
   Shelters: undefined;
   Prepare: undefined;
@@ -13,6 +15,8 @@ export type RootStackParamList = {
   Onboarding: undefined;
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   Alerts: undefined;
+  Siren: undefined;
+  BeforeItStarts: { id: string };
   EventDetail: { id: string };
   ShelterDetail: { id: string };
   WebPage: { url: string };
@@ -60,6 +64,8 @@ export const LINKING: LinkingOptions<RootStackParamList> = {
         },
       },
       Alerts: 'alerts',
+      Siren: 'siren',
+      BeforeItStarts: 'event/:id/before',
       EventDetail: 'event/:id',
       ShelterDetail: 'shelter/:id',
       Guide: 'prepare/:guideId',

@@ -30,6 +30,7 @@ export function getStatusMarks(item: FeedItem, translator: Translator): EventMar
     event.isTest && t('events.marks.test'),
     isEnded && getEndedLabel(event, translator),
     !isEnded && isUnlistedVma && t('events.marks.noLongerListed'),
+    !isEnded && event.isFerryCancelled && t('events.marks.ferryCancelled'),
     !isEnded && !hasStarted && t('events.marks.notStarted'),
   ].filter((label) => label !== false);
   return labels.map((label) => ({ label, tone: 'neutral', isSolid: true }));

@@ -16,7 +16,8 @@ export function EventFacts({ item }: { item: FeedItem }) {
   // The header already has the severity, the source, the period and the time of the last change.
   const { areaLabel } = getDisplayText(event, translator);
   const area = describeAreas(event.areas, translator);
-  const isAreaNew = event.areas.length > 0 && !area.split(', ').every((name) => areaLabel.includes(name));
+  const isAreaNew =
+    event.areas.length > 0 && !area.split(', ').every((name) => areaLabel.includes(name));
   const hasPeriodInHeader = !item.isEnded && describePeriod(event, now, translator) !== null;
   const headerTimes = [
     event.updatedAt,

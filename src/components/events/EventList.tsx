@@ -35,7 +35,10 @@ export function EventList(props: EventListProps) {
     () =>
       hasGroupHeadings
         ? new Map([
-            [items.find(isElsewhere), t(hasArea ? 'events.feed.elsewhere' : 'events.feed.aroundSweden')],
+            [
+              items.find(isElsewhere),
+              t(hasArea ? 'events.feed.elsewhere' : 'events.feed.aroundSweden'),
+            ],
             [items.find(({ isEnded }) => isEnded), t('events.feed.ended')],
           ])
         : undefined,

@@ -56,8 +56,12 @@ export function EventMessage({ item }: { item: FeedItem }) {
           </Typography>
           <MarkChips marks={getStatusMarks(item, translator)} />
         </WrappingRow>
-        <ScreenTitle variant="heading" language={language} selectable>{headline}</ScreenTitle>
-        <Typography>{[describeItemArea(item, translator), period].filter(Boolean).join('\n')}</Typography>
+        <ScreenTitle variant="heading" language={language} selectable>
+          {headline}
+        </ScreenTitle>
+        <Typography>
+          {[describeItemArea(item, translator), period].filter(Boolean).join('\n')}
+        </Typography>
         <WrappingRow>
           <SeverityChip item={item} />
           <MarkChips marks={getContextMarks(item, language, translator)} />
@@ -74,9 +78,7 @@ export function EventMessage({ item }: { item: FeedItem }) {
         <Notice text={t('events.detail.endedVmaNotice')} />
       )}
       <Card style={styles.body}>
-        {body !== '' && (
-          <EventBody body={body} language={language} kind={event.kind} />
-        )}
+        {body !== '' && <EventBody body={body} language={language} kind={event.kind} />}
         <Typography variant="caption" isMuted>
           {originParts.filter(Boolean).join(' · ')}
         </Typography>

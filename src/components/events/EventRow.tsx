@@ -40,13 +40,18 @@ export const EventRow = memo(function EventRow({ item, isCompact }: EventRowProp
   const { t } = translator;
   const isUnread = useIsUnread(item);
   const age = useClockValue((now) => formatRelativeTime(event.updatedAt, now, translator));
-  const period = useClockValue((now) => (item.isEnded ? null : describePeriod(event, now, translator)));
+  const period = useClockValue((now) =>
+    item.isEnded ? null : describePeriod(event, now, translator),
+  );
   // Larger text needs more lines for the same words.
   const lineCount = Math.round(useWindowDimensions().fontScale);
+  const isCrisisItem = event.kind === 'vma' || event.kind === 'news';
+  const headlineLineCount = isCompact && !isCrisisItem ? lineCount : 2 * lineCount;
 
   const { headline, summary, areaLabel, language } = getShortText(event, translator);
   const lead = truncateText(summary, MAX_SUMMARY_LENGTH);
   const label = getEventLabel(event, translator);
+  const showsLabel = !isCompact || (isWarningSource(event.source) && event.severity !== 'info');
   const severity = t(`events.severities.${event.severity}`);
   const publisher = getPublisher(event.source).name;
   const toneColor = colors.tones[getEventTone(item)].text;
@@ -76,7 +81,7 @@ export const EventRow = memo(function EventRow({ item, isCompact }: EventRowProp
       <View style={styles.typeLine}>
         <SeverityShape severity={event.severity} size={12} color={toneColor} />
         <Typography variant="captionStrong" color={toneColor} style={styles.typeText}>
-          {joinParts([severity, (!isCompact || isWarningSource(event.source)) && label])}
+          {joinParts([severity, showsLabel && label])}
         </Typography>
         <MarkChips marks={statusMarks} />
         <Typography variant="caption" isMuted style={styles.origin}>
@@ -85,9 +90,25 @@ export const EventRow = memo(function EventRow({ item, isCompact }: EventRowProp
       </View>
       <View style={styles.headlineLine}>
         <Icon name={getEventIcon(event)} size={18} color={toneColor} />
-        <Typography variant={isCompact ? 'label' : 'subheading'} color={colors.primary} language={language} numberOfLines={2 * lineCount} style={styles.headline}>
-          {isCompact ? joinParts([headline, area]) : headline}
+        <Typography
+          variant={isCompact ? 'label' : 'subheading'}
+          color={colors.primary}
+          language={language}
+          numberOfLines={headlineLineCount}
+          style={styles.headline}
+        >
+          {headline}
         </Typography>
+        {isCompact && area && (
+          <Typography
+            variant="caption"
+            isMuted
+            numberOfLines={headlineLineCount}
+            style={styles.compactArea}
+          >
+            {area}
+          </Typography>
+        )}
         {isUnread && <View style={[styles.unreadDot, { backgroundColor: colors.primary }]} />}
       </View>
       {!isCompact && lead !== '' && (
@@ -106,11 +127,12 @@ export const EventRow = memo(function EventRow({ item, isCompact }: EventRowProp
 
 const styles = StyleSheet.create({
   card: { gap: 2, paddingHorizontal: SPACE.md, paddingVertical: SPACE.sm },
-  compactRow: { paddingVertical: SPACE.sm },
+  compactRow: { paddingVertical: 6 },
   typeLine: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACE.xs },
   typeText: { flexShrink: 1, maxWidth: '90%' },
   origin: { marginLeft: 'auto' },
   headlineLine: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },
   headline: { flex: 1 },
+  compactArea: { maxWidth: '34%', textAlign: 'right' },
   unreadDot: { width: 9, height: 9, borderRadius: RADIUS.round },
 });

@@ -54,7 +54,10 @@ function TopEvents({ segment, title, items, areaCodes, isForOwnCounty }: TopEven
         label: t('common.viewAll'),
         spokenLabel: t('common.viewAllOf', { section: title }),
         onPress: () =>
-          navigation.navigate('Tabs', { screen: 'Feed', params: { segment, isForOwnCounty, openedAt: Date.now() } }),
+          navigation.navigate('Tabs', {
+            screen: 'Feed',
+            params: { segment, isForOwnCounty, openedAt: Date.now() },
+          }),
       }}
     >
       {isFlagged && <SourceErrors sourceIds={flaggedIds} />}
@@ -82,5 +85,13 @@ export function PoliceSection() {
   const items = usePoliceItems(countyCode);
   const county = findCounty(countyCode)?.name;
   const title = county ? t('events.sections.policeIn', { county }) : t('events.sections.police');
-  return <TopEvents segment="police" title={title} items={items} areaCodes={[countyCode]} isForOwnCounty />;
+  return (
+    <TopEvents
+      segment="police"
+      title={title}
+      items={items}
+      areaCodes={[countyCode]}
+      isForOwnCounty
+    />
+  );
 }

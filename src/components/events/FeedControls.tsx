@@ -29,7 +29,10 @@ export function PoliceRegionField({ regionCode, onChange }: PoliceRegionFieldPro
         label={t('events.feed.policeRegion')}
         options={REGION_OPTIONS}
         value={regionCode ?? OWN_COUNTY_OPTION}
-        getOptionLabel={(code) => findCounty(code)?.shortName ?? t(code === OWN_COUNTY_OPTION ? 'events.feed.ownCounty' : 'events.area.nationwide')}
+        getOptionLabel={(code) =>
+          findCounty(code)?.shortName ??
+          t(code === OWN_COUNTY_OPTION ? 'events.feed.ownCounty' : 'events.area.nationwide')
+        }
         onChange={(code) => onChange(code === OWN_COUNTY_OPTION ? null : code)}
       />
     </RowCard>

@@ -23,7 +23,12 @@ function Change({ label, text, language, isRemoved }: ChangeProps) {
   return (
     <View>
       <Typography variant="captionStrong">{label}</Typography>
-      <Typography variant={isRemoved ? 'body' : 'subheading'} language={language} style={isRemoved && styles.removed} selectable>
+      <Typography
+        variant={isRemoved ? 'body' : 'subheading'}
+        language={language}
+        style={isRemoved && styles.removed}
+        selectable
+      >
         {text}
       </Typography>
     </View>
@@ -39,7 +44,10 @@ export function VmaChanges({ event }: { event: Event }) {
   if (!previous) return null;
 
   const englishChanges =
-    translator.language === 'en' && previous.english && event.english && compareWordings(previous.english, event.english);
+    translator.language === 'en' &&
+    previous.english &&
+    event.english &&
+    compareWordings(previous.english, event.english);
   const { addedSentences, removedSentences } = englishChanges || compareWordings(previous, event);
   const language = englishChanges ? 'en' : 'sv';
   const area = event.areaLabel || describeAreas(event.areas, translator);
@@ -51,12 +59,26 @@ export function VmaChanges({ event }: { event: Event }) {
       <Typography variant="subheading" headingLevel={2}>
         {t('events.changes.title', { time })}
       </Typography>
-      <Change label={t('events.changes.added')} text={addedSentences.join(' ')} language={language} />
-      <Change label={t('events.changes.removed')} text={removedSentences.join(' ')} language={language} isRemoved />
+      <Change
+        label={t('events.changes.added')}
+        text={addedSentences.join(' ')}
+        language={language}
+      />
+      <Change
+        label={t('events.changes.removed')}
+        text={removedSentences.join(' ')}
+        language={language}
+        isRemoved
+      />
       {area !== previousArea && (
         <>
           <Change label={t('events.changes.newArea')} text={area} language="sv" />
-          <Change label={t('events.changes.earlierArea')} text={previousArea} language="sv" isRemoved />
+          <Change
+            label={t('events.changes.earlierArea')}
+            text={previousArea}
+            language="sv"
+            isRemoved
+          />
         </>
       )}
     </Card>

@@ -28,7 +28,13 @@ export function getEnglishHelp(event: Event, { t, language }: Translator): Engli
   };
 }
 
-export function VmaEnglishHelp({ help, isSelectable }: { help: EnglishHelp; isSelectable?: boolean }) {
+export function VmaEnglishHelp({
+  help,
+  isSelectable,
+}: {
+  help: EnglishHelp;
+  isSelectable?: boolean;
+}) {
   return (
     <View style={[styles.help, { backgroundColor: useColors().card }]}>
       <Typography variant="label" selectable={isSelectable}>

@@ -14,7 +14,9 @@ export interface ChoiceProps<Value extends string> {
   onChange(value: NoInfer<Value>): void;
 }
 
-interface PillGroupProps<Value extends string> extends ChoiceProps<Value> {
+interface PillGroupProps<Value extends string> extends Omit<ChoiceProps<Value>, 'value'> {
+  /** Several, when the screen shows those options together. */
+  value: Value | readonly Value[];
   /** `tab` switches what the screen shows; `radio` sets a value. */
   role: 'tab' | 'radio';
 }
@@ -27,7 +29,7 @@ export function PillGroup<Value extends string>(props: PillGroupProps<Value>) {
   return (
     <View role={role === 'tab' ? 'tablist' : 'radiogroup'} aria-label={label} style={styles.group}>
       {options.map((option) => {
-        const isSelected = option === value;
+        const isSelected = typeof value === 'string' ? option === value : value.includes(option);
         const pillColors = isSelected
           ? { backgroundColor: colors.action, borderColor: colors.action }
           : { backgroundColor: colors.card, borderColor: colors.border };

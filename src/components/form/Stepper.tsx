@@ -42,6 +42,7 @@ export function Stepper({ label, hint, value, min, max, onChange }: StepperProps
             label={t('prepare.household.decrease', { label })}
             disabled={value <= min}
             onPress={() => changeValue(value - 1)}
+            isRepeatable
             style={buttonStyle}
           />
           <Typography variant="heading" style={styles.value}>
@@ -52,6 +53,7 @@ export function Stepper({ label, hint, value, min, max, onChange }: StepperProps
             label={t('prepare.household.increase', { label })}
             disabled={value >= max}
             onPress={() => changeValue(value + 1)}
+            isRepeatable
             style={buttonStyle}
           />
         </View>

@@ -16,9 +16,18 @@ export function OutageHelp() {
 
   return (
     <RowCard>
-      {radioFrequency !== '' && <ListRow icon="radio" title={t('home.outage.radio', { frequency: radioFrequency })} />}
-      {safetyPoint !== '' && <ListRow icon="location" title={t('home.outage.safetyPoint', { place: safetyPoint })} />}
-      <ListRow icon="people" title={t('home.outage.plan')} subtitle={t('home.outage.planText')} onPress={() => navigation.navigate('Plan')} />
+      {radioFrequency !== '' && (
+        <ListRow icon="radio" title={t('home.outage.radio', { frequency: radioFrequency })} />
+      )}
+      {safetyPoint !== '' && (
+        <ListRow icon="location" title={t('home.outage.safetyPoint', { place: safetyPoint })} />
+      )}
+      <ListRow
+        icon="people"
+        title={t('home.outage.plan')}
+        subtitle={t('home.outage.planText')}
+        onPress={() => navigation.navigate('Plan')}
+      />
     </RowCard>
   );
 }

@@ -1,5 +1,5 @@
 import { isSirenTestUpcoming } from '@/domain/prepare/sirens';
-import { useUserAlerts } from '@/hooks/events/useFeed';
+import { useRealVma } from '@/hooks/events/useFeed';
 import { useClockValue } from '@/hooks/useClock';
 import { useTranslator } from '@/hooks/useTranslator';
 
@@ -7,7 +7,7 @@ import { Notice } from '../ui/Notice';
 
 export function SirenTestNotice() {
   const { t } = useTranslator();
-  const hasRealVma = useUserAlerts().some(({ event }) => event.kind === 'vma' && !event.isTest);
+  const hasRealVma = useRealVma() !== undefined;
   if (!useClockValue(isSirenTestUpcoming)) return null;
   return (
     <Notice

@@ -3,8 +3,14 @@ import { useController, useForm } from 'react-hook-form';
 import { z } from 'zod/v3';
 
 import { getMunicipalityName } from '@/domain/places/municipalities';
-import { type FollowedPlace, getPlaceName, MAX_PLACE_LABEL_LENGTH } from '@/domain/places/userArea';
+import {
+  type FollowedPlace,
+  getPlaceName,
+  MAX_FOLLOWED_PLACES,
+  MAX_PLACE_LABEL_LENGTH,
+} from '@/domain/places/userArea';
 import { useUserArea } from '@/hooks/places/useUserArea';
+import { useRuntime } from '@/hooks/useRuntime';
 import { useTranslator } from '@/hooks/useTranslator';
 import { useUserDataDispatch } from '@/hooks/useUserData';
 import { removeFollowedPlace, saveFollowedPlace } from '@/redux/slices/placesSlice';
@@ -25,6 +31,7 @@ interface FollowedPlaceFormProps {
 export function FollowedPlaceForm({ municipalityCode, onSaved, onClose }: FollowedPlaceFormProps) {
   const { t } = useTranslator();
   const dispatch = useUserDataDispatch();
+  const { store } = useRuntime();
   const savedPlace = useUserArea().followedPlaces.find(
     (place) => place.municipalityCode === municipalityCode,
   );
@@ -45,12 +52,18 @@ export function FollowedPlaceForm({ municipalityCode, onSaved, onClose }: Follow
     onSaved();
   });
 
+  function restorePlace(place: FollowedPlace) {
+    dispatch(saveFollowedPlace(place));
+    if (store.getState().places.followedPlaces.includes(place)) return;
+    showToast({ text: t('places.followed.limitReached', { limit: MAX_FOLLOWED_PLACES }) });
+  }
+
   function removePlace(place: FollowedPlace) {
     dispatch(removeFollowedPlace(municipalityCode));
     onClose();
     showToast({
       text: t('places.followed.removed', { name: getPlaceName(place) }),
-      onUndo: () => dispatch(saveFollowedPlace(place)),
+      onUndo: () => restorePlace(place),
     });
   }
 

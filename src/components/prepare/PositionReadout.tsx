@@ -5,7 +5,9 @@ import { StyleSheet, View } from 'react-native';
 import type { Position } from '@/domain/places/geometry';
 import { getMunicipalityName } from '@/domain/places/municipalities';
 import { joinSentences } from '@/domain/text/normalization';
+import { MINUTE_MS } from '@/domain/time/durations';
 import { useLocationSetting, usePositionState } from '@/hooks/places/usePosition';
+import { useClockValue } from '@/hooks/useClock';
 import { useRuntime, useServices } from '@/hooks/useRuntime';
 import { useTranslator } from '@/hooks/useTranslator';
 import { useUserData } from '@/hooks/useUserData';
@@ -22,7 +24,12 @@ export const MAX_FOOTER_TEXT_SCALE = 1.3;
 
 function Coordinates({ position }: { position: Position }) {
   const { t } = useTranslator();
-  const code = useUserData((state) => state.places.lastKnownCodes[0]);
+  const { lastKnownCodes, lastKnownAt } = useUserData((state) => state.places);
+  const [code] = lastKnownCodes;
+  const minutes = useClockValue((now) =>
+    Math.floor((now - Date.parse(lastKnownAt ?? '')) / MINUTE_MS),
+  );
+  const ageNote = minutes >= 1 && t('prepare.position.age', { minutes });
   const title = code
     ? t('prepare.position.inMunicipality', { name: getMunicipalityName(code) })
     : t('prepare.position.title');
@@ -34,7 +41,7 @@ function Coordinates({ position }: { position: Position }) {
     <View
       accessible
       role="group"
-      aria-label={joinSentences([title, t('prepare.position.spokenCoordinates', degrees)])}
+      aria-label={joinSentences([title, t('prepare.position.spokenCoordinates', degrees), ageNote])}
     >
       <Typography variant="lead" maxFontSizeMultiplier={MAX_FOOTER_TEXT_SCALE}>
         {title}
@@ -42,6 +49,11 @@ function Coordinates({ position }: { position: Position }) {
       <Typography variant="title" selectable maxFontSizeMultiplier={MAX_FOOTER_TEXT_SCALE}>
         {t('prepare.position.coordinates', degrees)}
       </Typography>
+      {ageNote && (
+        <Typography variant="captionStrong" maxFontSizeMultiplier={MAX_FOOTER_TEXT_SCALE}>
+          {ageNote}
+        </Typography>
+      )}
     </View>
   );
 }

@@ -16,7 +16,7 @@ import { Section } from '../layout/Section';
 import { Card } from '../ui/Card';
 import { Typography } from '../ui/Typography';
 
-function NextItemRow({ item }: { item: ChecklistItem }) {
+export function NextItemRow({ item }: { item: ChecklistItem }) {
   const translator = useTranslator();
   const { t } = translator;
   const household = useUserData(selectHousehold);
@@ -76,7 +76,9 @@ export function ReadinessSection() {
   };
   return (
     <Section title={title} action={action}>
-      <ReadinessCard />
+      <Card>
+        <OverallProgress />
+      </Card>
     </Section>
   );
 }

@@ -10,6 +10,8 @@ import { ACTION_CARD_ICONS, SIGNALS_ICON } from './prepareIcons';
 import { ListRow } from '../ui/ListRow';
 
 interface TopicRowProps {
+  /** Replaces the topic's own title. */
+  title?: string;
   subtitle?: string;
   testID?: string;
 }
@@ -23,9 +25,9 @@ export function ActionCardRow({
   const { t, language } = useTranslator();
   return (
     <ListRow
-      {...rowProps}
       icon={ACTION_CARD_ICONS[cardId]}
       title={part?.title[language] ?? t(`prepare.actionCards.names.${cardId}`)}
+      {...rowProps}
       onPress={() => navigation.navigate('ActionCard', { cardId, part: part?.id })}
     />
   );
@@ -37,9 +39,9 @@ export function AdviceRow({ adviceId, ...rowProps }: TopicRowProps & { adviceId:
   const { icon, title } = ADVICE_SECTIONS[adviceId];
   return (
     <ListRow
-      {...rowProps}
       icon={icon}
       title={title[language]}
+      {...rowProps}
       onPress={() => navigation.navigate('Advice', { adviceId })}
     />
   );

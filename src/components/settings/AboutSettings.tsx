@@ -8,6 +8,7 @@ import { Section } from '../layout/Section';
 import { RowCard } from '../ui/Card';
 import { ConfirmSheet } from '../ui/ConfirmSheet';
 import { ListRow } from '../ui/ListRow';
+import { hideToast } from '../ui/toasts';
 import { Typography } from '../ui/Typography';
 
 export function AboutSettings() {
@@ -49,6 +50,8 @@ export function AboutSettings() {
           confirmLabel={t('settings.clear.confirm')}
           onConfirm={() => {
             setIsConfirming(false);
+            // A pending undo would store what it holds again.
+            hideToast();
             return clearLocalData();
           }}
           onCancel={() => setIsConfirming(false)}

@@ -14,7 +14,9 @@ function NearestShelter({ origin }: { origin: Position }) {
   const shelter = register?.findNearestUsable(origin);
   if (shelter) return <ShelterRow shelter={shelter} />;
   const isPending = status === 'loading' || status === 'downloading';
-  return <Typography isMuted>{t(isPending ? 'shelters.loading' : 'shelters.notDownloaded')}</Typography>;
+  return (
+    <Typography isMuted>{t(isPending ? 'shelters.loading' : 'shelters.notDownloaded')}</Typography>
+  );
 }
 
 export function NearestShelterSection() {
@@ -29,7 +31,11 @@ export function NearestShelterSection() {
 
   return (
     <Section title={t('shelters.nearest')} action={action}>
-      {origin ? <NearestShelter origin={origin} /> : <Typography isMuted>{t('shelters.noOrigin')}</Typography>}
+      {origin ? (
+        <NearestShelter origin={origin} />
+      ) : (
+        <Typography isMuted>{t('shelters.noOrigin')}</Typography>
+      )}
     </Section>
   );
 }

@@ -35,7 +35,10 @@ export function ShelterRow({ shelter, isOriginStated }: ShelterRowProps) {
     describeCapacity(shelter, translator),
   ];
   const distance = origin && formatDistance(getDistanceMeters(origin, shelter), language);
-  const originText = centerName && !isOriginStated && t('shelters.distanceFromCenter', { distance, municipality: centerName });
+  const originText =
+    centerName &&
+    !isOriginStated &&
+    t('shelters.distanceFromCenter', { distance, municipality: centerName });
 
   return (
     <Touchable

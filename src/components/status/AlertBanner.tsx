@@ -1,11 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 
-import type { Event } from '@/domain/events/event';
 import { canPrepareFor } from '@/domain/events/lifecycle';
 import type { FeedItem } from '@/domain/events/ranking';
 import { getPublisher } from '@/domain/events/sourcePolicies';
-import { parseVmaMessage } from '@/domain/events/vmaMessage';
 import type { WarningCoverage } from '@/domain/status/warningCoverage';
 import { joinSentences, truncateText } from '@/domain/text/normalization';
 import { useUserArea } from '@/hooks/places/useUserArea';
@@ -13,9 +11,8 @@ import { useSourceStatuses } from '@/hooks/status/useSourceStatus';
 import { useNow } from '@/hooks/useClock';
 import { useTranslator } from '@/hooks/useTranslator';
 import { describeLastCheck, describeOtherWarnings } from '@/i18n/coverageText';
-import { describeItemArea, describePeriod, getEventLabel, getShortText } from '@/i18n/eventText';
+import { describeItemArea, describePeriod, getEventLabel, getLeadingText } from '@/i18n/eventText';
 import { formatTime } from '@/i18n/timeFormat';
-import type { Translator } from '@/i18n/translator';
 import { SPACE } from '@/theme/metrics';
 import { useColors } from '@/theme/useColors';
 
@@ -25,11 +22,11 @@ import { getEventIcon } from '../events/eventIcons';
 import { getEnglishHelp, VmaEnglishHelp } from '../events/VmaEnglishHelp';
 import { ActionHint } from '../ui/ActionHint';
 import { Button } from '../ui/Button';
-import { Chip, WrappingRow } from '../ui/Chip';
+import { WrappingRow } from '../ui/Chip';
 import { WholeWordText } from '../ui/WholeWordText';
 
 const MAX_OPENING_LENGTH = 300;
-const MAX_DETAIL_LENGTH = 140;
+const MAX_SUMMARY_LENGTH = 160;
 
 interface AlertBannerProps {
   item: FeedItem;
@@ -53,20 +50,6 @@ function useNoteLines({ item, alerts, coverage }: AlertBannerProps): string[] {
     : lines;
 }
 
-/** A VMA leads with the issuer's instruction, and any other event with its headline. */
-function getBannerText(event: Event, translator: Translator) {
-  const { headline, body, summary, language } = getShortText(event, translator);
-  if (event.kind !== 'vma') {
-    return { lead: headline, detail: truncateText(summary, MAX_DETAIL_LENGTH), language };
-  }
-  const { instructions, otherSentences } = parseVmaMessage({ headline, body });
-  if (instructions.length === 0) {
-    return { lead: headline, detail: truncateText(summary, MAX_OPENING_LENGTH), language };
-  }
-  const detail = truncateText(joinSentences(otherSentences), MAX_OPENING_LENGTH);
-  return { lead: instructions.join(' '), detail, language };
-}
-
 export function AlertBanner(props: AlertBannerProps) {
   const { item, alerts } = props;
   const { event } = item;
@@ -79,15 +62,18 @@ export function AlertBanner(props: AlertBannerProps) {
   const noteLines = useNoteLines(props);
 
   const isVma = event.kind === 'vma';
-  const { lead, detail, language } = getBannerText(event, translator);
+  const { lead, remainder, language } = getLeadingText(event, translator);
+  const detail = truncateText(remainder, isVma ? MAX_OPENING_LENGTH : MAX_SUMMARY_LENGTH);
   const title = getEventLabel(event, translator);
   const time = formatTime(event.updatedAt, now, translator.language);
-  const origin = `${getPublisher(event.source).name} · ${time}`;
+  const languageNote = language !== translator.language && t('events.marks.inSwedish');
+  const origin = [getPublisher(event.source).name, time, languageNote].filter(Boolean).join(' · ');
   const scope = [describeItemArea(item, translator), describePeriod(event, now, translator)]
     .filter(Boolean)
     .join(' · ');
   const marks = getStatusMarks(item, translator);
-  if (event.status === 'updated') marks.push({ label: t('events.marks.updatedAt', { time }), tone, isSolid: true });
+  if (event.status === 'updated')
+    marks.push({ label: t('events.marks.updatedAt', { time }), tone, isSolid: true });
   const englishHelp = getEnglishHelp(event, translator);
   const otherCount = alerts.length - 1;
   const canPrepare = canPrepareFor(item);
@@ -105,10 +91,19 @@ export function AlertBanner(props: AlertBannerProps) {
   const buttons = (canPrepare || otherCount > 0) && (
     <WrappingRow>
       {canPrepare && (
-        <Button label={t('events.beforeItStarts')} onPress={() => navigation.navigate('BeforeItStarts', { id: event.id })} style={styles.button} />
+        <Button
+          label={t('events.beforeItStarts')}
+          onPress={() => navigation.navigate('BeforeItStarts', { id: event.id })}
+          style={styles.button}
+        />
       )}
       {otherCount > 0 && (
-        <Button appearance="outlined" label={t('status.otherAlerts', { otherCount })} onPress={() => navigation.navigate('Alerts')} style={styles.button} />
+        <Button
+          appearance="outlined"
+          label={t('status.otherAlerts', { otherCount })}
+          onPress={() => navigation.navigate('Alerts')}
+          style={styles.button}
+        />
       )}
     </WrappingRow>
   );
@@ -119,7 +114,10 @@ export function AlertBanner(props: AlertBannerProps) {
       icon={getEventIcon(event)}
       title={title}
       subtitle={origin}
-      action={{ label: spokenText, onPress: () => navigation.navigate('EventDetail', { id: event.id }) }}
+      action={{
+        label: spokenText,
+        onPress: () => navigation.navigate('EventDetail', { id: event.id }),
+      }}
       footer={buttons}
     >
       {marks.length > 0 && (
@@ -136,10 +134,7 @@ export function AlertBanner(props: AlertBannerProps) {
         {!isVma && <WholeWordText variant="captionStrong">{scope}</WholeWordText>}
       </View>
       {detail !== '' && <WholeWordText language={language}>{detail}</WholeWordText>}
-      <WrappingRow>
-        <ActionHint label={t(isVma ? 'events.wholeMessage' : 'events.readMore')} />
-        {language !== translator.language && <Chip label={t('events.marks.inSwedish')} />}
-      </WrappingRow>
+      {isVma && <ActionHint label={t('events.wholeMessage')} />}
       {noteLines.length > 0 && (
         <WholeWordText variant="captionStrong" style={[styles.note, { borderColor }]}>
           {noteLines.join('\n')}

@@ -7,7 +7,7 @@ import { useColors } from '@/theme/useColors';
 
 import type { Action } from '../ui/Button';
 import { useCardStyle } from '../ui/Card';
-import type { IconName } from '../ui/Icon';
+import { Icon, type IconName } from '../ui/Icon';
 import { IconCircle } from '../ui/IconCircle';
 import { Touchable } from '../ui/Touchable';
 import { WholeWordText } from '../ui/WholeWordText';
@@ -41,13 +41,21 @@ export function BannerFrame(props: BannerFrameProps) {
       <View style={styles.header}>
         <IconCircle name={icon} size={isNarrow ? 28 : 48} tone={tone} isSolid />
         <View style={[styles.titles, { flexBasis: MIN_TITLE_WIDTH * fontScale }]}>
-          <WholeWordText variant={isNarrow ? 'subheading' : 'heading'} color={colors.tones[tone].text}>
+          <WholeWordText
+            variant={isNarrow ? 'subheading' : 'heading'}
+            color={colors.tones[tone].text}
+          >
             {title}
           </WholeWordText>
           {subtitle && <WholeWordText variant="caption">{subtitle}</WholeWordText>}
         </View>
       </View>
       {children}
+      {action && (
+        <View style={styles.chevron}>
+          <Icon name="chevron-forward" size={16} color={colors.tones[tone].text} />
+        </View>
+      )}
     </>
   );
   return (
@@ -68,8 +76,10 @@ export function BannerFrame(props: BannerFrameProps) {
 
 const styles = StyleSheet.create({
   frame: { padding: 0, gap: 0 },
-  content: { padding: SPACE.lg, gap: SPACE.sm },
+  content: { padding: SPACE.lg, paddingVertical: SPACE.md, gap: SPACE.sm },
   footer: { padding: SPACE.lg, paddingTop: 0, gap: SPACE.sm },
   header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACE.sm },
+  // In the padding, so that it takes no width from the text.
+  chevron: { position: 'absolute', top: 0, right: 1, bottom: 0, justifyContent: 'center' },
   titles: { flexGrow: 1, flexShrink: 1 },
 });

@@ -79,8 +79,12 @@ function CalmBanner({ coverage }: { coverage: WarningCoverage }) {
   const time = coverage.checkedAt && formatTime(coverage.checkedAt, now, language);
   return (
     <BannerFrame tone="success" icon="checkmark" title={t('status.calm')}>
-      <WholeWordText variant="subheading">{localCodes.map(getMunicipalityName).join(', ')}</WholeWordText>
-      <WholeWordText variant="caption">{t('status.calmSources', { publishers, time })}</WholeWordText>
+      <WholeWordText variant="subheading">
+        {localCodes.map(getMunicipalityName).join(', ')}
+      </WholeWordText>
+      <WholeWordText variant="caption">
+        {t('status.calmSources', { publishers, time })}
+      </WholeWordText>
     </BannerFrame>
   );
 }
@@ -93,13 +97,7 @@ export function StatusBanner() {
 
   switch (status.type) {
     case 'alert':
-      return (
-        <AlertBanner
-          item={status.item}
-          alerts={alerts}
-          coverage={coverage}
-        />
-      );
+      return <AlertBanner item={status.item} alerts={alerts} coverage={coverage} />;
     case 'cannotCheck':
       return <CannotCheckBanner coverage={coverage} />;
     case 'noArea':

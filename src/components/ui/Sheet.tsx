@@ -8,6 +8,7 @@ import { useTranslator } from '@/hooks/useTranslator';
 import { RADIUS, SPACE } from '@/theme/metrics';
 import { useColors } from '@/theme/useColors';
 
+import { detectSecondTap } from './doubleTap';
 import { IconButton } from './IconButton';
 import { Typography } from './Typography';
 
@@ -47,7 +48,7 @@ export function Sheet({ title, onClose, children, footer }: SheetProps) {
         <View
           style={[styles.backdrop, { minHeight: insets.top + SPACE.lg }]}
           onStartShouldSetResponder={() => true}
-          onResponderRelease={onClose}
+          onResponderRelease={(event) => !detectSecondTap(event) && onClose()}
         />
         <View
           onAccessibilityEscape={onClose}

@@ -23,8 +23,9 @@ function ToastMessage({ text, onUndo }: ToastContent) {
   useEffect(() => screenReader.announceText(message), [screenReader, message]);
 
   function handleUndo() {
-    onUndo?.();
+    // First, since the undo may show a toast of its own.
     Toast.hide();
+    onUndo?.();
   }
 
   return (

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import {
+  type GestureResponderEvent,
   Pressable,
   type PressableProps,
   type StyleProp,
@@ -9,6 +10,7 @@ import {
 
 import { DISABLED_OPACITY, MIN_TOUCH_SIZE, PRESSED_OPACITY } from '@/theme/metrics';
 
+import { detectSecondTap } from './doubleTap';
 import { showFailureToast } from './toasts';
 
 export interface TouchableProps extends Omit<PressableProps, 'style' | 'children' | 'onPress'> {
@@ -16,18 +18,27 @@ export interface TouchableProps extends Omit<PressableProps, 'style' | 'children
   label: string;
   /** If it returns a promise that rejects, the user is told that the action failed. */
   onPress(): unknown;
+  /** True where quick taps are each meant, as on a stepper. Otherwise a double tap counts once. */
+  isRepeatable?: boolean;
   style?: StyleProp<ViewStyle>;
   children: ReactNode;
 }
 
 /** The base of everything tappable: a label, a minimum size and press feedback. */
-export function Touchable({ label, onPress, style, ...pressableProps }: TouchableProps) {
+export function Touchable(props: TouchableProps) {
+  const { label, onPress, isRepeatable, style, ...pressableProps } = props;
+
+  function handlePress(event?: GestureResponderEvent): void {
+    if (!isRepeatable && event && detectSecondTap(event)) return;
+    Promise.resolve(onPress()).catch(showFailureToast);
+  }
+
   return (
     <Pressable
       role="button"
       aria-label={label}
       {...pressableProps}
-      onPress={() => void Promise.resolve(onPress()).catch(showFailureToast)}
+      onPress={handlePress}
       style={({ pressed }) => [
         styles.target,
         style,

@@ -1,6 +1,7 @@
 import Toast from 'react-native-toast-message';
 
 import { SECOND_MS } from '@/domain/time/durations';
+import { logError } from '@/services/diagnostics/errorLog';
 
 export interface ToastContent {
   /** Omitted for the general failure message. */
@@ -16,6 +17,11 @@ export function showToast(content: ToastContent): void {
   Toast.show({ type: 'message', props: content, visibilityTime });
 }
 
-export function showFailureToast(): void {
+export function hideToast(): void {
+  Toast.hide();
+}
+
+export function showFailureToast(error: unknown): void {
+  logError('Run action', error);
   showToast({});
 }

@@ -14,6 +14,7 @@ export const TRAVEL_SECTIONS = {
       {
         sv: 'Avstå från resan om myndigheterna avråder. Kolla annars prognos och trafikläge och räkna med mycket längre restid och långa stopp. Vägar kan stängas och kollektivtrafik ställas in.',
         en: 'Do not travel if the authorities advise against it. Otherwise look at the forecast and traffic news, and count on a much slower journey with long stops. Roads may shut and public transport may be cancelled.',
+        isPreparation: true,
       },
       {
         sv: 'Kör med vinterdäck och anpassa körningen efter väglaget.',
@@ -22,6 +23,7 @@ export const TRAVEL_SECTIONS = {
       {
         sv: 'Ha varma kläder, filtar, mat, dryck och mobil med i bilen.',
         en: 'Have warm clothes, blankets, food, drink and a phone with you in the car.',
+        isPreparation: true,
       },
       {
         sv: 'Håll längre avstånd än vanligt. Lägg dig långt till höger i en kö så att plogbilar och räddningsfordon kommer fram.',
@@ -84,6 +86,7 @@ export const TRAVEL_SECTIONS = {
       {
         sv: 'Fjällvarningar gäller ovanför trädgränsen. Vid gul varning bör du inte ge dig ut om du är ovan. Vid orange avråds alla starkt från att ge sig ut.',
         en: 'Mountain warnings apply above the tree line. At yellow, do not set out if you are inexperienced. At orange, everyone is strongly advised not to go.',
+        isPreparation: true,
       },
       {
         sv: 'Slår vädret om när du är på fjället: ta dig snabbt ner i skyddad terräng. I nöd når du fjällräddningen på 112.',
@@ -92,6 +95,7 @@ export const TRAVEL_SECTIONS = {
       {
         sv: 'Läs den lokala prognosen före turen. Berätta vart du ska och när du är tillbaka för någon som kan slå larm.',
         en: 'Read the local forecast before you go. Leave your route and return time with someone who can raise the alarm.',
+        isPreparation: true,
       },
       {
         sv: 'Klä dig i flera lager som tål vind och väta, ta med karta och kompass och följ markerade leder. De är dragna för att undvika lavinterräng.',

@@ -42,10 +42,12 @@ export const WEATHER_SECTIONS = {
       {
         sv: 'Ta in eller förankra studsmatta, utemöbler, krukor och soptunnor. Se över förtöjningar och byggställningar.',
         en: 'Secure trampolines, garden furniture, pots and bins, or move them inside. Look over moorings and scaffolding.',
+        isPreparation: true,
       },
       {
         sv: 'Ladda mobilen och tappa upp vatten när varningen kommer, eftersom strömmen kan gå.',
         en: 'Charge your phone and fill up with water as soon as the warning comes, because the power may go.',
+        isPreparation: true,
       },
       {
         sv: 'Håll fönster och dörrar stängda och stanna inne när det blåser som mest.',
@@ -85,10 +87,12 @@ export const WEATHER_SECTIONS = {
       {
         sv: 'Innan vattnet kommer: bär upp värdesaker ur källaren, rensa hängrännor och avlopp, täta källarfönster, låga ventiler och golvbrunnar och ställ bilen högt.',
         en: 'Before the water comes, carry valuables up from the cellar, clean out gutters and drains, block cellar windows, low vents and floor drains, and move the car uphill.',
+        isPreparation: true,
       },
       {
         sv: 'Väntas översvämning: slå av huvudströmbrytaren innan vattnet kommer. Har vatten redan trängt in bryter du strömmen bara om det går utan fara och utan att du rör vattnet.',
         en: 'If flooding is expected, switch off the mains before the water comes. Once water is in, cut the power only if you can do so safely, without touching the water.',
+        isPreparation: true,
       },
       {
         sv: 'Kabeln in till huset kan vara strömförande även när huvudströmbrytaren är av. Elnätsbolaget kopplar från den. Låt en elektriker kontrollera innan strömmen slås på igen.',
@@ -146,10 +150,12 @@ export const WEATHER_SECTIONS = {
       {
         sv: 'Skärma av solen, svalka dig med en dusch eller blöt handduk och ta det lugnt när det är som varmast. Förvara läkemedel enligt förpackningen.',
         en: 'Block out the sun, use a shower or a wet towel to cool down, and take it easy when the day is hottest. Follow the storage directions on medicines.',
+        isPreparation: true,
       },
       {
         sv: 'Tänk särskilt på äldre, kroniskt sjuka, personer med funktionsnedsättning, små barn, gravida och den som tar vissa läkemedel. Ring 1177 för råd.',
         en: 'Think especially of anyone who is elderly, chronically ill, disabled, very young, pregnant or taking certain medicines. 1177 can advise you.',
+        isPreparation: true,
       },
       {
         sv: 'Se upp med stigande kroppstemperatur, snabbare puls eller andning, nytillkommen yrsel och onormal trötthet. Risken för värmeslag och uttorkning ökar efter tre dagar över 26\u00a0°C.',

@@ -50,7 +50,10 @@ export function createFeedSearch(getTypeNames: (event: Event) => string) {
 
   /** Keeps the items whose type, headline, text or area contains every word of `query`. */
   function searchFeed(items: readonly FeedItem[], query: string): readonly FeedItem[] {
-    const matchers = toRoadKey(query).split(/[\s,]+/).filter(Boolean).map(createTermMatcher);
+    const matchers = toRoadKey(query)
+      .split(/[\s,]+/)
+      .filter(Boolean)
+      .map(createTermMatcher);
     return items.filter(({ event }) => matchers.every((isMatch) => isMatch(getSearchText(event))));
   }
 

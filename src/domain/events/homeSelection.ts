@@ -5,7 +5,10 @@ import { getCountyCode } from '../places/municipalities';
 const ROW_COUNT = 3;
 
 /** The first three active items, without routine ones from other counties. `items` is in feed order. */
-export function selectHomeItems(items: readonly FeedItem[], localCodes: readonly string[]): FeedItem[] {
+export function selectHomeItems(
+  items: readonly FeedItem[],
+  localCodes: readonly string[],
+): FeedItem[] {
   const countyCodes = localCodes.map(getCountyCode);
   const isRelevant = ({ event, isRoutine, isLocal, followedPlaces }: FeedItem) =>
     !isRoutine ||

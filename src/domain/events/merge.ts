@@ -163,7 +163,12 @@ function reviseEvent(known: Event, incoming: IncomingEvent, now: Timestamp): Eve
     status: isUpdate || wasUpdated ? 'updated' : 'active',
     earlierWordings: hasSameWording ? known.earlierWordings : appendWording(known),
     previousVersion: isNewVersion
-      ? { ...copyWordings(known), areaLabel: known.areaLabel, areas: known.areas, replacedAt: updatedAt }
+      ? {
+          ...copyWordings(known),
+          areaLabel: known.areaLabel,
+          areas: known.areas,
+          replacedAt: updatedAt,
+        }
       : known.previousVersion,
   };
 }

@@ -6,7 +6,8 @@ const INSTRUCTION_PATTERN = /\b(?:uppmana[rs]|urg(?:e[sd]?|ing))\b/i;
 /** "Viktigt meddelande till allmänheten i Åhus, Skåne län.", which only repeats the type and place. */
 const TITLE_PATTERN =
   /^(?:(?:det här är|this is) [^.:]*)?(?:viktigt meddelande till allmänheten|important (?:public announcement|message to the public))(?: (?:i|för|in|for) [^.:!]*)?\.?$/i;
-const RADIO_REFERENCE_PATTERN = /^(?:för mer information|for more information|lyssna på|listen to)\b.*\bP4\b/i;
+const RADIO_REFERENCE_PATTERN =
+  /^(?:för mer information|for more information|lyssna på|listen to)\b.*\bP4\b/i;
 
 export interface VmaMessage {
   /** The sentences that tell people what to do. */
@@ -30,7 +31,9 @@ export function parseVmaMessage(wording: Wording): VmaMessage {
     instructions: sentences.filter(isInstruction),
     otherSentences: sentences.filter(
       (sentence) =>
-        !isInstruction(sentence) && !TITLE_PATTERN.test(sentence) && !RADIO_REFERENCE_PATTERN.test(sentence),
+        !isInstruction(sentence) &&
+        !TITLE_PATTERN.test(sentence) &&
+        !RADIO_REFERENCE_PATTERN.test(sentence),
     ),
   };
 }

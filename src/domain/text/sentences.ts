@@ -1,7 +1,8 @@
 /** Whitespace before a capital or digit. Issuers also break lines in the middle of a sentence. */
 const GAP_PATTERN = /\s+(?=["”“]?[A-ZÅÄÖÉ\d])/g;
 const SENTENCE_END_PATTERN = /[.!?…]["”)]?$/;
-const ABBREVIATION_PATTERN = /(?:^|[\s(])(?:kl|ca|pga|nr|tel|inkl|resp|ev|st|approx|(?:[a-zåäö]{1,2}\.)+[a-zåäö]{1,2})\.$/i;
+const ABBREVIATION_PATTERN =
+  /(?:^|[\s(])(?:kl|ca|pga|nr|tel|inkl|resp|ev|st|approx|(?:[a-zåäö]{1,2}\.)+[a-zåäö]{1,2})\.$/i;
 /** Longer than any abbreviation. */
 const TAIL_LENGTH = 12;
 

@@ -1,6 +1,6 @@
 import { useMemo, useSyncExternalStore } from 'react';
 
-import { findSourceId, type SourceId } from '@/domain/events/event';
+import { type Event, findSourceId, type SourceId } from '@/domain/events/event';
 import type { FeedItem } from '@/domain/events/ranking';
 import type { RankedFeed } from '@/services/events/rankedFeed';
 
@@ -24,6 +24,10 @@ export function useAlerts(): readonly FeedItem[] {
 export function useUserAlerts(): readonly FeedItem[] {
   const alerts = useAlerts();
   return useMemo(() => alerts.filter((item) => item.affectsUser), [alerts]);
+}
+
+export function useRealVma(): Event | undefined {
+  return useUserAlerts().find(({ event }) => event.kind === 'vma' && !event.isTest)?.event;
 }
 
 export function useFeedItem(eventId: string): FeedItem | undefined {

@@ -16,7 +16,8 @@ export function useOwnCountyCode(): string {
 export function usePoliceItems(regionCode: string): readonly FeedItem[] {
   const items = useFeedItems(SEGMENT_SOURCE_IDS.police);
   return useMemo(
-    () => items.filter(({ event }) => regionCode === COUNTRY_CODE || event.countyCode === regionCode),
+    () =>
+      items.filter(({ event }) => regionCode === COUNTRY_CODE || event.countyCode === regionCode),
     [items, regionCode],
   );
 }

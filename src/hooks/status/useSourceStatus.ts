@@ -1,6 +1,11 @@
 import type { SourceId } from '@/domain/events/event';
 import { WARNING_SOURCE_IDS } from '@/domain/events/sourcePolicies';
-import { getSourceHealth, getWorstHealth, isFailureCurrent, type SourceHealth } from '@/domain/status/sourceHealth';
+import {
+  getSourceHealth,
+  getWorstHealth,
+  isFailureCurrent,
+  type SourceHealth,
+} from '@/domain/status/sourceHealth';
 import { getWarningCoverage, type WarningCoverage } from '@/domain/status/warningCoverage';
 
 import { useNow } from '../useClock';

@@ -36,8 +36,21 @@ export const events = {
   unreadableVma:
     'The text of this announcement could not be read. Go to Krisinformation.se or listen to Sveriges Radio P4.',
   englishHelp: {
-    explanation: 'A VMA is Sweden’s official warning of immediate danger. Call 113 13, English is spoken.',
+    explanation:
+      'A VMA is Sweden’s official warning of immediate danger. Call 113 13, English is spoken.',
     translationLabel: 'Varsko’s own translation, not the issuer’s:',
+  },
+  vmaTopics: {
+    title: 'What applies to you?',
+    note: 'Choose what fits the message. The issuer’s words always come first.',
+    indoors: 'If you are told to go indoors',
+    evacuation: 'If you are told to evacuate',
+    water: 'If the drinking water is unsafe',
+    phones: 'If the phones are down',
+  },
+  preparation: {
+    missing: 'Your household is missing',
+    nothingMissing: 'Nothing. You have ticked off what matters for this weather.',
   },
   changes: {
     title: 'What changed at {{time}}',
@@ -62,8 +75,13 @@ export const events = {
   sourceCredit: 'Source: {{publisher}}',
   wholeMessage: 'Whole message',
   beforeItStarts: 'Before it starts',
-  readMore: 'Read more',
-  sections: { crisis: 'Crisis feed', weather: 'Weather', traffic: 'Traffic', police: 'Police', policeIn: 'Police, {{county}}' },
+  sections: {
+    crisis: 'Crisis feed',
+    weather: 'Weather',
+    traffic: 'Traffic',
+    police: 'Police',
+    policeIn: 'Police, {{county}}',
+  },
   segments: {
     all: 'All',
     vma: 'VMA',

@@ -7,8 +7,11 @@ export const home = {
     besideVma: 'The VMA in force is real, and is not part of the test.',
   },
   sirenScreen: {
-    notPublished: 'A VMA may not be published here yet. Trust the siren, and listen to Sveriges Radio P4.',
+    notPublished:
+      'A VMA may not be published here yet. Trust the siren, and listen to Sveriges Radio P4.',
     readVma: 'Read the VMA for your area',
+    airRaid: 'Short, fast blasts? Take cover at once.',
+    longTones: 'Long tones with pauses',
     whichSignal: 'Which signal is it?',
   },
   outage: {

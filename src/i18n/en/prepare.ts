@@ -50,6 +50,7 @@ export const prepare = {
     inMunicipality: 'Your position: {{name}}',
     coordinates: '{{lat}}\u00a0N, {{lon}}\u00a0E',
     spokenCoordinates: '{{lat}} degrees north, {{lon}} degrees east',
+    age: 'From {{minutes}} min ago. Tell 112 if you have moved.',
     enable: 'Use my location',
     allowInSettings: 'Allow location',
     status: {

@@ -38,8 +38,21 @@ export const events: typeof english = {
   unreadableVma:
     'Texten i meddelandet gick inte att läsa. Gå till Krisinformation.se eller lyssna på Sveriges Radio P4.',
   englishHelp: {
-    explanation: 'Ett VMA är Sveriges officiella varning för omedelbar fara. Ring 113 13 om du har frågor.',
+    explanation:
+      'Ett VMA är Sveriges officiella varning för omedelbar fara. Ring 113 13 om du har frågor.',
     translationLabel: 'Varskos egen översättning, inte avsändarens:',
+  },
+  vmaTopics: {
+    title: 'Vad gäller för dig?',
+    note: 'Välj det som passar meddelandet. Avsändarens ord gäller alltid först.',
+    indoors: 'Om du uppmanas att gå inomhus',
+    evacuation: 'Om du uppmanas att utrymma',
+    water: 'Om vattnet inte går att dricka',
+    phones: 'Om telefonerna inte fungerar',
+  },
+  preparation: {
+    missing: 'Det här saknar ditt hushåll',
+    nothingMissing: 'Ingenting. Du har bockat av det som behövs i det här vädret.',
   },
   changes: {
     title: 'Det här ändrades {{time}}',
@@ -64,8 +77,13 @@ export const events: typeof english = {
   sourceCredit: 'Källa: {{publisher}}',
   wholeMessage: 'Hela meddelandet',
   beforeItStarts: 'Innan det börjar',
-  readMore: 'Läs mer',
-  sections: { crisis: 'Krisflöde', weather: 'Väder', traffic: 'Trafik', police: 'Polis', policeIn: 'Polis, {{county}}' },
+  sections: {
+    crisis: 'Krisflöde',
+    weather: 'Väder',
+    traffic: 'Trafik',
+    police: 'Polis',
+    policeIn: 'Polis, {{county}}',
+  },
   segments: {
     all: 'Alla',
     vma: 'VMA',

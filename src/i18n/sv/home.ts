@@ -9,8 +9,11 @@ export const home: typeof english = {
     besideVma: 'Det VMA som gäller nu är på riktigt och ingår inte i testet.',
   },
   sirenScreen: {
-    notPublished: 'Ett VMA kanske inte har publicerats här än. Lita på sirenen och lyssna på Sveriges Radio P4.',
+    notPublished:
+      'Ett VMA kanske inte har publicerats här än. Lita på sirenen och lyssna på Sveriges Radio P4.',
     readVma: 'Läs VMA för ditt område',
+    airRaid: 'Korta, täta stötar? Ta skydd genast.',
+    longTones: 'Långa toner med pauser',
     whichSignal: 'Vilken signal är det?',
   },
   outage: {

@@ -52,6 +52,7 @@ export const prepare: typeof english = {
     inMunicipality: 'Din position: {{name}}',
     coordinates: '{{lat}}\u00a0N, {{lon}}\u00a0E',
     spokenCoordinates: '{{lat}} grader nord, {{lon}} grader öst',
+    age: 'Positionen är {{minutes}} min gammal. Säg till 112 om du har förflyttat dig.',
     enable: 'Använd min plats',
     allowInSettings: 'Tillåt plats',
     status: {

@@ -60,7 +60,11 @@ function Feed({ params }: { params: FeedParams }) {
   const emptyMessage = query ? (
     <MessageCard icon="search" text={t('events.feed.noMatches', { query })} />
   ) : (
-    <EmptyFeedMessage sourceIds={sourceIds} areaCodes={segment === 'police' ? [regionCode ?? ownCountyCode] : undefined} emptyText={t(`events.empty.${segment}`)} />
+    <EmptyFeedMessage
+      sourceIds={sourceIds}
+      areaCodes={segment === 'police' ? [regionCode ?? ownCountyCode] : undefined}
+      emptyText={t(`events.empty.${segment}`)}
+    />
   );
   return (
     <EventList
@@ -88,7 +92,9 @@ function Feed({ params }: { params: FeedParams }) {
             getOptionLabel={(option) => t(`events.segments.${option}`)}
             onChange={(option) => setParams({ segment: option })}
           />
-          {segment === 'police' && <PoliceRegionField regionCode={regionCode} onChange={changeRegion} />}
+          {segment === 'police' && (
+            <PoliceRegionField regionCode={regionCode} onChange={changeRegion} />
+          )}
           <SourceErrors sourceIds={sourceIds} />
         </>
       }

@@ -1,5 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
-import { RefreshControl, StyleSheet } from 'react-native';
+import { RefreshControl, StyleSheet, View } from 'react-native';
 
 import { EventSection, PoliceSection } from '@/components/events/EventSection';
 import { OutageHelp } from '@/components/home/OutageHelp';
@@ -23,7 +22,7 @@ import { useColors } from '@/theme/useColors';
 
 function HomeSections() {
   return (
-    <>
+    <View style={styles.sections}>
       <FollowedPlacesSection />
       <EventSection segment="crisis" />
       <ReadinessSection />
@@ -31,12 +30,11 @@ function HomeSections() {
       <EventSection segment="traffic" />
       <PoliceSection />
       <NearestShelterSection />
-    </>
+    </View>
   );
 }
 
 export function HomeScreen() {
-  const navigation = useNavigation();
   const { t } = useTranslator();
   const colors = useColors();
   const { isRefreshing, refreshSources } = useRefresh();
@@ -55,6 +53,7 @@ export function HomeScreen() {
         <IconButton
           icon="refresh"
           label={t('alerts.selfCheck.checkNow')}
+          isRepeatable
           onPress={refreshSources}
         />
       </TitleRow>
@@ -71,4 +70,5 @@ export function HomeScreen() {
 
 const styles = StyleSheet.create({
   content: { gap: SPACE.sm },
+  sections: { gap: SPACE.xs },
 });

@@ -5,11 +5,18 @@ import type { Event } from '@/domain/events/event';
 import { getPublisher } from '@/domain/events/sourcePolicies';
 import { expandAreaCodes, getMunicipalityName } from '@/domain/places/municipalities';
 import { getPlaceName, type UserArea } from '@/domain/places/userArea';
-import { describeAreas, describeFullPeriod, getDisplayText, getKindLabel } from '@/i18n/eventText';
+import { truncateText } from '@/domain/text/normalization';
+import {
+  describeAreas,
+  describeFullPeriod,
+  getDisplayText,
+  getKindLabel,
+  getLeadingText,
+} from '@/i18n/eventText';
 import type { Translator } from '@/i18n/translator';
 
-/** Holds a whole VMA several times over, and stays under the systems' payload limits. */
-const MAX_TEXT_LENGTH = 2000;
+/** Holds a whole VMA, and stays under the systems' payload limits. */
+const MAX_LINE_LENGTH = 1000;
 
 interface NotificationText {
   title: string;
@@ -34,7 +41,7 @@ function describeActiveEvent(
   translator: Translator,
 ): NotificationText {
   const { t } = translator;
-  const { headline, body, summary, areaLabel } = getDisplayText(event, translator);
+  const { headline, summary, areaLabel } = getDisplayText(event, translator);
   const kind = getKindLabel(record.kind, record.level, translator);
   const isUncertain = record.reaches.every(({ relation }) => relation === 'uncertain');
   const title = t(record.isUpdate ? 'alerts.titles.updated' : 'alerts.titles.issued', {
@@ -47,11 +54,8 @@ function describeActiveEvent(
       lines: [`${headline} · ${areaLabel}`, describeFullPeriod(event, translator), summary],
     };
   }
-  const text = event.kind === 'vma' ? body : summary;
-  return {
-    title,
-    lines: [headline, text.length > MAX_TEXT_LENGTH ? `${text.slice(0, MAX_TEXT_LENGTH)}…` : text],
-  };
+  const { lead, remainder } = getLeadingText(event, translator);
+  return { title, lines: [lead, remainder].map((line) => truncateText(line, MAX_LINE_LENGTH)) };
 }
 
 /** Names the level and places that the user was told of, whatever the event has become since. */

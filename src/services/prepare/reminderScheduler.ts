@@ -21,7 +21,7 @@ function buildNotification(reminder: Reminder, { t, language }: Translator): Sch
     // Not the guide's name: "Power cut" or "Heightened alert" would read as a warning.
     title: t('prepare.dates.reminderTitle'),
     body: t('prepare.dates.reminderBody', { items: truncateText(itemList, MAX_ITEM_LIST_LENGTH) }),
-    path: `/prepare/${guideId}`,
+    path: `/prepare/${guideId}?itemId=${encodeURIComponent(items[0]?.id ?? '')}`,
     date: time,
   };
 }

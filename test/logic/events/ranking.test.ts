@@ -1,8 +1,8 @@
 import fc from 'fast-check';
 
-import { searchFeed } from '@/domain/events/feedSearch';
 import { createEventRanker, mergeFeedItems } from '@/domain/events/ranking';
 import { HOUR_MS, MINUTE_MS } from '@/domain/time/durations';
+import { searchFeed } from '@/i18n/feedSearch';
 import { saveFollowedPlace } from '@/redux/slices/placesSlice';
 
 import { buildScenarioData } from '../../../dev/scenarios/scenarios';

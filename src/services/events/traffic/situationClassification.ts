@@ -79,7 +79,9 @@ export function classifySituation(
     kind,
     severity,
     isRoutine: !ALERT_CATEGORIES.includes(primary.category) || isPlannedClosure,
-    isFerryCancelled: activeDeviations.some(({ IconId }) => IconId.toLowerCase() === 'ferryservicenotoperating'),
+    isFerryCancelled: activeDeviations.some(
+      ({ IconId }) => IconId.toLowerCase() === 'ferryservicenotoperating',
+    ),
     headline: [label, subject].filter(Boolean).join(': '),
     body: [...new Set(paragraphs)].filter(Boolean).join('\n\n'),
   };
