@@ -9,6 +9,7 @@ import {
   findCounty,
   getMunicipalityName,
 } from '@/domain/places/municipalities';
+import { joinSentences } from '@/domain/text/normalization';
 
 import { formatDayAndTime, formatUpcomingTime } from './timeFormat';
 import type { Translator } from './translator';
