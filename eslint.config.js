@@ -2,6 +2,8 @@ const { defineConfig } = require('eslint/config');
 const expoConfig = require('eslint-config-expo/flat');
 const globals = require('globals');
 
+const { HERMES_RULES } = require('./scripts/hermesRules');
+
 // A layer may import its own row and the rows below it.
 const LAYERS = [
   ['navigation'],
@@ -76,6 +78,7 @@ module.exports = defineConfig([
       ],
     },
   },
+  { files: ['index.ts', 'src/**'], rules: HERMES_RULES },
   { files: ['**/*.js'], languageOptions: { globals: globals.node } },
   {
     files: ['test/**'],

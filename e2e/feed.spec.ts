@@ -1,7 +1,7 @@
 import { MINUTE_MS } from '@/domain/time/durations';
 
 import { expect, test } from './support/fixtures';
-import { createNews, createVma, START_TIME } from '../test/support/items';
+import { createNews, createSituation, createVma, START_TIME } from '../test/support/items';
 
 test('acceptance 8: the police region Skåne shows only that county, also after a restart', async ({
   app,
@@ -30,6 +30,43 @@ test('the unread badge counts alerts until they are read', async ({ app, page })
   await expect(page.getByRole('tab', { name: 'Feed, 2 unread' })).toBeVisible();
   await app.pressButton('Mark all read');
   await expect(page.getByRole('tab', { name: 'Feed', exact: true })).toBeVisible();
+});
+
+test('"Mark all read" leaves out what the list does not show', async ({ app, page, sources }) => {
+  sources.updateData({ vma: [createVma()], news: [createNews()] });
+  await app.openPath('/feed?segment=news', { scenario: 'live' });
+  await expect(page.getByRole('tab', { name: 'Feed, 2 unread' })).toBeVisible();
+  await app.pressButton('Mark all read');
+  await app.selectTab('VMA');
+  await expect(app.eventRows).toHaveAccessibleName(/^Unread/);
+});
+
+test('"View all" in the crisis section shows VMA and news, without an old search', async ({
+  app,
+  page,
+  sources,
+}) => {
+  sources.updateData({ vma: [createVma()], news: [createNews()], traffic: [createSituation()] });
+  await app.openPath('/feed', { scenario: 'live' });
+  await page.getByRole('textbox', { name: 'Search events' }).fill('E4');
+  await app.selectTab('Home');
+  await app.pressButton('View all: Crisis feed');
+  await expect(app.eventRows).toHaveText([/Giftig rök/, /Koka vattnet/]);
+});
+
+test('four rows fit on the screen, and other counties have their own heading', async ({
+  app,
+  page,
+}) => {
+  await app.openPath('/feed');
+  await expect(app.eventRows.nth(3)).toBeInViewport({ ratio: 1 });
+  await expect(page.getByRole('heading', { name: 'Elsewhere in Sweden' })).toBeAttached();
+});
+
+test('the row of a cancelled ferry says so', async ({ app, sources }) => {
+  sources.updateData({ traffic: [createSituation(['ferryCancelled'])] });
+  await app.openPath('/feed', { scenario: 'live' });
+  await expect(app.eventRows).toContainText('Ferry cancelled');
 });
 
 test('the list does not jump when a poll adds rows above', async ({ app, page, sources }) => {

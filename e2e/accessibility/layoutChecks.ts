@@ -2,6 +2,13 @@
 
 /** Imitates the system's 200 % text size. Icons, badges and map markers do not scale on a phone. */
 export function doubleTextSize() {
+  // react-native-web drops `maxFontSizeMultiplier`, so it is read from the React element.
+  function getScale(element) {
+    const fiber = Object.entries(element).find(([key]) => key.startsWith('__reactFiber'))?.[1];
+    const owners = [fiber?.return, fiber?.return?.return, fiber?.return?.return?.return];
+    return Math.min(2, ...owners.map((owner) => owner?.memoizedProps?.maxFontSizeMultiplier ?? 2));
+  }
+
   const elements = [
     ...document.querySelectorAll('[dir]:not(html), input, textarea, select'),
   ].filter(
@@ -13,11 +20,26 @@ export function doubleTextSize() {
   const sizes = elements.map((element) => {
     const { fontSize, lineHeight } = getComputedStyle(element);
     return {
-      fontSize: `${2 * parseFloat(fontSize)}px`,
-      lineHeight: `${2 * parseFloat(lineHeight)}px`,
+      fontSize: `${getScale(element) * parseFloat(fontSize)}px`,
+      lineHeight: `${getScale(element) * parseFloat(lineHeight)}px`,
     };
   });
   elements.forEach((element, index) => Object.assign(element.style, sizes[index]));
+}
+
+/** Lists the words in the banner that are broken across lines. */
+export function findBrokenBannerWords() {
+  return [...document.querySelectorAll('[data-testid=status-banner] [dir]')]
+    .flatMap((element) => [...element.childNodes])
+    .filter((node) => node.nodeType === Node.TEXT_NODE)
+    .flatMap((node) =>
+      [...node.data.matchAll(/\p{L}+/gu)].flatMap(({ 0: word, index }) => {
+        const range = new Range();
+        range.setStart(node, index);
+        range.setEnd(node, index + word.length);
+        return range.getClientRects().length > 1 ? [word] : [];
+      }),
+    );
 }
 
 /** Lists text that leaves its container or overlaps other text, and targets under 44 points. */
@@ -42,8 +64,9 @@ export function findLayoutFaults() {
   for (const [index, text] of texts.entries()) {
     const box = text.getBoundingClientRect();
     const parentBox = text.parentElement.getBoundingClientRect();
+    const isEllipsized = getComputedStyle(text).textOverflow === 'ellipsis';
     const overflowPx = Math.max(
-      text.scrollWidth - text.clientWidth,
+      isEllipsized ? 0 : text.scrollWidth - text.clientWidth,
       box.right - Math.min(parentBox.right, innerWidth),
       Math.max(parentBox.left, 0) - box.left,
       box.bottom - parentBox.bottom,

@@ -14,13 +14,13 @@ function createAppDriver(page, hasSheltersByDefault) {
   let previousTap = { time: 0, y: NaN };
 
   /** Waits where needed, so that the app does not take two taps for one double tap. */
-  async function tapElement(locator) {
+  async function tapElement(locator, clickOptions) {
     await locator.scrollIntoViewIfNeeded();
     const { y, height } = await locator.boundingBox();
     if (Math.abs(y + height / 2 - previousTap.y) < DOUBLE_TAP_DISTANCE) {
       await setTimeout(Math.max(0, previousTap.time + DOUBLE_TAP_INTERVAL_MS - Date.now()));
     }
-    await locator.click();
+    await locator.click(clickOptions);
     previousTap = { time: Date.now(), y: y + height / 2 };
   }
 

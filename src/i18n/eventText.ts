@@ -80,13 +80,13 @@ export function getShortText(event: Event, translator: Translator): LocalizedEve
   return { ...text, summary: (instructions.length > 0 ? instructions : otherSentences).join(' ') };
 }
 
-/** A VMA leads with the issuer's instruction if it has one, and any other event with its headline. */
+/** A VMA leads with the issuer's instruction or else its opening, other events with the headline. */
 export function getLeadingText(event: Event, translator: Translator) {
   const { headline, body, summary, language } = getShortText(event, translator);
-  const message = event.kind === 'vma' ? parseVmaMessage({ headline, body }) : null;
-  if (!message?.instructions.length) return { lead: headline, remainder: summary, language };
-  const { instructions, otherSentences } = message;
-  return { lead: instructions.join(' '), remainder: joinSentences(otherSentences), language };
+  if (event.kind !== 'vma') return { lead: headline, remainder: summary, language };
+  const { instructions, otherSentences } = parseVmaMessage({ headline, body });
+  const [lead = headline, ...rest] = [instructions.join(' '), ...otherSentences].filter(Boolean);
+  return { lead, remainder: joinSentences(rest), language };
 }
 
 /** For a user whom a VMA only may concern, this says so and quotes the issuer. */

@@ -4,6 +4,7 @@ import {
   useLinkTo,
   useNavigationContainerRef,
 } from '@react-navigation/native';
+import { clearInitialURL, getLinkingURL } from 'expo-linking';
 import { useEffect, useMemo, useState } from 'react';
 
 import { VmaStrip } from '@/components/alerts/VmaStrip';
@@ -14,6 +15,9 @@ import { useColors } from '@/theme/useColors';
 
 import { LINKING, type RootStackParamList } from './routes';
 import { StackNavigator } from './StackNavigator';
+
+// React Native's own `getInitialURL` misses a link that arrives after an iOS background launch.
+const LINKING_OPTIONS = { ...LINKING, getInitialURL: getLinkingURL };
 
 /** Opens the path of each tapped notification. It needs a navigator that is ready. */
 function NotificationLinks() {
@@ -30,6 +34,8 @@ export function NavigationRoot() {
   const [routeName, setRouteName] = useState<string>();
   const updateRouteName = () => setRouteName(containerRef.getCurrentRoute()?.name);
   const isRunning = isOnboarded && routeName !== undefined && routeName !== 'Onboarding';
+  // Android can mount the app again in the same process, which must not reopen an old link.
+  useEffect(() => clearInitialURL, []);
 
   const theme = useMemo(
     () => ({
@@ -44,7 +50,7 @@ export function NavigationRoot() {
   return (
     <NavigationContainer
       ref={containerRef}
-      linking={LINKING}
+      linking={LINKING_OPTIONS}
       theme={theme}
       documentTitle={{ enabled: false }}
       onReady={updateRouteName}

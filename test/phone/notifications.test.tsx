@@ -2,8 +2,13 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen } from '@testing-library/react-native';
 import Constants from 'expo-constants';
 import { openSettings, sendIntent } from 'expo-linking';
-import { AndroidAudioUsage, AndroidImportance, getPermissionsAsync } from 'expo-notifications';
-import { Platform } from 'react-native';
+import {
+  AndroidAudioUsage,
+  AndroidImportance,
+  getPermissionsAsync,
+  requestPermissionsAsync,
+} from 'expo-notifications';
+import { Platform, Share } from 'react-native';
 
 import { MINUTE_MS, SECOND_MS } from '@/domain/time/durations';
 
@@ -107,6 +112,18 @@ test('turning VMA notifications on announces a VMA in force before the next poll
   expect(mockSystem.tray.get('vma-1')).toMatchObject({ hasSound: true });
 });
 
+test("allowing notifications in the system's prompt announces a VMA in force", async () => {
+  await resetPhone(data);
+  getPermissionsAsync.mockResolvedValue({ granted: false, canAskAgain: true });
+  requestPermissionsAsync.mockImplementationOnce(() =>
+    getPermissionsAsync.mockResolvedValue({ granted: true })(),
+  );
+  renderApp('settings');
+  await pressButton('Allow notifications');
+  await advanceTime(SECOND_MS);
+  expect(mockSystem.tray.get('vma-1')).toMatchObject({ hasSound: true });
+});
+
 describe('"Will I be warned?"', () => {
   async function openSelfCheck({
     settings = {},
@@ -155,6 +172,17 @@ describe('"Will I be warned?"', () => {
   test('blames the source for a check that could not reach it', async () => {
     await openSelfCheck({ outcome: 'sourceFailure' });
     expect(screen.getByText(/could not reach the sources/)).not.toHaveTextContent(/battery/);
+  });
+
+  test("shares the error log through the system's sheet", async () => {
+    const share = jest.spyOn(Share, 'share').mockResolvedValue({});
+    const server = await resetPhone();
+    server.setFault('weather', 'disconnect');
+    renderApp('settings/self-check');
+    await advanceTime(SECOND_MS);
+    await pressButton(/^Share the error log/);
+    await advanceTime(SECOND_MS);
+    expect(share.mock.lastCall[0].message).toContain('weather');
   });
 
   test("describes this platform's background checks", async () => {

@@ -9,7 +9,7 @@ export const BAD_RESPONSES = [
   ['an HTML page', CAPTIVE_PORTAL, 'unreadable'],
   ['a JSON object', { status: 200, body: '{"items":[]}' }, 'unreadable'],
   ['an empty body', { status: 204, body: '' }, 'unreadable'],
-  ['a cut-off list', { status: 200, body: '[{"id":1},' }, 'unreadable'],
+  ['a truncated list', { status: 200, body: '[{"id":1},' }, 'network'],
   ['an unrequested 304', { status: 304, body: '' }, 'unreadable'],
   [
     'a declared size over 20 MB',

@@ -1,11 +1,12 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { registerRootComponent } from 'expo';
+import { getLinkingURL } from 'expo-linking';
 import { getForegroundPermissionsAsync } from 'expo-location';
 import { getLastNotificationResponse, getPermissionsAsync } from 'expo-notifications';
-import { Linking } from 'react-native';
 
 import { App } from '@/App';
+import { hideToast } from '@/components/ui/toasts';
 import { createDeviceServices } from '@/services/device/deviceServices';
 import { createRuntime } from '@/services/runtime';
 import { USER_DATA_KEY } from '@/services/storage/userData';
@@ -18,6 +19,7 @@ import { createSourceServer } from '../../dev/sources/sourceServer';
 export async function resetPhone(data = {}, settingOverrides = {}) {
   jest.clearAllMocks();
   resetMockSystem();
+  hideToast();
   jest.useFakeTimers({ now: START_TIME });
   getPermissionsAsync.mockResolvedValue({ granted: true });
   getLastNotificationResponse.mockReturnValue(null);
@@ -44,7 +46,7 @@ export function launchProductionEntry() {
 
 /** Launches and renders the production entry, opened by a link to `path` if one is given. */
 export function renderApp(path) {
-  Linking.getInitialURL.mockResolvedValue(path ? `varsko://${path}` : null);
+  getLinkingURL.mockReturnValue(path ? `varsko://${path}` : null);
   launchProductionEntry();
   const [RootComponent] = registerRootComponent.mock.lastCall;
   render(<RootComponent />);
@@ -56,7 +58,7 @@ export function advanceTime(durationMs) {
 
 /** Like `renderApp`, with some of the production services replaced. */
 export function renderAppWithServices(path, serviceOverrides) {
-  Linking.getInitialURL.mockResolvedValue(`varsko://${path}`);
+  getLinkingURL.mockReturnValue(`varsko://${path}`);
   const runtime = createRuntime({ ...createDeviceServices(), ...serviceOverrides });
   render(<App runtime={runtime} />);
 }

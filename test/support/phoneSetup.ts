@@ -43,6 +43,8 @@ jest.mock('expo-linking', () => ({
   openURL: jest.fn(),
   openSettings: jest.fn(),
   sendIntent: jest.fn(),
+  getLinkingURL: jest.fn(),
+  clearInitialURL: jest.fn(),
 }));
 jest.mock('expo-speech', () => ({ speak: jest.fn(), stop: jest.fn(), maxSpeechInputLength: 4000 }));
 jest.mock('expo-task-manager', () => ({ defineTask: jest.fn() }));

@@ -22,6 +22,8 @@ import { Touchable } from '../ui/Touchable';
 import { Typography } from '../ui/Typography';
 
 const MAX_SUMMARY_LENGTH = 160;
+/** Below this screen width, at normal text size, the area beside a headline would break its words. */
+const MIN_INLINE_AREA_WIDTH = 360;
 
 interface EventRowProps {
   item: FeedItem;
@@ -43,8 +45,10 @@ export const EventRow = memo(function EventRow({ item, isCompact }: EventRowProp
   const period = useClockValue((now) =>
     item.isEnded ? null : describePeriod(event, now, translator),
   );
+  const { width, fontScale } = useWindowDimensions();
+  const isAreaInline = isCompact && width / fontScale >= MIN_INLINE_AREA_WIDTH;
   // Larger text needs more lines for the same words.
-  const lineCount = Math.round(useWindowDimensions().fontScale);
+  const lineCount = Math.round(fontScale);
   const isCrisisItem = event.kind === 'vma' || event.kind === 'news';
   const headlineLineCount = isCompact && !isCrisisItem ? lineCount : 2 * lineCount;
 
@@ -59,6 +63,7 @@ export const EventRow = memo(function EventRow({ item, isCompact }: EventRowProp
   const contextLabels = getContextMarks(item, language, translator).map((mark) => mark.label);
   // A police headline ends with its place.
   const area = !headline.endsWith(areaLabel) && areaLabel;
+  const details = joinParts(isCompact ? [area] : [area, period, ...contextLabels]);
   const spokenText = joinSentences([
     isUnread && t('events.marks.unread'),
     ...statusMarks.map((mark) => mark.label),
@@ -99,7 +104,7 @@ export const EventRow = memo(function EventRow({ item, isCompact }: EventRowProp
         >
           {headline}
         </Typography>
-        {isCompact && area && (
+        {isAreaInline && area && (
           <Typography
             variant="caption"
             isMuted
@@ -116,9 +121,9 @@ export const EventRow = memo(function EventRow({ item, isCompact }: EventRowProp
           {lead}
         </Typography>
       )}
-      {!isCompact && (
+      {!isAreaInline && details !== '' && (
         <Typography variant="caption" isMuted numberOfLines={2 * lineCount}>
-          {joinParts([area, period, ...contextLabels])}
+          {details}
         </Typography>
       )}
     </Touchable>

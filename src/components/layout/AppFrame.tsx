@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useIsFirstFrameDrawn } from '@/hooks/useIsFirstFrameDrawn';
 import { useColors } from '@/theme/useColors';
 
 import { ErrorBoundary } from './ErrorBoundary';
@@ -13,7 +12,6 @@ import { ToastHost } from '../ui/ToastHost';
 export function AppFrame({ children }: { children: ReactNode }) {
   const { top, left, right } = useSafeAreaInsets();
   const insets = { paddingTop: top, paddingLeft: left, paddingRight: right };
-  const isFirstFrameDrawn = useIsFirstFrameDrawn();
   return (
     <KeyboardAvoidingView
       behavior="padding"
@@ -21,7 +19,7 @@ export function AppFrame({ children }: { children: ReactNode }) {
     >
       <StorageProblemStrip />
       <ErrorBoundary>{children}</ErrorBoundary>
-      {isFirstFrameDrawn && <ToastHost />}
+      <ToastHost position="bottom" />
     </KeyboardAvoidingView>
   );
 }

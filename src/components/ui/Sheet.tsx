@@ -10,6 +10,7 @@ import { useColors } from '@/theme/useColors';
 
 import { detectSecondTap } from './doubleTap';
 import { IconButton } from './IconButton';
+import { ToastHost } from './ToastHost';
 import { Typography } from './Typography';
 
 interface SheetProps {
@@ -35,6 +36,7 @@ export function Sheet({ title, onClose, children, footer }: SheetProps) {
     <Modal
       visible={isFocused}
       transparent
+      supportedOrientations={['portrait', 'landscape']}
       statusBarTranslucent
       navigationBarTranslucent
       animationType={isMotionReduced ? 'none' : 'fade'}
@@ -70,6 +72,7 @@ export function Sheet({ title, onClose, children, footer }: SheetProps) {
           </ScrollView>
           {footer && <View style={styles.footer}>{footer}</View>}
         </View>
+        <ToastHost position="top" />
       </KeyboardAvoidingView>
     </Modal>
   );

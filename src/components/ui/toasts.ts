@@ -1,6 +1,4 @@
-import Toast from 'react-native-toast-message';
-
-import { SECOND_MS } from '@/domain/time/durations';
+import { createObservable } from '@/services/async/observable';
 import { logError } from '@/services/diagnostics/errorLog';
 
 export interface ToastContent {
@@ -9,16 +7,15 @@ export interface ToastContent {
   onUndo?(): void;
 }
 
-const VISIBILITY_MS = 5 * SECOND_MS;
-const UNDO_VISIBILITY_MS = 10 * SECOND_MS;
+/** Kept outside the hosts, so that a toast outlasts the sheet in which it was first shown. */
+export const visibleToast = createObservable<ToastContent | null>(null);
 
 export function showToast(content: ToastContent): void {
-  const visibilityTime = content.onUndo ? UNDO_VISIBILITY_MS : VISIBILITY_MS;
-  Toast.show({ type: 'message', props: content, visibilityTime });
+  visibleToast.set(content);
 }
 
 export function hideToast(): void {
-  Toast.hide();
+  visibleToast.set(null);
 }
 
 export function showFailureToast(error: unknown): void {

@@ -18,6 +18,8 @@ export const deviceSpeech: SpeechService = {
         speak(utterance, {
           // Android does not parse a region, and would fall back to the phone's default voice.
           language: Platform.OS === 'android' ? language : LANGUAGE_TAGS[language],
+          // iOS mutes the app's own audio session with the silent switch.
+          useApplicationAudioSession: false,
           onDone: index === utterances.length - 1 ? () => resolve() : undefined,
           onStopped: () => resolve(),
           onError: reject,

@@ -106,7 +106,9 @@ export function parseJsonBody(body: string): unknown {
   try {
     return JSON.parse(body);
   } catch {
-    throw new SourceError('unreadable', `Response body is not JSON: ${body.slice(0, 80)}`);
+    // On Android, a connection lost mid-body can end the stream without an error.
+    const code = /^\s*[[{]/.test(body) ? 'network' : 'unreadable';
+    throw new SourceError(code, `Response body is not valid JSON: ${body.slice(0, 80)}`);
   }
 }
 

@@ -44,9 +44,9 @@ describe('a VMA', () => {
       ['vma', 'vma'],
     ],
     [
-      'a change of whitespace is quiet',
+      'a change of whitespace is silent',
       [original, [createVma({ body: 'Gå in och\r\n\r\nstäng dörrar  och fönster.' })]],
-      ['vma', 'quiet'],
+      ['vma'],
     ],
     ['its end arrives quietly, once', [original, [], [], []], ['vma', 'quiet']],
     ['a return after ending notifies again', [original, [], [], original], ['vma', 'quiet', 'vma']],

@@ -2,7 +2,7 @@ import { buildShareText, buildSpeech } from '@/i18n/eventExport';
 import { getTranslator } from '@/i18n/translator';
 
 import { installFakeClock } from '../../support/clock';
-import { createVma } from '../../support/items';
+import { createVma, createWarning } from '../../support/items';
 import { launchAndPoll, pollInSequence } from '../../support/testApp';
 
 installFakeClock();
@@ -22,6 +22,16 @@ test('shared text carries the text, area, absolute time, source and link', async
     'Source: Krisinformation.se',
     'https://www.krisinformation.se/aktuellt/nyheter/',
   ]);
+});
+
+test('shared text names the issuer', async () => {
+  const app = await launchAndPoll({ vma: [createVma({ sender: 'Brandförsvaret' })] });
+  expect(buildShareText(app.getItems()[0], english)).toContain('Issuer: Brandförsvaret');
+});
+
+test('shared text gives the end time', async () => {
+  const app = await launchAndPoll({ weather: [createWarning()] });
+  expect(buildShareText(app.getItems()[0], english)).toContain('Expires: 13 Jan 2027 01:00');
 });
 
 test('shared text starts with the test and ended status', async () => {

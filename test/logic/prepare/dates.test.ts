@@ -3,7 +3,7 @@ import fc from 'fast-check';
 import { SIGNALS } from '@/content/signals';
 import { toCalendarDate, toLocalDate } from '@/domain/prepare/calendarDate';
 import { getItemsDueSoon, suggestCheckDate } from '@/domain/prepare/dueDates';
-import { getNextSirenTestDate, getToneOffsets } from '@/domain/prepare/sirens';
+import { getNextSirenTestDate, getToneOffsets, isSirenTestUpcoming } from '@/domain/prepare/sirens';
 import { DAY_MS } from '@/domain/time/durations';
 import { selectDatedItems } from '@/redux/prepareSelectors';
 
@@ -46,6 +46,16 @@ describe('the next siren test', () => {
     ['2033-06-01T00:00:00+02:00', '2033-06-13'],
   ])('at %s is on %s', (time, expectedDate) => {
     expect(getNextSirenTestDate(Date.parse(time))).toBe(expectedDate);
+  });
+
+  test.each([
+    ['2027-02-28T15:00:00+01:00', false],
+    ['2027-03-01T02:00:00+01:00', false],
+    ['2027-03-01T07:00:00+01:00', true],
+    ['2027-03-01T15:05:00+01:00', true],
+    ['2027-03-01T15:07:00+01:00', false],
+  ])('at %s is announced on Home: %s', (time, expected) => {
+    expect(isSirenTestUpcoming(Date.parse(time))).toBe(expected);
   });
 
   test('is always a Monday within the next 100 days', () => {

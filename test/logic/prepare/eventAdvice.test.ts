@@ -44,7 +44,7 @@ test.each([
     { weather: [createWarning({ code: 'FIRE', level: 'MESSAGE' })] },
     ['wildfire'],
   ],
-  ['a VMA, whatever its text,', { vma: [createVma()] }, ['vma', 'calling-for-help']],
+  ['a VMA, whatever its text,', { vma: [createVma()] }, ['vma']],
   ['current news', { news: [createNews()] }, ['information']],
   ['a shooting', { police: [createPoliceItem({ type: 'Skottlossning' })] }, ['attack']],
   ['an explosion', { police: [createPoliceItem({ type: 'Explosion' })] }, ['attack']],

@@ -1,5 +1,7 @@
 import { findMunicipality } from '@/domain/places/municipalities';
 import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '@/domain/time/durations';
+import { getShortText } from '@/i18n/eventText';
+import { getTranslator } from '@/i18n/translator';
 import { readPoliceItem } from '@/services/events/police/policeReader';
 
 import { advanceClock, installFakeClock } from '../../support/clock';
@@ -12,6 +14,11 @@ describe('reader', () => {
   test('an hour without a leading zero is parsed', () => {
     const item = { ...createPoliceItem(), datetime: '2027-03-29 7:08:07 +02:00' };
     expect(readPoliceItem(item).issuedAt).toBe('2027-03-29T05:08:07.000Z');
+  });
+
+  test('a row leads with the type and the place, without the timestamp', () => {
+    const event = readPoliceItem(createPoliceItem());
+    expect(getShortText(event, getTranslator('sv')).headline).toBe('Stöld, Uppsala');
   });
 
   test('an event with a municipality is placed at its seat and marked approximate', () => {
