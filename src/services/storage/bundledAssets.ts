@@ -4,5 +4,6 @@ import { Asset } from 'expo-asset';
 export function findBundledAsset(name: string): Asset | null {
   const context = require.context('../../../assets/data', false, /\.(topojson|bin)$/);
   const key = `./${name}`;
-  return context.keys().includes(key) ? Asset.fromModule(context(key)) : null;
+  const bundledKeys = context.keys();
+  return bundledKeys.includes(key) ? Asset.fromModule(context(key)) : null;
 }
