@@ -1,6 +1,7 @@
 import { readAppConfig } from '@/services/device/appConfig';
 import { subscribeToForeground } from '@/services/device/appState';
 import type { Services } from '@/services/services';
+import { LIGHT_COLORS } from '@/theme/colors';
 import { FONT_ASSETS } from '@/theme/textStyles';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { loadAsync } from 'expo-font';
@@ -10,6 +11,7 @@ import { enableScreens } from 'react-native-screens';
 
 import type { DevPlatform } from '../platform';
 import { BrowserDatePicker } from './BrowserDatePicker';
+import { browserFilePicker } from './browserFilePicker';
 import { browserFiles } from './browserFiles';
 import { browserNotifications } from './browserNotifications';
 import {
@@ -28,6 +30,10 @@ import { sharedText, ShareSheet } from './ShareSheet';
 // Hides inactive screens, as a phone does.
 enableScreens();
 
+// react-native-web ignores `thumbColor` while a switch is on.
+document.head.appendChild(document.createElement('style')).textContent =
+  `div:has(+ input[role=switch]) { background-color: ${LIGHT_COLORS.switchThumb} !important; }`;
+
 const services: Services = {
   config: readAppConfig(),
   fetch(url, request) {
@@ -37,6 +43,7 @@ const services: Services = {
   },
   storage: AsyncStorage,
   files: browserFiles,
+  filePicker: browserFilePicker,
   position: browserPosition,
   notifications: browserNotifications,
   // A browser runs no background work. The scenario panel can start a check by hand.
@@ -62,6 +69,8 @@ const services: Services = {
   keepScreenAwake,
   vibrateDevice: () => Vibration.vibrate(100),
   shareText: async (text) => sharedText.set(text),
+  composeTextMessage: async (phoneNumbers, text) =>
+    sharedText.set(`Text message to ${phoneNumbers.join(', ')}\n\n${text}`),
   printHtml: printInFrame,
   openUrl: async (url) => void open(url, '_blank', 'noopener'),
   openSystemSettings: async () => sharedText.set('On a phone, the system settings open here.'),

@@ -1,4 +1,9 @@
 import type { GuideId } from '@/domain/prepare/checklist';
+import {
+  type Household,
+  type HouseholdCondition,
+  meetsCondition,
+} from '@/domain/prepare/household';
 import type { LocalizedText } from '@/domain/prepare/localizedText';
 
 import type { AdviceId } from './advice';
@@ -62,3 +67,42 @@ export const GUIDE_ADVICE: Record<GuideId, readonly AdviceGroup[]> = {
     },
   ],
 };
+
+type ConditionalAdvice = readonly [HouseholdCondition, ...AdviceId[]];
+
+const HOUSEHOLD_ADVICE: Record<GuideId, readonly ConditionalAdvice[]> = {
+  crisis: [
+    ['hasWell', 'private-well'],
+    ['hasCar', 'winter-roads', 'stuck-in-car'],
+    ['infants', 'infants'],
+    ['pets', 'pets'],
+  ],
+  'power-cut': [
+    ['hasPoweredAid', 'medical-aids'],
+    ['hasCareAlarm', 'care-alarms'],
+    ['hasChilledMedicine', 'chilled-medicine'],
+    ['flat', 'flat-without-power', 'storing-fuel'],
+    ['house', 'house-without-power', 'storing-fuel'],
+    ['hasWell', 'private-well'],
+  ],
+  'heightened-alert': [['childrenOrInfants', 'children']],
+};
+
+/** The sections that the household's answers call for. */
+export function getHouseholdAdviceIds(guideId: GuideId, household: Household): AdviceId[] {
+  return HOUSEHOLD_ADVICE[guideId].flatMap(([condition, ...adviceIds]) =>
+    meetsCondition(household, condition) ? adviceIds : [],
+  );
+}
+
+/** The guide's advice, led by the household's own. No section is listed twice. */
+export function getGuideAdvice(guideId: GuideId, household: Household): AdviceGroup[] {
+  const householdIds = getHouseholdAdviceIds(guideId, household);
+  return [
+    { heading: { sv: 'För ditt hem', en: 'For your home' }, adviceIds: householdIds },
+    ...GUIDE_ADVICE[guideId].map(({ heading, adviceIds }) => ({
+      heading,
+      adviceIds: adviceIds.filter((id) => !householdIds.includes(id)),
+    })),
+  ].filter(({ adviceIds }) => adviceIds.length > 0);
+}

@@ -53,6 +53,8 @@ export const LIBRARY_SUBJECTS: readonly LibrarySubject[] = [
       'power-cut-first-steps',
       'power-cut-effects',
       'keeping-warm',
+      'flat-without-power',
+      'house-without-power',
       'cooking',
       'fridge-and-freezer',
       'saving-battery',

@@ -27,3 +27,19 @@ export const PLAN_FIELD_KEYWORDS: Partial<Record<PlanField, LocalizedText>> = {
   safetyPoint: { sv: 'trygghetspunkt', en: 'safety point' },
   radioFrequency: { sv: 'frekvens, P4', en: 'frequency, P4' },
 };
+
+export const TOOL_KEYWORDS = {
+  days: {
+    sv: 'hur länge räcker, hur många dagar, hur många dygn',
+    en: 'how many days, supplies last',
+  },
+  review: {
+    sv: 'genomgång, utgånget, gått ut, utgångsdatum',
+    en: 'review, expired, expiry, overdue',
+  },
+  copy: {
+    sv: 'kopia, säkerhetskopia, ny telefon, ny mobil, byta telefon, exportera, importera, synka',
+    en: 'copy, backup, new phone, change phone, export, import, restore, sync',
+  },
+} satisfies Record<string, LocalizedText>;
+export type ToolId = keyof typeof TOOL_KEYWORDS;

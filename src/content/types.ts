@@ -38,6 +38,10 @@ export interface AdviceSection extends Advice {
   title: LocalizedText;
 }
 
-export interface ItemDefinition extends Omit<ChecklistItem, 'guideId'> {
+/** A part takes its guide, need and condition from its bundle. */
+export type PartDefinition = Pick<ChecklistItem, 'id' | 'title' | 'hint' | 'pack'>;
+
+export interface ItemDefinition extends Omit<ChecklistItem, 'guideId' | 'parts' | 'bundle'> {
   hint: LocalizedText;
+  parts?: readonly PartDefinition[];
 }

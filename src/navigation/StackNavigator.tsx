@@ -15,6 +15,11 @@ import { HomeMunicipalityScreen } from '@/screens/places/HomeMunicipalityScreen'
 import { PlaceFeedScreen } from '@/screens/places/PlaceFeedScreen';
 import { ActionCardScreen } from '@/screens/prepare/ActionCardScreen';
 import { AdviceScreen } from '@/screens/prepare/AdviceScreen';
+import { HouseholdQuestionsScreen } from '@/screens/prepare/HouseholdQuestionsScreen';
+import { BundleScreen } from '@/screens/prepare/BundleScreen';
+import { SupplyDaysScreen } from '@/screens/prepare/SupplyDaysScreen';
+import { ReviewScreen } from '@/screens/prepare/ReviewScreen';
+import { TransferScreen } from '@/screens/prepare/TransferScreen';
 import { GuideScreen } from '@/screens/prepare/GuideScreen';
 import { HouseholdScreen } from '@/screens/prepare/HouseholdScreen';
 import { LibraryScreen } from '@/screens/prepare/LibraryScreen';
@@ -78,6 +83,15 @@ export function StackNavigator({ isOnboarded }: { isOnboarded: boolean }) {
           <Stack.Screen name="Signals" getComponent={() => SignalsScreen} />
           <Stack.Screen name="PhoneNumbers" getComponent={() => PhoneNumbersScreen} />
           <Stack.Screen name="Household" getComponent={() => HouseholdScreen} />
+          <Stack.Screen name="HouseholdQuestions" getComponent={() => HouseholdQuestionsScreen} />
+          <Stack.Screen
+            name="Bundle"
+            getComponent={() => BundleScreen}
+            getId={({ params }) => params.bundleId}
+          />
+          <Stack.Screen name="SupplyDays" getComponent={() => SupplyDaysScreen} />
+          <Stack.Screen name="Review" getComponent={() => ReviewScreen} />
+          <Stack.Screen name="Transfer" getComponent={() => TransferScreen} />
           <Stack.Screen name="Plan" getComponent={() => PlanScreen} />
           <Stack.Screen name="SelfCheck" getComponent={() => SelfCheckScreen} />
           <Stack.Screen name="Sources" getComponent={() => SourcesScreen} />

@@ -32,6 +32,11 @@ export type RootStackParamList = {
   Signals: undefined;
   PhoneNumbers: undefined;
   Household: undefined;
+  HouseholdQuestions: undefined;
+  Bundle: { bundleId: string; itemId?: string };
+  SupplyDays: undefined;
+  Review: undefined;
+  Transfer: undefined;
   Plan: undefined;
   SelfCheck: undefined;
   Sources: undefined;
@@ -76,6 +81,11 @@ export const LINKING: LinkingOptions<RootStackParamList> = {
       Signals: 'prepare/signals',
       PhoneNumbers: 'prepare/numbers',
       Household: 'prepare/household',
+      HouseholdQuestions: 'prepare/questions',
+      Bundle: 'prepare/bundle/:bundleId',
+      SupplyDays: 'prepare/days',
+      Review: 'prepare/review',
+      Transfer: 'prepare/copy',
       Plan: 'prepare/plan',
       HomeMunicipality: 'settings/home',
       FollowedPlaces: 'settings/places',

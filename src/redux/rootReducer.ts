@@ -1,12 +1,14 @@
 import { combineSlices, createAction, type Reducer } from '@reduxjs/toolkit';
 
 import { placesSchema, placesSlice } from './slices/placesSlice';
-import { prepareSchema, prepareSlice } from './slices/prepareSlice';
+import { prepareReducer, prepareSchema } from './slices/prepareSlice';
 import { readMarksSchema, readMarksSlice } from './slices/readMarksSlice';
 import { settingsSchema, settingsSlice } from './slices/settingsSlice';
 import { createStoredObject } from './storedSchemas';
 
-const combinedReducer = combineSlices(settingsSlice, placesSlice, readMarksSlice, prepareSlice);
+const combinedReducer = combineSlices(settingsSlice, placesSlice, readMarksSlice, {
+  prepare: prepareReducer,
+});
 
 export type RootState = ReturnType<typeof combinedReducer>;
 
@@ -22,9 +24,11 @@ export function parseRootState(stored: unknown): RootState {
 }
 
 export const resetUserData = createAction('resetUserData');
-export const replaceUserData = createAction<RootState>('replaceUserData');
+/** Replaces whole slices, without recording edit times. */
+export const replaceUserData = createAction<Partial<RootState>>('replaceUserData');
 
 export const rootReducer: Reducer<RootState> = (state, action) => {
-  if (replaceUserData.match(action)) return action.payload;
+  if (replaceUserData.match(action))
+    return { ...combinedReducer(state, action), ...action.payload };
   return combinedReducer(resetUserData.match(action) ? undefined : state, action);
 };

@@ -1,6 +1,7 @@
 import { configureStore } from '@reduxjs/toolkit';
 import { type PersistConfig, persistReducer, persistStore } from 'redux-persist';
 
+import { addActionTime } from './actionTime';
 import { rootReducer, type RootState } from './rootReducer';
 
 interface StateStorage {
@@ -26,7 +27,8 @@ export function createStore({ readState, writeState }: StateStorage) {
   const store = configureStore({
     reducer: persistReducer(persistConfig, rootReducer),
     // redux-persist's own actions carry functions.
-    middleware: (getDefaultMiddleware) => getDefaultMiddleware({ serializableCheck: false }),
+    middleware: (getDefaultMiddleware) =>
+      getDefaultMiddleware({ serializableCheck: false }).concat(addActionTime),
   });
 
   const whenLoaded = new Promise<void>((resolve) => {

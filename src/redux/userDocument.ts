@@ -19,9 +19,10 @@ export function serializeUserData(state: RootState): string {
 
 /** Never throws. Whatever is damaged falls back to its default. */
 export function parseUserDocument(text: string): UserDocument {
-  const document = parseJsonObject(text);
-  if (!document) return { state: parseRootState({}), isNewerVersion: false, isDamaged: true };
+  return readUserDocument(parseJsonObject(text) ?? {});
+}
 
+export function readUserDocument(document: Record<string, unknown>): UserDocument {
   const { version: storedVersion, ...storedState } = document;
   const version = versionSchema.safeParse(storedVersion).data;
   const migratedState = migrateState(storedState, version ?? 1);
@@ -33,7 +34,7 @@ export function parseUserDocument(text: string): UserDocument {
   };
 }
 
-function parseJsonObject(text: string): Record<string, unknown> | null {
+export function parseJsonObject(text: string): Record<string, unknown> | null {
   try {
     return documentSchema.parse(JSON.parse(text));
   } catch {
@@ -45,6 +46,7 @@ function parseJsonObject(text: string): Record<string, unknown> | null {
 /** True when every value in `part` stands at the same path in `whole`. */
 function isContainedIn(part: unknown, whole: unknown): boolean {
   if (typeof part !== 'object' || part === null) return part === whole;
+  if (typeof whole !== 'object' || whole === null) return false;
   const children: Record<string, unknown> = Object(whole);
   return Object.entries(part).every(([key, value]) => isContainedIn(value, children[key]));
 }

@@ -46,12 +46,27 @@ export interface ScreenReaderService {
   focusView(view: View): void;
 }
 
+export interface PickedFile {
+  /** In bytes. */
+  size: number;
+  text(): Promise<string>;
+}
+
+/** Files outside the app, reached through the system's pickers. */
+export interface FilePickerService {
+  /** Asks where to write a new JSON file. False when the user cancels. */
+  saveFile(name: string, text: string): Promise<boolean>;
+  /** Null when the user cancels. */
+  pickFile(): Promise<PickedFile | null>;
+}
+
 /** Everything outside the app. An entry point builds one value of this type. */
 export interface Services {
   config: AppConfig;
   fetch: HttpFetch;
   storage: KeyValueStorage;
   files: FileService;
+  filePicker: FilePickerService;
   position: PositionService;
   notifications: NotificationService;
   background: BackgroundService;
@@ -75,6 +90,8 @@ export interface Services {
   subscribeToConnectivity(listener: (connectivity: Connectivity) => void): () => void;
   subscribeToForeground(listener: (isInForeground: boolean) => void): () => void;
   shareText(text: string): Promise<void>;
+  /** Opens a text message for the user to send. Rejects on a device that cannot send one. */
+  composeTextMessage(phoneNumbers: string[], text: string): Promise<void>;
   printHtml(html: string): Promise<void>;
   /** Hands a URL to the system: its browser, dialler or maps app. */
   openUrl(url: string): Promise<void>;

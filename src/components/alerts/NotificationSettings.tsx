@@ -11,6 +11,7 @@ import { useSetting } from '@/hooks/useUserData';
 import { SelectField } from '../form/SelectField';
 import { SwitchRow } from '../form/SwitchRow';
 import { Section } from '../layout/Section';
+import { ReviewSwitch } from '../prepare/ReminderNotices';
 import { RowCard } from '../ui/Card';
 import { ListRow } from '../ui/ListRow';
 import { Notice } from '../ui/Notice';
@@ -53,6 +54,7 @@ export function NotificationSettings() {
           value={notifyNews}
           onChange={setNotifyNews}
         />
+        <ReviewSwitch />
         {pushState !== 'unavailable' && (
           <ListRow
             title={t('alerts.settings.push')}

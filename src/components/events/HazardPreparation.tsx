@@ -1,25 +1,22 @@
-import { shallowEqual } from 'react-redux';
-
 import { getHazardPreparation } from '@/content/hazardPreparation';
 import type { EventState } from '@/domain/events/lifecycle';
-import { getRemainingItems } from '@/domain/prepare/checklist';
+import { getMissingItems } from '@/domain/prepare/progress';
+import { useChecklistValue } from '@/hooks/prepare/useChecklist';
 import { useTranslator } from '@/hooks/useTranslator';
-import { useUserData } from '@/hooks/useUserData';
-import { selectItems } from '@/redux/prepareSelectors';
 
 import { Section } from '../layout/Section';
 import { AdviceAccordions } from '../prepare/AdviceCards';
 import { AdvicePoints } from '../prepare/AdvicePoints';
-import { NextItemRow } from '../prepare/ReadinessSection';
+import { NextItemRow } from '../prepare/NextItems';
 import { Card, RowCard } from '../ui/Card';
 import { Typography } from '../ui/Typography';
 
 function MissingItems({ itemIds }: { itemIds: readonly string[] }) {
   const { t } = useTranslator();
-  const items = useUserData((state) => {
-    const remainingItems = getRemainingItems(selectItems(state), state.prepare);
-    return itemIds.flatMap((itemId) => remainingItems.find(({ id }) => id === itemId) ?? []);
-  }, shallowEqual);
+  const items = useChecklistValue((allItems, state) => {
+    const missingItems = getMissingItems(allItems, state);
+    return itemIds.flatMap((itemId) => missingItems.find(({ id }) => id === itemId) ?? []);
+  });
 
   return (
     <Section title={t('events.preparation.missing')}>

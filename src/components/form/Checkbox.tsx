@@ -7,6 +7,10 @@ import { useColors } from '@/theme/useColors';
 import { Icon } from '../ui/Icon';
 import { Touchable } from '../ui/Touchable';
 
+const BOX_SIZE = 24;
+/** From the left edge of the box to that of its `children`. */
+export const CHECKBOX_INDENT = BOX_SIZE + SPACE.md;
+
 interface CheckboxProps {
   /** Spoken instead of `children`. */
   label: string;
@@ -42,8 +46,8 @@ const styles = StyleSheet.create({
   box: {
     alignItems: 'center',
     justifyContent: 'center',
-    width: 24,
-    height: 24,
+    width: BOX_SIZE,
+    height: BOX_SIZE,
     borderWidth: 2,
     borderRadius: RADIUS.sm,
   },

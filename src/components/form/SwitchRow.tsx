@@ -19,7 +19,7 @@ export function SwitchRow({ title, subtitle, value, onChange }: SwitchRowProps) 
       value={value}
       onValueChange={onChange}
       trackColor={{ false: colors.controlBorder, true: colors.primary }}
-      {...{ thumbColor: colors.switchThumb, activeThumbColor: colors.switchThumb }}
+      thumbColor={colors.switchThumb}
     />
   );
   // The whole row is a touch target; assistive technology uses the switch itself.

@@ -10,15 +10,25 @@ import { Typography } from '../ui/Typography';
 export interface TextFieldProps extends Omit<TextInputProps, 'style'> {
   ref?: Ref<TextInput>;
   label: string;
+  /** Shown below the input while there is no error. */
+  hint?: string;
   error?: string;
   /** A button beside the input. */
   accessory?: ReactNode;
 }
 
-export function TextField({ label, error, accessory, ...inputProps }: TextFieldProps) {
+export function FieldError({ text }: { text: string }) {
+  const color = useColors().tones.extreme.text;
+  return (
+    <Typography role="alert" aria-live="polite" variant="captionStrong" color={color}>
+      {text}
+    </Typography>
+  );
+}
+
+export function TextField({ label, hint, error, accessory, ...inputProps }: TextFieldProps) {
   const colors = useColors();
-  const errorColor = colors.tones.extreme.text;
-  const borderColor = error ? errorColor : colors.controlBorder;
+  const borderColor = error ? colors.tones.extreme.text : colors.controlBorder;
   return (
     <View style={styles.field}>
       <Typography variant="label">{label}</Typography>
@@ -35,9 +45,10 @@ export function TextField({ label, error, accessory, ...inputProps }: TextFieldP
         />
         {accessory}
       </View>
-      {error ? (
-        <Typography role="alert" aria-live="polite" variant="captionStrong" color={errorColor}>
-          {error}
+      {error ? <FieldError text={error} /> : null}
+      {hint && !error ? (
+        <Typography variant="caption" isMuted>
+          {hint}
         </Typography>
       ) : null}
     </View>

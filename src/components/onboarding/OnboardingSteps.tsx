@@ -8,6 +8,7 @@ import { StepLayout } from './StepLayout';
 import { ScreenTitle } from '../layout/ScreenTitle';
 import { ScreenFooter } from '../layout/ScrollScreen';
 import { MunicipalityPicker } from '../places/MunicipalityPicker';
+import { CopyOpener } from '../prepare/CopyOpener';
 import { Button } from '../ui/Button';
 import { RowCard } from '../ui/Card';
 import { ListRow } from '../ui/ListRow';
@@ -45,6 +46,7 @@ export function WelcomeStep({ onNext, onFinish }: StepProps) {
           />
         ))}
       </RowCard>
+      <CopyOpener restoresSettings />
     </StepLayout>
   );
 }

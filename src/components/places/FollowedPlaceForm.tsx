@@ -1,4 +1,3 @@
-import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useController, useForm } from 'react-hook-form';
 import { z } from 'zod/v3';
 
@@ -17,6 +16,7 @@ import { removeFollowedPlace, saveFollowedPlace } from '@/redux/slices/placesSli
 
 import { ControlledTextField } from '../form/ControlledTextField';
 import { FormSheet } from '../form/FormSheet';
+import { createSchemaResolver } from '../form/schemaResolver';
 import { SwitchRow } from '../form/SwitchRow';
 import { Button } from '../ui/Button';
 import { showToast } from '../ui/toasts';
@@ -42,7 +42,7 @@ export function FollowedPlaceForm({ municipalityCode, onSaved, onClose }: Follow
     notify: z.boolean(),
   });
   const { control, handleSubmit, formState } = useForm({
-    resolver: standardSchemaResolver(schema),
+    resolver: createSchemaResolver(schema),
     defaultValues: { label: savedPlace?.label ?? '', notify: savedPlace?.notify ?? true },
   });
   const notifyField = useController({ control, name: 'notify' }).field;

@@ -1,7 +1,9 @@
 import { useState } from 'react';
 
-import type { GuideId } from '@/domain/prepare/checklist';
-import { useChecklistExport, useProgress } from '@/hooks/prepare/useChecklist';
+import { type GuideId, includeParts } from '@/domain/prepare/checklist';
+import { getMissingItems } from '@/domain/prepare/progress';
+import { useChecklistValue } from '@/hooks/prepare/useChecklist';
+import { useChecklistExport } from '@/hooks/prepare/useChecklistExport';
 import { useTranslator } from '@/hooks/useTranslator';
 import { useUserData, useUserDataDispatch } from '@/hooks/useUserData';
 import { selectAllItems } from '@/redux/prepareSelectors';
@@ -14,8 +16,11 @@ import { ConfirmSheet } from '../ui/ConfirmSheet';
 export function ShareListButton({ guideId }: { guideId?: GuideId }) {
   const { t } = useTranslator();
   const { shareShoppingList } = useChecklistExport();
-  const { doneCount, totalCount } = useProgress(guideId);
-  if (doneCount === totalCount) return null;
+  const isComplete = useChecklistValue(
+    (items, state) => getMissingItems(items, state).length === 0,
+    guideId,
+  );
+  if (isComplete) return null;
   return (
     <Button
       appearance="outlined"
@@ -34,7 +39,8 @@ export function ResetChecklistButton({ guideId }: { guideId: GuideId }) {
   const [isConfirming, setIsConfirming] = useState(false);
 
   function resetChecklist() {
-    dispatch(clearTicks(allItems.filter((item) => item.guideId === guideId).map(({ id }) => id)));
+    const guideItems = allItems.filter((item) => item.guideId === guideId);
+    dispatch(clearTicks(includeParts(guideItems).map(({ id }) => id)));
     setIsConfirming(false);
   }
 

@@ -1,25 +1,27 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { shallowEqual } from 'react-redux';
 
 import { FLAME_WARNING } from '@/content/flameWarning';
-import type { CalendarDate } from '@/domain/prepare/calendarDate';
-import { type ChecklistItem, createTick, getItemStatus } from '@/domain/prepare/checklist';
+import { type ChecklistItem, EMPTY_DETAILS } from '@/domain/prepare/checklist';
 import { getDueStatus, suggestCheckDate } from '@/domain/prepare/dueDates';
+import { toggleTick } from '@/domain/prepare/itemEdits';
+import { getItemStatus } from '@/domain/prepare/progress';
+import { getStock, isExpired } from '@/domain/prepare/stock';
 import { joinSentences, truncateText } from '@/domain/text/normalization';
-import { useToday } from '@/hooks/prepare/useChecklist';
+import { useItemEditor } from '@/hooks/prepare/useChecklist';
+import { useItemState } from '@/hooks/prepare/useItemState';
 import { useTranslator } from '@/hooks/useTranslator';
-import { useUserData, useUserDataDispatch } from '@/hooks/useUserData';
-import { describeAmount, describeDueDate, formatCalendarDate } from '@/i18n/prepare/prepareText';
-import { saveItemDetails, setTick } from '@/redux/slices/prepareSlice';
+import { describeAmount, describeDueDate } from '@/i18n/prepare/prepareText';
+import { describeParts, describeStock } from '@/i18n/prepare/stockText';
 import { SPACE } from '@/theme/metrics';
 import { useColors } from '@/theme/useColors';
 
-import { DUE_TONES } from './DueSoonSection';
-import { Checkbox } from '../form/Checkbox';
-import { TitleRow } from '../layout/TitleRow';
-import { Button } from '../ui/Button';
-import { Card, Divider } from '../ui/Card';
+import { CheckSuggestion } from './CheckSuggestion';
+import { DUE_TONES } from './DueItems';
+import { ExpiryActions } from './ExpiredItems';
+import { ItemStockButton, OpenBundleButton } from './ItemStockButton';
+import { Checkbox, CHECKBOX_INDENT } from '../form/Checkbox';
+import { Card } from '../ui/Card';
 import { Chip, WrappingRow } from '../ui/Chip';
 import { IconButton } from '../ui/IconButton';
 import { showToast } from '../ui/toasts';
@@ -29,10 +31,11 @@ const NOTE_EXCERPT_LENGTH = 140;
 
 interface ChecklistItemRowProps {
   item: ChecklistItem;
-  isHighlighted: boolean;
+  isHighlighted?: boolean;
   /** Set while a tick removes the row from the list. */
-  offersUndo: boolean;
-  onEdit(item: ChecklistItem): void;
+  offersUndo?: boolean;
+  /** Omitted where the row is only for ticking. */
+  onEdit?(item: ChecklistItem): void;
 }
 
 function Remark({ children, ...textProps }: TypographyProps) {
@@ -43,115 +46,105 @@ function Remark({ children, ...textProps }: TypographyProps) {
   ) : null;
 }
 
-function CheckSuggestion({ date, onAccept }: { date: CalendarDate; onAccept(): void }) {
-  const { t, language } = useTranslator();
-  return (
-    <View style={styles.suggestion}>
-      <Divider />
-      <TitleRow>
-        <Typography variant="caption" style={styles.suggestionText}>
-          {t('prepare.checklist.suggestCheck', { date: formatCalendarDate(date, language) })}
-        </Typography>
-        <Button
-          appearance="text"
-          label={t('prepare.checklist.acceptSuggestion')}
-          onPress={onAccept}
-        />
-      </TitleRow>
-    </View>
-  );
-}
-
-/** Selects only this item's state, so that ticking another item does not render the row. */
-function useItemState(item: ChecklistItem) {
-  return useUserData(
-    ({ prepare }) => ({
-      household: prepare.household,
-      tick: prepare.ticks[item.id],
-      details: prepare.details[item.id],
-      status: getItemStatus(item, prepare),
-      suggestedDate: suggestCheckDate(item, prepare),
-    }),
-    shallowEqual,
-  );
-}
-
 export const ChecklistItemRow = memo(function ChecklistItemRow(props: ChecklistItemRowProps) {
   const { item, isHighlighted, offersUndo, onEdit } = props;
   const translator = useTranslator();
   const { t, language } = translator;
   const colors = useColors();
-  const today = useToday();
-  const dispatch = useUserDataDispatch();
-  const { household, tick, details, status, suggestedDate } = useItemState(item);
+  const applyEdits = useItemEditor();
+  const state = useItemState(item);
+  const { today, household } = state;
 
-  const itemId = item.id;
+  const status = getItemStatus(item, state);
+  const isDone = status === 'done';
   const title = item.title[language];
   const hint = item.hint?.[language];
-  const amount = item.amountKind && describeAmount(item.amountKind, household, translator);
+  const stockText =
+    describeStock(item, state, translator) ?? describeParts(item, state, translator);
+  const isPartlyStocked = Boolean(getStock(item, state)?.held);
+  const calculation = item.amountKind
+    ? describeAmount(item.amountKind, household, translator).calculation
+    : item.pack && isPartlyStocked && t('supplies.stock.packSize', { grams: item.pack.grams });
   const recheckText = status === 'recheck' && t('prepare.checklist.recheck');
   const warning = item.hasFlameWarning && FLAME_WARNING.short[language];
-  const { note = '', date = null, dateKind = 'checkBy' } = details ?? {};
+  const { note, date, dateKind } = state.details[item.id] ?? EMPTY_DETAILS;
   const dateText = date && describeDueDate({ date, dateKind }, today, translator);
+  const hasExpired = isExpired(item.id, state);
+  const expiredPartText = status === 'expired' && !hasExpired && t('supplies.expiry.somePassed');
   const noteExcerpt = truncateText(note, NOTE_EXCERPT_LENGTH);
-  const spokenParts = [
-    title,
-    recheckText,
-    amount?.total,
-    dateText,
-    amount?.calculation,
-    hint,
-    warning,
-    noteExcerpt,
-  ];
+  const suggestedDate = suggestCheckDate(item, state);
+  const problemText = recheckText || expiredPartText;
 
-  function toggleTick() {
-    const newTick = status === 'done' ? undefined : createTick(item, household, Date.now());
-    dispatch(setTick({ itemId, tick: newTick }));
-    if (!offersUndo || !newTick) return;
-    showToast({
-      text: t('prepare.checklist.ticked', { title }),
-      onUndo: () => dispatch(setTick({ itemId, tick })),
-    });
+  function handleToggle() {
+    const undoEdits = applyEdits((currentState, now) => toggleTick(item, currentState, now));
+    // Unticking a bundle clears the ticks of its parts too.
+    const clearsParts = isDone && item.parts?.some(({ id }) => id in state.ticks);
+    if (clearsParts || (offersUndo && !isDone)) {
+      const text = t(isDone ? 'prepare.checklist.unticked' : 'prepare.checklist.ticked', { title });
+      showToast({ text, onUndo: undoEdits });
+    }
   }
+
+  const summary = isDone ? (
+    <Remark isMuted>{[isPartlyStocked && stockText, dateText].filter(Boolean).join(' · ')}</Remark>
+  ) : (
+    <>
+      {(stockText || date) && (
+        <WrappingRow>
+          {stockText && <Chip tone={isPartlyStocked ? 'moderate' : 'info'} label={stockText} />}
+          {problemText && <Chip tone="moderate" label={problemText} />}
+          {dateText && <Chip tone={DUE_TONES[getDueStatus(date, today)]} label={dateText} />}
+        </WrappingRow>
+      )}
+      <Remark>{calculation}</Remark>
+      <Remark isMuted>{hint}</Remark>
+    </>
+  );
 
   return (
     <Card style={[styles.card, isHighlighted && { borderColor: colors.primary }]}>
       <View style={styles.row}>
         <Checkbox
-          label={joinSentences(spokenParts)}
-          isChecked={status === 'done'}
-          onToggle={toggleTick}
+          label={joinSentences([
+            title,
+            problemText,
+            stockText,
+            dateText,
+            calculation,
+            hint,
+            warning,
+            noteExcerpt,
+          ])}
+          isChecked={isDone}
+          onToggle={handleToggle}
         >
           <Typography variant="label">{title}</Typography>
-          {(amount || date) && (
-            <WrappingRow>
-              {amount && <Chip tone="info" label={amount.total} />}
-              {recheckText && <Chip tone="moderate" label={recheckText} />}
-              {dateText && <Chip tone={DUE_TONES[getDueStatus(date, today)]} label={dateText} />}
-            </WrappingRow>
-          )}
-          <Remark>{amount?.calculation}</Remark>
-          <Remark isMuted>{hint}</Remark>
+          {summary}
           <Remark color={colors.tones.severe.text}>{warning}</Remark>
           <Remark style={[styles.note, { borderColor: colors.controlBorder }]}>
             {noteExcerpt}
           </Remark>
         </Checkbox>
-        <IconButton
-          icon="create-outline"
-          label={t(`prepare.item.${item.need === 'own' ? 'editOf' : 'detailsOf'}`, { title })}
-          onPress={() => onEdit(item)}
-        />
+        {item.parts && isDone && <OpenBundleButton item={item} isCompact />}
+        {onEdit && (
+          <IconButton
+            icon="create-outline"
+            label={t(`prepare.item.${item.need === 'own' ? 'editOf' : 'detailsOf'}`, { title })}
+            onPress={() => onEdit(item)}
+          />
+        )}
       </View>
-      {suggestedDate && (
-        <CheckSuggestion
-          date={suggestedDate}
-          onAccept={() =>
-            dispatch(saveItemDetails({ itemId, note, date: suggestedDate, dateKind: 'checkBy' }))
-          }
-        />
+      {hasExpired && (
+        <View style={styles.expiry}>
+          <ExpiryActions item={item} />
+        </View>
       )}
+      {onEdit && !isDone && (item.parts ?? item.amountKind) && (
+        <View style={styles.stockButton}>
+          <ItemStockButton item={item} onEdit={onEdit} />
+        </View>
+      )}
+      {suggestedDate && <CheckSuggestion itemId={item.id} note={note} date={suggestedDate} />}
     </Card>
   );
 });
@@ -160,6 +153,6 @@ const styles = StyleSheet.create({
   card: { gap: 0, padding: 0, paddingLeft: SPACE.md, borderWidth: 2, borderColor: 'transparent' },
   row: { flexDirection: 'row', alignItems: 'flex-start' },
   note: { paddingLeft: SPACE.sm, borderLeftWidth: 2 },
-  suggestion: { paddingRight: SPACE.md },
-  suggestionText: { flexShrink: 1, paddingVertical: SPACE.sm },
+  expiry: { paddingRight: SPACE.md, paddingBottom: SPACE.md },
+  stockButton: { alignItems: 'flex-start', paddingLeft: CHECKBOX_INDENT, marginTop: -SPACE.md },
 });

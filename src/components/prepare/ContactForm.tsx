@@ -1,4 +1,3 @@
-import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useForm } from 'react-hook-form';
 
 import type { Contact } from '@/domain/prepare/plan';
@@ -9,6 +8,7 @@ import { removeContact, restoreContact, saveContact } from '@/redux/slices/prepa
 import { createContactSchema } from './formSchemas';
 import { ControlledTextField } from '../form/ControlledTextField';
 import { FormSheet } from '../form/FormSheet';
+import { createSchemaResolver } from '../form/schemaResolver';
 import { Button } from '../ui/Button';
 import { showToast } from '../ui/toasts';
 
@@ -21,7 +21,7 @@ export function ContactForm({ contactId, onClose }: { contactId: string; onClose
   const savedContact = contacts[index];
 
   const { control, handleSubmit, formState } = useForm({
-    resolver: standardSchemaResolver(createContactSchema(t)),
+    resolver: createSchemaResolver(createContactSchema(t)),
     defaultValues: { name: savedContact?.name ?? '', phoneNumber: savedContact?.phoneNumber ?? '' },
   });
 

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { MAX_CONTACTS } from '@/domain/prepare/limits';
+import type { Contact } from '@/domain/prepare/plan';
 import { toPhoneUrl } from '@/domain/text/phoneUrl';
 import { useServices } from '@/hooks/useRuntime';
 import { useTranslator } from '@/hooks/useTranslator';
@@ -9,6 +10,7 @@ import { useUserData } from '@/hooks/useUserData';
 import { createContactId } from '@/redux/slices/prepareSlice';
 
 import { ContactForm } from './ContactForm';
+import { OkMessageButton } from './OkMessageButton';
 import { Section } from '../layout/Section';
 import { Button } from '../ui/Button';
 import { RowCard } from '../ui/Card';
@@ -17,9 +19,22 @@ import { ListRow } from '../ui/ListRow';
 import { MessageCard } from '../ui/MessageCard';
 import { Notice } from '../ui/Notice';
 
-export function ContactsSection() {
+export function ContactCallRow({ contact: { name, phoneNumber } }: { contact: Contact }) {
   const { t } = useTranslator();
   const { openUrl } = useServices();
+  return (
+    <ListRow
+      icon="call"
+      title={name}
+      subtitle={t('common.callNumber', { number: phoneNumber })}
+      accessory={false}
+      onPress={() => openUrl(toPhoneUrl(phoneNumber))}
+    />
+  );
+}
+
+export function ContactsSection() {
+  const { t } = useTranslator();
   const contacts = useUserData((state) => state.prepare.contacts);
   const [editedId, setEditedId] = useState<string | null>(null);
 
@@ -29,26 +44,21 @@ export function ContactsSection() {
         <MessageCard icon="people-outline" text={t('prepare.contacts.empty')} />
       ) : (
         <RowCard>
-          {contacts.map(({ id, name, phoneNumber }) => (
-            <View key={id} style={styles.row}>
+          {contacts.map((contact) => (
+            <View key={contact.id} style={styles.row}>
               <View style={styles.contact}>
-                <ListRow
-                  icon="call"
-                  title={name}
-                  subtitle={t('common.callNumber', { number: phoneNumber })}
-                  accessory={false}
-                  onPress={() => openUrl(toPhoneUrl(phoneNumber))}
-                />
+                <ContactCallRow contact={contact} />
               </View>
               <IconButton
                 icon="create-outline"
-                label={t('prepare.item.editOf', { title: name })}
-                onPress={() => setEditedId(id)}
+                label={t('prepare.item.editOf', { title: contact.name })}
+                onPress={() => setEditedId(contact.id)}
               />
             </View>
           ))}
         </RowCard>
       )}
+      {contacts.length > 0 && <OkMessageButton />}
       {contacts.length < MAX_CONTACTS ? (
         <Button
           appearance="outlined"

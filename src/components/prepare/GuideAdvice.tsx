@@ -1,6 +1,8 @@
-import { GUIDE_ADVICE } from '@/content/guideAdvice';
+import { getGuideAdvice } from '@/content/guideAdvice';
 import type { GuideId } from '@/domain/prepare/checklist';
 import { useTranslator } from '@/hooks/useTranslator';
+import { useUserData } from '@/hooks/useUserData';
+import { selectHousehold } from '@/redux/prepareSelectors';
 
 import { AdviceAccordions } from './AdviceCards';
 import { LibraryLink } from './LibraryLink';
@@ -8,9 +10,10 @@ import { Section } from '../layout/Section';
 
 export function GuideAdvice({ guideId }: { guideId: GuideId }) {
   const { language } = useTranslator();
+  const household = useUserData(selectHousehold);
   return (
     <>
-      {GUIDE_ADVICE[guideId].map(({ heading, adviceIds }) => (
+      {getGuideAdvice(guideId, household).map(({ heading, adviceIds }) => (
         <Section key={heading.en} title={heading[language]}>
           <AdviceAccordions adviceIds={adviceIds} />
         </Section>

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 
 import { useTranslator } from '@/hooks/useTranslator';
 import { useUserData } from '@/hooks/useUserData';
-import { describeHousehold } from '@/i18n/prepare/prepareText';
+import { describeAmountBasis } from '@/i18n/prepare/prepareText';
 import { selectHousehold } from '@/redux/prepareSelectors';
 
 import { ListRow } from '../ui/ListRow';
@@ -15,7 +15,7 @@ export function HouseholdRow() {
     <ListRow
       icon="people"
       title={translator.t('prepare.household.title')}
-      subtitle={describeHousehold(household, translator)}
+      subtitle={describeAmountBasis(household, translator)}
       onPress={() => navigation.navigate('Household')}
     />
   );

@@ -1,8 +1,6 @@
-import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useState } from 'react';
 import { useController, useForm } from 'react-hook-form';
 
-import type { CalendarDate } from '@/domain/prepare/calendarDate';
 import {
   type ChecklistItem,
   DATE_KINDS,
@@ -10,36 +8,34 @@ import {
   type GuideId,
 } from '@/domain/prepare/checklist';
 import { parseDateInput } from '@/domain/prepare/dateInput';
-import { getReminderTime } from '@/domain/prepare/dueDates';
-import { usePermissionProblem } from '@/hooks/alerts/useNotificationPermission';
-import { useToday } from '@/hooks/prepare/useChecklist';
-import { useNow } from '@/hooks/useClock';
+import { captureItem, recordQuantity } from '@/domain/prepare/itemEdits';
+import { getMeasure } from '@/domain/prepare/stock';
+import { useChecklistReader, useItemEditor } from '@/hooks/prepare/useChecklist';
 import { useTranslator } from '@/hooks/useTranslator';
 import { useUserData, useUserDataDispatch } from '@/hooks/useUserData';
-import { formatDate } from '@/i18n/timeFormat';
+import { describeNeed, getQuantityTexts, getRecordTitle } from '@/i18n/prepare/stockText';
 import {
   createOwnItemId,
   removeOwnItem,
   restoreOwnItem,
-  saveItemDetails,
   saveOwnItem,
 } from '@/redux/slices/prepareSlice';
 
 import { createItemSchema } from './formSchemas';
+import { DateConsequence } from './ReminderNotices';
 import { ControlledTextField } from '../form/ControlledTextField';
 import { DateField } from '../form/DateField';
 import { FormSheet } from '../form/FormSheet';
 import { PillGroup } from '../form/PillGroup';
+import { createSchemaResolver } from '../form/schemaResolver';
 import { Button } from '../ui/Button';
-import { Notice } from '../ui/Notice';
 import { showToast } from '../ui/toasts';
-import { Typography } from '../ui/Typography';
 
 interface ItemFormProps {
   guideId: GuideId;
   /** Omitted for a new own item. */
   item?: ChecklistItem;
-  onAdded(itemId: string): void;
+  onAdded?(itemId: string): void;
   onClose(): void;
 }
 
@@ -47,32 +43,18 @@ function getDefaultDateKind(item: ChecklistItem | undefined): DateKind {
   return !item || ['own', 'food', 'health'].includes(item.need) ? 'bestBefore' : 'checkBy';
 }
 
-function ReminderStatus({ date }: { date: CalendarDate }) {
-  const { t, language } = useTranslator();
-  const permissionProblem = usePermissionProblem();
-  const reminderTime = getReminderTime(date, useNow());
-  if (!reminderTime) return null;
-  if (permissionProblem) {
-    return <Notice text={t('prepare.dates.noPermission')} action={permissionProblem.action} />;
-  }
-  return (
-    <Typography variant="caption" isMuted>
-      {t('prepare.dates.reminder', { date: formatDate(reminderTime, language) })}
-    </Typography>
-  );
-}
-
 /** Renders nothing unless `itemId` is a saved own item. */
 function DeleteItemButton({ itemId, onDeleted }: { itemId: string; onDeleted(): void }) {
   const { t } = useTranslator();
   const dispatch = useUserDataDispatch();
-  const { ownItems, ticks, details } = useUserData((state) => state.prepare);
+  const data = useUserData((state) => state.prepare);
+  const { ownItems } = data;
   const index = ownItems.findIndex(({ id }) => id === itemId);
   const item = ownItems[index];
   if (!item) return null;
 
   const deleteItem = () => {
-    const snapshot = { item, index, tick: ticks[itemId], details: details[itemId] };
+    const snapshot = { item, index, records: captureItem(itemId, data) };
     dispatch(removeOwnItem(itemId));
     onDeleted();
     showToast({
@@ -85,19 +67,25 @@ function DeleteItemButton({ itemId, onDeleted }: { itemId: string; onDeleted(): 
   );
 }
 
-/** Edits the note and date of any item, and the name of an own item. */
+/** Edits the amount, date and note of any item, and the name of an own item. */
 export function ItemForm({ guideId, item, onAdded, onClose }: ItemFormProps) {
-  const { t, language } = useTranslator();
+  const translator = useTranslator();
+  const { t, language } = translator;
+  const applyEdits = useItemEditor();
   const dispatch = useUserDataDispatch();
   // Fixed for the life of the form, so that a double tap on Save adds one item.
   const [itemId] = useState(() => item?.id ?? createOwnItemId());
-  const details = useUserData((state) => state.prepare.details[itemId]);
+  const [state] = useState(useChecklistReader());
+  const details = state.details[itemId];
+  const measure = item ? getMeasure(item, state.household) : null;
+  const quantityTexts = getQuantityTexts(itemId, state, measure?.scale ?? 1, language);
   const isOwn = !item || item.need === 'own';
 
   const { control, handleSubmit, formState } = useForm({
-    resolver: standardSchemaResolver(createItemSchema(t, useToday())),
+    resolver: createSchemaResolver(createItemSchema(t, state.today, measure)),
     defaultValues: {
       title: item?.title[language] ?? '',
+      quantity: quantityTexts.value,
       note: details?.note ?? '',
       date: details?.date ?? '',
       dateKind: details?.dateKind ?? getDefaultDateKind(item),
@@ -110,31 +98,46 @@ export function ItemForm({ guideId, item, onAdded, onClose }: ItemFormProps) {
   } = useController({ control, name: 'date' }).field;
   const dateKindField = useController({ control, name: 'dateKind' }).field;
   const parsedDate = parseDateInput(dateText);
+  const isQuantityEdited = formState.dirtyFields.quantity;
 
-  const saveItem = handleSubmit(({ title, note, date, dateKind }) => {
+  const saveItem = handleSubmit(({ title, quantity, note, date, dateKind }) => {
     if (isOwn) dispatch(saveOwnItem({ id: itemId, guideId, title }));
-    dispatch(saveItemDetails({ itemId, note, date: date || null, dateKind }));
+    applyEdits((_state, now) => [
+      { itemId, details: { note, date: date || null, dateKind } },
+      ...(isQuantityEdited ? [recordQuantity(itemId, quantity, now)] : []),
+    ]);
     onClose();
-    if (!item) onAdded(itemId);
+    if (!item) onAdded?.(itemId);
   });
 
   const ownTitle = t(item ? 'prepare.item.edit' : 'prepare.item.add');
   return (
     <FormSheet
-      title={isOwn ? ownTitle : t('prepare.item.details')}
+      title={isOwn ? ownTitle : getRecordTitle(item, translator)}
       isDirty={formState.isDirty}
       onSubmit={saveItem}
       onClose={onClose}
     >
-      {isOwn ? (
+      {isOwn && (
         <ControlledTextField
           control={control}
           name="title"
           label={t('prepare.item.name')}
           autoFocus={!item}
         />
-      ) : (
-        <Typography variant="lead">{item.title[language]}</Typography>
+      )}
+      {item && measure && (
+        <ControlledTextField
+          control={control}
+          name="quantity"
+          label={t('supplies.stock.fieldLabel', {
+            unit: t(`supplies.stock.unitNames.${measure.unit}`),
+          })}
+          hint={t('supplies.stock.needed', { amount: describeNeed(item, state, translator) })}
+          placeholder={quantityTexts.placeholder}
+          inputMode="decimal"
+          selectTextOnFocus
+        />
       )}
       <DateField
         ref={dateInputRef}
@@ -153,7 +156,7 @@ export function ItemForm({ guideId, item, onAdded, onClose }: ItemFormProps) {
             getOptionLabel={(kind: DateKind) => t(`prepare.dates.kinds.${kind}`)}
             onChange={dateKindField.onChange}
           />
-          <ReminderStatus date={parsedDate} />
+          <DateConsequence date={parsedDate} />
         </>
       )}
       <ControlledTextField control={control} name="note" label={t('prepare.item.note')} multiline />

@@ -16,7 +16,7 @@ interface ItemLinkRowProps {
   testID?: string;
 }
 
-/** Opens the item's guide, scrolled to the item. */
+/** Opens the item's guide or bundle, scrolled to the item. */
 export const ItemLinkRow = memo(function ItemLinkRow({
   item,
   subtitle,
@@ -30,7 +30,11 @@ export const ItemLinkRow = memo(function ItemLinkRow({
       icon={NEED_ICONS[item.need]}
       title={item.title[language]}
       subtitle={subtitle ?? t(`prepare.guides.names.${item.guideId}`)}
-      onPress={() => navigation.navigate('Guide', { guideId: item.guideId, itemId: item.id })}
+      onPress={() =>
+        item.bundle
+          ? navigation.navigate('Bundle', { bundleId: item.bundle.id, itemId: item.id })
+          : navigation.navigate('Guide', { guideId: item.guideId, itemId: item.id })
+      }
     />
   );
 });

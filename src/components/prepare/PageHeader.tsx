@@ -20,16 +20,23 @@ interface PageHeaderProps {
   children?: ReactNode;
 }
 
-/** The tinted card at the top of a guide and its related screens. */
-export function PageHeader({ icon, title, summary, children }: PageHeaderProps) {
+/** The title on a tinted header card. */
+export function PageTitle({ children }: { children: string }) {
   const colors = useColors();
+  return (
+    <ScreenTitle maxFontSizeMultiplier={MAX_TITLE_SCALE} color={colors.tones.info.text}>
+      {children}
+    </ScreenTitle>
+  );
+}
+
+/** The tinted card at the top of the advice and list screens. */
+export function PageHeader({ icon, title, summary, children }: PageHeaderProps) {
   return (
     <Card tone="info">
       <View style={styles.titleRow}>
         <IconCircle name={icon} isSolid />
-        <ScreenTitle maxFontSizeMultiplier={MAX_TITLE_SCALE} color={colors.tones.info.text}>
-          {title}
-        </ScreenTitle>
+        <PageTitle>{title}</PageTitle>
       </View>
       {summary && <Typography>{summary}</Typography>}
       {children}

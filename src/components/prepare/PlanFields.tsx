@@ -1,4 +1,3 @@
-import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
@@ -15,6 +14,7 @@ import { SPACE } from '@/theme/metrics';
 import { createPlanFieldSchema } from './formSchemas';
 import { ControlledTextField } from '../form/ControlledTextField';
 import { FormSheet } from '../form/FormSheet';
+import { createSchemaResolver } from '../form/schemaResolver';
 import { RowCard } from '../ui/Card';
 import { Icon } from '../ui/Icon';
 import { Touchable } from '../ui/Touchable';
@@ -35,7 +35,7 @@ function PlanFieldForm({ field, onClose }: { field: PlanField; onClose(): void }
   const dispatch = useUserDataDispatch();
   const { label, hint, value } = usePlanField(field);
   const { control, handleSubmit, formState } = useForm({
-    resolver: standardSchemaResolver(createPlanFieldSchema(field, t)),
+    resolver: createSchemaResolver(createPlanFieldSchema(field, t)),
     defaultValues: { value },
   });
 

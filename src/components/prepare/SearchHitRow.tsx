@@ -12,6 +12,7 @@ import type { SearchHit } from '@/services/prepare/searchDocuments';
 
 import { ItemLinkRow } from './ItemLinkRow';
 import { NEED_ICONS } from './prepareIcons';
+import { ToolRow } from './ToolRow';
 import { ActionCardRow, AdviceRow, SignalsRow } from './TopicRows';
 import type { IconName } from '../ui/Icon';
 import { ListRow } from '../ui/ListRow';
@@ -101,7 +102,8 @@ export const SearchHitRow = memo(function SearchHitRow({ hit }: { hit: SearchHit
     case 'item':
       return <ItemHitRow item={hit.item} />;
     case 'plan':
-      return <PlanHitRow title={t('prepare.plan.title')} subtitle={t('prepare.plan.summary')} />;
+    case 'tool':
+      return <ToolRow testID={TEST_ID} toolId={hit.id} />;
     case 'planField':
       return <PlanFieldHitRow field={hit.id} />;
     case 'contact': {

@@ -36,6 +36,7 @@ export const NEED_ICONS: Record<Need, IconName> = {
   light: 'flashlight',
   communication: 'radio',
   safety: 'shield-checkmark',
+  car: 'car',
   knowledge: 'bulb',
   bag: 'bag-handle',
   documents: 'document-text',

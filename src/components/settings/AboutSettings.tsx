@@ -3,8 +3,10 @@ import { useState } from 'react';
 
 import { useRuntime } from '@/hooks/useRuntime';
 import { useTranslator } from '@/hooks/useTranslator';
+import { lastMerge } from '@/services/prepare/copyTransfer';
 
 import { Section } from '../layout/Section';
+import { ToolRow } from '../prepare/ToolRow';
 import { RowCard } from '../ui/Card';
 import { ConfirmSheet } from '../ui/ConfirmSheet';
 import { ListRow } from '../ui/ListRow';
@@ -30,6 +32,7 @@ export function AboutSettings() {
           title={t('settings.privacy.title')}
           onPress={() => navigation.navigate('Privacy')}
         />
+        <ToolRow toolId="copy" />
         <ListRow
           icon="trash"
           tone="extreme"
@@ -52,6 +55,7 @@ export function AboutSettings() {
             setIsConfirming(false);
             // A pending undo would store what it holds again.
             hideToast();
+            lastMerge.set(null);
             return clearLocalData();
           }}
           onCancel={() => setIsConfirming(false)}

@@ -109,6 +109,68 @@ export const POWER_CUT_SECTIONS = {
       },
     ],
   },
+  'flat-without-power': {
+    icon: 'business',
+    title: { sv: 'Klara ett avbrott i lägenhet', en: 'Get through a cut in a flat' },
+    keywords: {
+      sv: 'strömavbrott lägenhet, elavbrott lägenhet, flerbostadshus, hiss',
+      en: 'power cut flat, power cut apartment, outage apartment, lift, elevator',
+    },
+    sources: ['krisinformation', 'municipalities', 'civilDefenceAssociation', 'landlords'],
+    page: 'warmth',
+    hasFlameWarning: true,
+    points: [
+      {
+        sv: 'Räkna med att fjärrvärmen försvinner, eftersom pumparna stannar. Välj ett rum med få fönster, helst mot söder, och håll värmen där.',
+        en: 'Expect district heating to stop, since its pumps do. Pick a room with few windows, facing south if you can, and keep warm there.',
+      },
+      {
+        sv: 'Samarbeta med grannarna: välj rummet som ligger intill, över eller under deras varma rum.',
+        en: 'Work with the neighbours: choose the room next to, over or under their warm one.',
+      },
+      {
+        sv: 'Tappa upp vatten direkt. I högt belägna områden kan kranen sina inom ungefär en timme.',
+        en: 'Draw water at once. On high ground, the taps can run dry in about an hour.',
+      },
+      {
+        sv: 'Var beredd på att hiss, fläktar, källarbelysning och automatiska dörrar stannar. Hur låsen fungerar skiljer sig mellan hus.',
+        en: 'Be ready for lifts, fans, cellar lights and automatic doors to stop. How the locks behave differs between buildings.',
+      },
+      {
+        sv: 'Har du bränsle i lägenheten får en behållare rymma högst 5 liter gasol eller 10 liter brandfarlig vätska.',
+        en: 'If you keep fuel in the flat, a container may hold at most 5 litres of LPG or 10 litres of flammable liquid.',
+      },
+    ],
+  },
+  'house-without-power': {
+    icon: 'home',
+    title: { sv: 'Klara ett avbrott i villa', en: 'Get through a cut in a house' },
+    keywords: {
+      sv: 'strömavbrott villa, elavbrott villa, huvudkran, avloppspump',
+      en: 'power cut house, outage house, main valve, stopcock, sewage pump',
+    },
+    sources: ['energyAgency', 'municipalities'],
+    page: 'warmth',
+    hasFlameWarning: true,
+    points: [
+      {
+        sv: 'När huset kyls ner: låt kranarna droppa så länge det finns tryck, och spara vattnet. Öppna skåpet under diskbänken, så når varmare luft rören.',
+        en: 'As the house cools, leave the taps dripping while there is pressure, and keep the water. Open the cupboard under the sink to let warmer air at the pipes.',
+      },
+      {
+        sv: 'Om rören riskerar att frysa: stäng huvudkranen, som oftast sitter vid vattenmätaren. Töm ledningarna genom alla kranar och stäng dem sedan.',
+        en: 'If the pipes risk freezing, shut the main valve, which is usually by the water meter. Drain them through every tap, then close the taps.',
+      },
+      {
+        sv: 'Eldar du i vedkamin: använd torr ved, högst 3 kg i timmen, och låt kaminen svalna lika länge som den har brunnit.',
+        en: 'If you use a wood stove, burn no more than 3 kg of dry wood an hour, and let it cool for as long as it has burned.',
+      },
+      {
+        sv: 'Har huset egen avloppspump: spola ner så lite som möjligt. Pumpen står still även om kranen fungerar.',
+        en: 'If the house has its own sewage pump, send as little as you can down the drain. The pump is off even if the taps run.',
+      },
+    ],
+  },
   'frozen-pipes': {
     icon: 'construct',
     title: { sv: 'Ta hand om frusna rör', en: 'Deal with frozen pipes' },

@@ -1,4 +1,5 @@
 import type { ItemDefinition } from '../types';
+import { FOOD_STORE_LINES } from './foodStore';
 
 export const CRISIS_ITEMS: readonly ItemDefinition[] = [
   {
@@ -34,6 +35,20 @@ export const CRISIS_ITEMS: readonly ItemDefinition[] = [
     isTask: true,
   },
   {
+    id: 'well-backup',
+    need: 'water',
+    title: {
+      sv: 'Ett sätt att få upp brunnsvatten utan el',
+      en: 'A way to draw well water without power',
+    },
+    hint: {
+      sv: 'Pumpen stannar direkt vid ett avbrott. Ordna hink, handpump eller elverk. Elverket får aldrig stå inomhus.',
+      en: 'The pump stops as soon as the power does. Arrange a bucket, hand pump or generator. Never run a generator indoors.',
+    },
+    condition: 'hasWell',
+    isEssential: true,
+  },
+  {
     id: 'food-store',
     need: 'food',
     title: { sv: 'Mat som klarar rumstemperatur', en: 'Food that needs no fridge' },
@@ -42,6 +57,7 @@ export const CRISIS_ITEMS: readonly ItemDefinition[] = [
       en: 'Tins, crispbread, couscous, beans and nuts, for example. Choose what you normally eat.',
     },
     amountKind: 'food',
+    parts: FOOD_STORE_LINES,
     isEssential: true,
   },
   {
@@ -85,7 +101,49 @@ export const CRISIS_ITEMS: readonly ItemDefinition[] = [
       sv: 'Hämta ut nytt redan när du har en månads förbrukning kvar. Gäller även förbrukningsartiklar.',
       en: 'Refill while you still have a month’s supply. The same goes for prescribed supplies.',
     },
-    condition: 'regularMedicine',
+    condition: 'hasRegularMedicine',
+    isEssential: true,
+  },
+  {
+    id: 'chilled-medicine-plan',
+    need: 'health',
+    title: {
+      sv: 'Ta reda på hur länge medicinen klarar sig utan kyl',
+      en: 'Find out how long the medicine keeps unchilled',
+    },
+    hint: {
+      sv: 'Det står i bipacksedeln. Insulin som har frusit ska kastas.',
+      en: 'The package leaflet says. Insulin that has frozen must be thrown away.',
+    },
+    condition: 'hasChilledMedicine',
+    isTask: true,
+    isEssential: true,
+  },
+  {
+    id: 'care-alarm-plan',
+    need: 'health',
+    title: {
+      sv: 'Planera för att trygghetslarmet kan sluta fungera',
+      en: 'Plan for the care alarm to stop working',
+    },
+    hint: {
+      sv: 'Det går på batteri vid ett avbrott och behöver mobilnät eller fiber. Fråga kommunen vad som gäller, och berätta för grannarna.',
+      en: 'It runs on a battery in a cut, and needs the mobile network or fibre. Ask the municipality what applies, and tell the neighbours.',
+    },
+    condition: 'hasCareAlarm',
+    isTask: true,
+    isEssential: true,
+  },
+  {
+    id: 'powered-aid-plan',
+    need: 'health',
+    title: { sv: 'Håll hjälpmedlets batterier laddade', en: 'Keep the aid’s batteries charged' },
+    hint: {
+      sv: 'Även reservbatterierna. Fråga vårdgivaren som lämnade ut det vad ni ska göra vid ett avbrott.',
+      en: 'The spares too. Ask the care provider that issued it what to do in a cut.',
+    },
+    condition: 'hasPoweredAid',
+    isTask: true,
     isEssential: true,
   },
   {
@@ -96,6 +154,26 @@ export const CRISIS_ITEMS: readonly ItemDefinition[] = [
       sv: 'Plåster, förband, termometer, vätskeersättning och medel mot värk och feber.',
       en: 'Plasters, bandages, a thermometer, rehydration salts and something for pain and fever.',
     },
+    parts: [
+      {
+        id: 'pharmacy-plasters',
+        title: { sv: 'Plåster och sårtejp', en: 'Plasters and wound tape' },
+      },
+      {
+        id: 'pharmacy-bandages',
+        title: { sv: 'Förband och elastisk binda', en: 'Dressings and an elastic bandage' },
+      },
+      { id: 'pharmacy-thermometer', title: { sv: 'Termometer', en: 'Thermometer' } },
+      {
+        id: 'pharmacy-pain-relief',
+        title: { sv: 'Medel mot värk och feber', en: 'Medicine for pain and fever' },
+        hint: {
+          sv: 'I en form som passar barn, om det behövs.',
+          en: 'In a form for children, if needed.',
+        },
+      },
+      { id: 'pharmacy-rehydration', title: { sv: 'Vätskeersättning', en: 'Rehydration salts' } },
+    ],
   },
   {
     id: 'hygiene-supplies',
@@ -105,6 +183,15 @@ export const CRISIS_ITEMS: readonly ItemDefinition[] = [
       sv: 'Toalettpapper, våtservetter, handsprit och mensskydd.',
       en: 'Toilet paper, hand sanitiser, wet wipes and period products.',
     },
+    parts: [
+      { id: 'hygiene-toilet-paper', title: { sv: 'Toalettpapper', en: 'Toilet paper' } },
+      { id: 'hygiene-wet-wipes', title: { sv: 'Våtservetter', en: 'Wet wipes' } },
+      { id: 'hygiene-hand-sanitiser', title: { sv: 'Handsprit', en: 'Hand sanitiser' } },
+      {
+        id: 'hygiene-period-products',
+        title: { sv: 'Mensskydd, om någon behöver', en: 'Period products, if anyone needs them' },
+      },
+    ],
   },
   {
     id: 'nappies',
@@ -123,6 +210,20 @@ export const CRISIS_ITEMS: readonly ItemDefinition[] = [
       sv: 'Sopsäckar, en hink med lock och kompostströ eller sågspån, om det inte går att spola.',
       en: 'Bin liners, a bucket with a lid, and sawdust or compost litter, for when you cannot flush.',
     },
+    parts: [
+      {
+        id: 'toilet-bags',
+        title: { sv: 'Sopsäckar eller plastpåsar', en: 'Bin liners or plastic bags' },
+      },
+      { id: 'toilet-bucket', title: { sv: 'Hink med lock', en: 'Bucket with a lid' } },
+      {
+        id: 'toilet-litter',
+        title: {
+          sv: 'Kompostströ, sågspån eller kattsand',
+          en: 'Compost litter, sawdust or cat litter',
+        },
+      },
+    ],
   },
   {
     id: 'pet-supplies',
@@ -165,6 +266,54 @@ export const CRISIS_ITEMS: readonly ItemDefinition[] = [
       en: 'Cards on different networks and Swish, for example. Learn your PINs.',
     },
     isTask: true,
+  },
+  {
+    id: 'fire-blanket',
+    need: 'safety',
+    title: { sv: 'Brandfilt', en: 'Fire blanket' },
+    hint: {
+      sv: '120 × 180 cm, för små bränder i kläder, kastruller och möbler.',
+      en: '120 × 180 cm, for small fires in clothes, pans and furniture.',
+    },
+  },
+  {
+    id: 'main-water-valve',
+    need: 'safety',
+    title: { sv: 'Hitta huvudkranen för vattnet', en: 'Find the main water valve' },
+    hint: {
+      sv: 'Den sitter oftast vid vattenmätaren. Stäng den om rören riskerar att frysa.',
+      en: 'It is usually by the water meter. Shut it if the pipes risk freezing.',
+    },
+    condition: 'house',
+    isTask: true,
+  },
+  {
+    id: 'car-tank',
+    need: 'car',
+    title: { sv: 'Håll bilen fulltankad', en: 'Keep the car’s tank full' },
+    hint: {
+      sv: 'Bensinpumparna kan sluta fungera i en kris.',
+      en: 'Filling stations can stop working in a crisis.',
+    },
+    condition: 'hasCar',
+    isTask: true,
+  },
+  {
+    id: 'car-kit',
+    need: 'car',
+    title: { sv: 'Vinterutrustning i bilen', en: 'Winter kit in the car' },
+    hint: {
+      sv: 'Spade, bogserlina, startkablar, reflexvästar och filtar.',
+      en: 'A shovel, tow rope, jump leads, reflective vests and blankets.',
+    },
+    condition: 'hasCar',
+    parts: [
+      { id: 'car-shovel', title: { sv: 'Spade', en: 'Shovel' } },
+      { id: 'car-tow-rope', title: { sv: 'Bogserlina', en: 'Tow rope' } },
+      { id: 'car-jump-leads', title: { sv: 'Startkablar', en: 'Jump leads' } },
+      { id: 'car-vests', title: { sv: 'Reflexvästar', en: 'Reflective vests' } },
+      { id: 'car-blankets', title: { sv: 'Filtar till bilen', en: 'Blankets for the car' } },
+    ],
   },
   {
     id: 'meeting-place',

@@ -93,7 +93,7 @@ export const HEIGHTENED_ALERT_ITEMS: readonly ItemDefinition[] = [
       sv: 'Du kan behöva stanna minst tre dygn i ett skyddsrum.',
       en: 'You may have to stay in a shelter for three days or more.',
     },
-    condition: 'regularMedicine',
+    condition: 'hasRegularMedicine',
     isTask: true,
   },
   {

@@ -1,5 +1,10 @@
 import type { ItemDefinition } from '../types';
 
+const FLAT_FUEL_LIMITS = {
+  sv: 'I en lägenhet får en behållare rymma högst 5 liter gasol eller 10 liter brandfarlig vätska. Inget bränsle får stå i vinds- eller källarförråd.',
+  en: 'In a flat, a container may hold at most 5 litres of LPG or 10 litres of flammable liquid. No fuel may be kept in an attic or cellar store.',
+};
+
 export const POWER_CUT_ITEMS: readonly ItemDefinition[] = [
   {
     id: 'warm-clothes-and-bedding',
@@ -20,8 +25,23 @@ export const POWER_CUT_ITEMS: readonly ItemDefinition[] = [
     need: 'warmth',
     title: { sv: 'Värmekälla som inte kräver el', en: 'Heating that needs no electricity' },
     hint: {
-      sv: 'Ved-, fotogen- eller gasolkamin med bränsle. Följ anvisningarna.',
-      en: 'A wood stove, or a paraffin or LPG heater, with fuel. Follow its instructions.',
+      sv: `Ved-, fotogen- eller gasolkamin med bränsle. Följ anvisningarna. ${FLAT_FUEL_LIMITS.sv}`,
+      en: `A wood stove, or a paraffin or LPG heater, with fuel. Follow its instructions. ${FLAT_FUEL_LIMITS.en}`,
+    },
+    variants: {
+      flat: {
+        title: { sv: 'Ett sätt att hålla ett rum varmt', en: 'A way to keep one room warm' },
+        hint: {
+          sv: `Välj ett rum med få fönster, och ha filtar och mattor till det. En kamin kräver ventilation. ${FLAT_FUEL_LIMITS.sv}`,
+          en: `Pick a room with few windows, and have blankets and rugs for it. A heater needs ventilation. ${FLAT_FUEL_LIMITS.en}`,
+        },
+      },
+      house: {
+        hint: {
+          sv: 'Sotad vedkamin, eller fotogen- eller gasolkamin, med bränsle. Följ anvisningarna. Inomhus får en dunk rymma högst 10 liter. Förvara inget bränsle på vinden och ingen gasol i källaren.',
+          en: 'A swept wood stove, or a paraffin or LPG heater, with fuel. Follow its instructions. Indoors, a can may hold at most 10 litres. Keep no fuel in the attic and no LPG in the cellar.',
+        },
+      },
     },
     hasFlameWarning: true,
   },
@@ -79,6 +99,14 @@ export const POWER_CUT_ITEMS: readonly ItemDefinition[] = [
       sv: 'För att laga mat och koka vatten. Använd det helst utomhus.',
       en: 'For hot meals and boiling water. Best used outdoors.',
     },
+    variants: {
+      flat: {
+        hint: {
+          sv: `För att laga mat och koka vatten, helst utomhus. ${FLAT_FUEL_LIMITS.sv}`,
+          en: `For hot meals and boiling water, ideally outdoors. ${FLAT_FUEL_LIMITS.en}`,
+        },
+      },
+    },
     hasFlameWarning: true,
   },
   {
@@ -89,6 +117,24 @@ export const POWER_CUT_ITEMS: readonly ItemDefinition[] = [
       sv: 'Ha släckaren till hands och testa att varnaren fungerar.',
       en: 'Have the extinguisher at hand and test the alarm.',
     },
+    parts: [
+      {
+        id: 'smoke-alarm',
+        title: { sv: 'Brandvarnare', en: 'Smoke alarm' },
+        hint: {
+          sv: 'Minst en per våning. Testa den en gång i månaden.',
+          en: 'At least one on each floor. Test it once a month.',
+        },
+      },
+      {
+        id: 'fire-extinguisher',
+        title: { sv: 'Brandsläckare', en: 'Fire extinguisher' },
+        hint: {
+          sv: '6 kg pulver, helst vid ytterdörren.',
+          en: '6 kg of powder, ideally by the front door.',
+        },
+      },
+    ],
   },
   {
     id: 'help-points',

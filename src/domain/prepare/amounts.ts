@@ -18,11 +18,12 @@ export interface NumberRange {
 
 const DAILY_WATER_LITRES: NumberRange = { min: 3, max: 5 };
 const WEEKLY_CASH_SEK: NumberRange = { min: 1000, max: 1000 };
-const DAYS_PER_WEEK = 7;
+export const DAYS_PER_WEEK = 7;
 
 /** The factors of an amount: members × days or weeks × `rate`. An absent factor is 1. */
 interface AmountFactors {
-  unit: 'litres' | 'rations' | 'dailySupplies' | 'kronor' | 'sets';
+  /** An amount in `days` is stored as members × days. */
+  unit: 'litres' | 'days' | 'kronor' | 'sets';
   memberKind: MemberKind | 'people';
   memberCount: number;
   dayCount?: number;
@@ -41,13 +42,13 @@ function getFactors(kind: AmountKind, household: Household): AmountFactors {
     case 'water':
       return { unit: 'litres', ...everyone, dayCount, rate: DAILY_WATER_LITRES };
     case 'food':
-      return { unit: 'rations', memberKind: 'people', memberCount: adults + children, dayCount };
+      return { unit: 'days', memberKind: 'people', memberCount: adults + children, dayCount };
     case 'infantFood':
-      return { unit: 'rations', memberKind: 'infants', memberCount: infants, dayCount };
+      return { unit: 'days', memberKind: 'infants', memberCount: infants, dayCount };
     case 'nappies':
-      return { unit: 'dailySupplies', memberKind: 'infants', memberCount: infants, dayCount };
+      return { unit: 'days', memberKind: 'infants', memberCount: infants, dayCount };
     case 'petFood':
-      return { unit: 'rations', memberKind: 'pets', memberCount: pets, dayCount };
+      return { unit: 'days', memberKind: 'pets', memberCount: pets, dayCount };
     case 'cash': {
       const weekCount = Math.ceil(dayCount / DAYS_PER_WEEK);
       return {

@@ -1,3 +1,4 @@
+import { addMonths } from 'date-fns/addMonths';
 import { formatISO } from 'date-fns/formatISO';
 import { isValid } from 'date-fns/isValid';
 import { parseISO } from 'date-fns/parseISO';
@@ -13,6 +14,10 @@ export function toCalendarDate(time: Date | number): CalendarDate {
 /** The start of `date` in the phone's time zone. `new Date(date)` would use UTC. */
 export function toLocalDate(date: CalendarDate): Date {
   return parseISO(date);
+}
+
+export function addCalendarMonths(date: CalendarDate, monthCount: number): CalendarDate {
+  return toCalendarDate(addMonths(toLocalDate(date), monthCount));
 }
 
 export function isCalendarDate(text: string): boolean {

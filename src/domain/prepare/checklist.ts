@@ -1,8 +1,13 @@
-import { type AmountKind, calculateAmount } from './amounts';
+import type { AmountKind } from './amounts';
 import type { CalendarDate } from './calendarDate';
-import { type Household, type HouseholdCondition, meetsCondition } from './household';
+import {
+  type HomeKind,
+  type Household,
+  type HouseholdCondition,
+  meetsCondition,
+} from './household';
 import { createUntranslatedText, type LocalizedText } from './localizedText';
-import { type Timestamp, toTimestamp } from '../time/timestamps';
+import type { Timestamp } from '../time/timestamps';
 
 export const GUIDE_IDS = ['crisis', 'power-cut', 'heightened-alert'] as const;
 export type GuideId = (typeof GUIDE_IDS)[number];
@@ -19,10 +24,25 @@ export type Need =
   | 'light'
   | 'communication'
   | 'safety'
+  | 'car'
   | 'knowledge'
   | 'bag'
   | 'documents'
   | 'own';
+
+export type PackUnit = 'tins' | 'packs' | 'jars' | 'bottles';
+
+/** A line of the example food store, as a shop sells it. */
+export interface FoodPack {
+  unit: PackUnit;
+  /** Stored quantities count packs of this size, so it is never changed. */
+  grams: number;
+  /** Set for what is sold by volume. */
+  litres?: number;
+  /** For one person. */
+  weeklyGrams: number;
+  kcalPer100Grams: number;
+}
 
 export interface ChecklistItem {
   /** Stored progress refers to it, so it is never changed or reused. */
@@ -32,13 +52,20 @@ export interface ChecklistItem {
   title: LocalizedText;
   /** Why or how. Own items have none. */
   hint?: LocalizedText;
+  /** Replaces the texts for one kind of home. */
+  variants?: Partial<Record<HomeKind, { title?: LocalizedText; hint: LocalizedText }>>;
   /** Synonyms for the search, separated by commas. */
   keywords?: Partial<LocalizedText>;
   amountKind?: AmountKind;
   condition?: HouseholdCondition;
-  /** Ticking the item suggests a check after this interval. */
+  /** Makes the item a bundle. Its parts have their own ticks and dates, and count as one item. */
+  parts?: readonly ChecklistItem[];
+  /** Set on each part of a bundle. */
+  bundle?: { id: string; partIds: readonly string[] };
+  pack?: FoodPack;
+  /** Ticking the item suggests a check after this interval, and each check sets the next. */
   checkIntervalMonths?: number;
-  /** Suggested before the other items. */
+  /** Suggested before other items of the same cost. */
   isEssential?: boolean;
   /** Something to do, as opposed to something to buy. */
   isTask?: boolean;
@@ -53,7 +80,7 @@ export interface OwnItem {
 
 export interface Tick {
   checkedAt: Timestamp;
-  /** The minimum amount that the household needed at `checkedAt`. */
+  /** The amount that the tick stands for: what was typed, or else what was needed then. */
   quantity: number | null;
 }
 
@@ -66,23 +93,20 @@ export interface ItemDetails {
   dateKind: DateKind;
 }
 
+export const EMPTY_DETAILS: ItemDetails = { note: '', date: null, dateKind: 'checkBy' };
+
 /** The records are keyed by item id, and may hold ids that this release does not know. */
-export interface ChecklistState {
+export interface ChecklistData {
   household: Household;
   ticks: Record<string, Tick>;
+  /** The amounts that the user typed. They outlast a reset, which clears `ticks` only. */
+  quantities: Record<string, number>;
   details: Record<string, ItemDetails>;
 }
 
-/** `recheck` is a tick for a smaller amount than the household needs now. */
-type ItemStatus = 'missing' | 'recheck' | 'done';
-
-export interface Progress {
-  doneCount: number;
-  totalCount: number;
-  percentage: number;
+export interface ChecklistState extends ChecklistData {
+  today: CalendarDate;
 }
-
-const NEXT_ITEM_COUNT = 3;
 
 export function toChecklistItem({ id, guideId, title }: OwnItem): ChecklistItem {
   return { id, guideId, need: 'own', title: createUntranslatedText(title) };
@@ -92,52 +116,14 @@ export function isApplicable({ condition }: ChecklistItem, household: Household)
   return !condition || meetsCondition(household, condition);
 }
 
-function getRequiredQuantity({ amountKind }: ChecklistItem, household: Household): number | null {
-  return amountKind ? calculateAmount(amountKind, household).total.min : null;
+export function applyVariant(item: ChecklistItem, homeKind: HomeKind | null): ChecklistItem {
+  const variant = homeKind && item.variants?.[homeKind];
+  return variant ? { ...item, ...variant } : item;
 }
 
-export function createTick(item: ChecklistItem, household: Household, now: number): Tick {
-  return { checkedAt: toTimestamp(now), quantity: getRequiredQuantity(item, household) };
-}
-
-export function getItemStatus(item: ChecklistItem, state: ChecklistState): ItemStatus {
-  const tick = state.ticks[item.id];
-  if (!tick) return 'missing';
-  const requiredQuantity = getRequiredQuantity(item, state.household);
-  if (requiredQuantity === null || tick.quantity === null) return 'done';
-  return requiredQuantity > tick.quantity ? 'recheck' : 'done';
-}
-
-export function getRemainingItems(
-  items: readonly ChecklistItem[],
-  state: ChecklistState,
-): ChecklistItem[] {
-  return items.filter((item) => getItemStatus(item, state) !== 'done');
-}
-
-export function calculateProgress(
-  items: readonly ChecklistItem[],
-  state: ChecklistState,
-): Progress {
-  const totalCount = items.length;
-  const doneCount = totalCount - getRemainingItems(items, state).length;
-  // Rounded down, so that 100 means that nothing is left.
-  const percentage = totalCount > 0 ? Math.floor((doneCount * 100) / totalCount) : 0;
-  return { doneCount, totalCount, percentage };
-}
-
-/** Amounts to recheck come first, then essentials, then list order. */
-export function getNextItems(
-  items: readonly ChecklistItem[],
-  state: ChecklistState,
-): ChecklistItem[] {
-  const remainingItems = getRemainingItems(items, state);
-  const rankedItems = new Set([
-    ...remainingItems.filter((item) => getItemStatus(item, state) === 'recheck'),
-    ...remainingItems.filter((item) => item.isEssential),
-    ...remainingItems.slice(0, NEXT_ITEM_COUNT),
-  ]);
-  return [...rankedItems].slice(0, NEXT_ITEM_COUNT);
+/** Each item, followed by its parts. */
+export function includeParts(items: readonly ChecklistItem[]): ChecklistItem[] {
+  return items.flatMap((item) => (item.parts ? [item, ...item.parts] : item));
 }
 
 /** The groups are in order of first appearance. */

@@ -1,6 +1,7 @@
 import { lastDayOfMonth } from 'date-fns/lastDayOfMonth';
 
 import { type CalendarDate, isCalendarDate, toCalendarDate, toLocalDate } from './calendarDate';
+import { toSearchKey } from '../text/normalization';
 
 const MONTH_NAMES = [
   ['januari', 'january'],
@@ -16,6 +17,10 @@ const MONTH_NAMES = [
   ['november'],
   ['december'],
 ];
+
+/** The words that packs print beside a date, without accents, and the fillers in a spoken date. */
+const LABEL_PATTERN =
+  /\b(?:b|f|bf|bfd|bbe?|bbd|mhd|bast|fore|utgangen|av|utg|utgangsdatum|dat|datum|sista|forbrukningsdag|anvands?|senast|hallbar|till|best|before|end|exp|expiry|expires|date|use|by|den|the|of)\b/g;
 
 const PART_PATTERNS = { year: '(20\\d\\d)', month: '(\\d\\d?|[a-z]{3,})', day: '(\\d\\d?)' };
 
@@ -45,12 +50,12 @@ function buildDate(year: string, month: string, day: string | undefined): Calend
   return day ? date : toCalendarDate(lastDayOfMonth(toLocalDate(date)));
 }
 
-/** Parses a typed date in Swedish or British order, such as "2027-07-08" or "8 juli 2027". */
+/** Parses a typed date in Swedish or British order, such as "8 juli 2027" or "BF 2028-03". */
 export function parseDateInput(text: string): CalendarDate | null {
-  const normalizedText = text
-    .toLowerCase()
+  const normalizedText = toSearchKey(text)
     .replace(/(\d)(?:st|nd|rd|th|:[ae])\b/, '$1')
-    .replace(/\b(?:den|the|of)\b/g, '')
+    .replace(/\d+/g, ' $& ')
+    .replace(LABEL_PATTERN, '')
     .match(/\d+|[a-z]+/g)
     ?.join(' ');
 

@@ -1,21 +1,12 @@
 import { addDays } from 'date-fns/addDays';
-import { addMonths } from 'date-fns/addMonths';
-import { setHours } from 'date-fns/setHours';
 
-import { type CalendarDate, toCalendarDate, toLocalDate } from './calendarDate';
-import {
-  type ChecklistItem,
-  type ChecklistState,
-  type DateKind,
-  getItemStatus,
-  type GuideId,
-} from './checklist';
+import { addCalendarMonths, type CalendarDate, toCalendarDate, toLocalDate } from './calendarDate';
+import type { ChecklistItem, ChecklistState, DateKind } from './checklist';
+import { getStock } from './stock';
 
-const DUE_SOON_DAYS = 30;
-const REMINDER_LEAD_DAYS = 7;
-const REMINDER_HOUR = 10;
-/** iOS keeps at most 64 scheduled notifications. */
-const MAX_REMINDERS = 60;
+export const DUE_SOON_DAYS = 30;
+/** A review looks ahead to the next one, which is at most this many days later. */
+export const REVIEW_PERIOD_DAYS = 98;
 
 export interface DatedItem {
   item: ChecklistItem;
@@ -23,22 +14,15 @@ export interface DatedItem {
   dateKind: DateKind;
 }
 
-export interface Reminder {
-  guideId: GuideId;
-  dueDate: CalendarDate;
-  time: Date;
-  items: ChecklistItem[];
-}
-
 export type DueStatus = 'overdue' | 'dueSoon' | 'later';
 
-function getDueSoonLimit(today: CalendarDate): CalendarDate {
-  return toCalendarDate(addDays(toLocalDate(today), DUE_SOON_DAYS));
+function getLimitDate(today: CalendarDate, dayCount: number): CalendarDate {
+  return toCalendarDate(addDays(toLocalDate(today), dayCount));
 }
 
 export function getDueStatus(date: CalendarDate, today: CalendarDate): DueStatus {
   if (date < today) return 'overdue';
-  return date <= getDueSoonLimit(today) ? 'dueSoon' : 'later';
+  return date <= getLimitDate(today, DUE_SOON_DAYS) ? 'dueSoon' : 'later';
 }
 
 /** The items that have a date, earliest first. */
@@ -54,38 +38,24 @@ export function getDatedItems(
     .sort((a, b) => Number(a.date > b.date) - Number(a.date < b.date));
 }
 
-/** Includes overdue items. */
-export function getItemsDueSoon(datedItems: readonly DatedItem[], today: CalendarDate) {
-  const lastDate = getDueSoonLimit(today);
-  return datedItems.filter(({ date }) => date <= lastDate);
+/** Excludes overdue items. */
+export function getItemsDueWithin(
+  datedItems: readonly DatedItem[],
+  today: CalendarDate,
+  dayCount: number,
+): DatedItem[] {
+  const lastDate = getLimitDate(today, dayCount);
+  return datedItems.filter(({ date }) => date >= today && date <= lastDate);
 }
 
-/** Null unless the item is done, has a check interval and has no date later than its tick. */
+/** True when a review has something to show. `datedItems` must be sorted. */
+export function isAnythingDue([earliest]: readonly DatedItem[], today: CalendarDate): boolean {
+  return earliest !== undefined && earliest.date <= getLimitDate(today, REVIEW_PERIOD_DAYS);
+}
+
+/** Null unless the item has a check interval, some of it is at home, and it has no date. */
 export function suggestCheckDate(item: ChecklistItem, state: ChecklistState): CalendarDate | null {
-  const tick = state.ticks[item.id];
-  if (!item.checkIntervalMonths || !tick || getItemStatus(item, state) !== 'done') return null;
-  const checkTime = Date.parse(tick.checkedAt);
-  const currentDate = state.details[item.id]?.date;
-  if (currentDate && currentDate > toCalendarDate(checkTime)) return null;
-  return toCalendarDate(addMonths(checkTime, item.checkIntervalMonths));
-}
-
-/** Null when the time has passed. */
-export function getReminderTime(dueDate: CalendarDate, now: number): Date | null {
-  const time = setHours(addDays(toLocalDate(dueDate), -REMINDER_LEAD_DAYS), REMINDER_HOUR);
-  return time.getTime() > now ? time : null;
-}
-
-/** One reminder per guide and date. `datedItems` must be sorted, so that the earliest are kept. */
-export function planReminders(datedItems: readonly DatedItem[], now: number): Reminder[] {
-  const reminders = new Map<string, Reminder>();
-  for (const { item, date } of datedItems) {
-    const time = getReminderTime(date, now);
-    if (!time) continue;
-    const key = `${item.guideId}/${date}`;
-    const reminder = reminders.get(key);
-    if (reminder) reminder.items.push(item);
-    else reminders.set(key, { guideId: item.guideId, dueDate: date, time, items: [item] });
-  }
-  return [...reminders.values()].slice(0, MAX_REMINDERS);
+  if (!item.checkIntervalMonths || state.details[item.id]?.date) return null;
+  if (!getStock(item, state)?.held) return null;
+  return addCalendarMonths(state.today, item.checkIntervalMonths);
 }

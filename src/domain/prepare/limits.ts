@@ -3,3 +3,4 @@ export const MAX_OWN_ITEMS = 200;
 export const MAX_CONTACTS = 20;
 export const MAX_LINE_LENGTH = 200;
 export const MAX_NOTE_LENGTH = 2000;
+export const MAX_QUANTITY = 999_999;

@@ -1,4 +1,5 @@
 import { collapseWhitespace } from '../text/normalization';
+import { toDialString } from '../text/phoneUrl';
 
 export const PLAN_FIELDS = [
   'meetingPlace',
@@ -12,6 +13,21 @@ export type PlanField = (typeof PLAN_FIELDS)[number];
 
 /** A field that is not filled in is the empty string. */
 export type Plan = Record<PlanField, string>;
+
+export const EMPTY_PLAN: Plan = {
+  meetingPlace: '',
+  backupMeetingPlace: '',
+  fireStation: '',
+  safetyPoint: '',
+  radioFrequency: '',
+  notes: '',
+};
+
+/** The checklist item that filling in a field completes. */
+export const PLAN_ITEM_IDS: Partial<Record<PlanField, string>> = {
+  meetingPlace: 'meeting-place',
+  radioFrequency: 'radio-frequency',
+};
 
 export interface Contact {
   id: string;
@@ -37,11 +53,11 @@ export function parsePhoneNumber(text: string): string | null {
     text
       // Numbers copied from an address book carry direction marks and typographic hyphens.
       .replace(/[\u200e\u200f\u202a-\u202e\u2066-\u2069]/g, '')
-      .replace(/[\u2010-\u2015]/g, '-')
-      // The trunk prefix in "+46 (0)70" must not be dialled.
-      .replace(/^(\s*(?:\+|00)\d{1,3})\s*\(0\)/, '$1 '),
+      .replace(/[\u2010-\u2015]/g, '-'),
   );
-  const digitCount = phoneNumber.replace(/\D/g, '').length;
+  const digitCount = toDialString(phoneNumber).replace('+', '').length;
   const hasValidLength = digitCount >= PHONE_DIGIT_COUNT.min && digitCount <= PHONE_DIGIT_COUNT.max;
-  return hasValidLength && /^\(?\+?[\d ().-]+$/.test(phoneNumber) ? phoneNumber : null;
+  // A slash may follow the area code. Anywhere else it separates two numbers.
+  const withoutSlash = phoneNumber.replace(/^((?:(?:\+|00)46 ?(?:\(0\))? ?0?|0)\d{1,3} ?)\//, '$1');
+  return hasValidLength && /^\(?\+?[\d ().-]+$/.test(withoutSlash) ? phoneNumber : null;
 }

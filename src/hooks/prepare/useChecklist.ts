@@ -1,43 +1,54 @@
 import { shallowEqual } from 'react-redux';
 
 import { type CalendarDate, toCalendarDate } from '@/domain/prepare/calendarDate';
-import { calculateProgress, type GuideId, type Progress } from '@/domain/prepare/checklist';
-import { buildPrintout } from '@/i18n/prepare/printout';
-import { buildShoppingList } from '@/i18n/prepare/shoppingList';
-import { selectItems } from '@/redux/prepareSelectors';
+import type { ChecklistItem, ChecklistState, GuideId } from '@/domain/prepare/checklist';
+import { captureItem, type ItemEdit } from '@/domain/prepare/itemEdits';
+import { calculateProgress, type Progress } from '@/domain/prepare/progress';
+import { selectChecklistState, selectItems } from '@/redux/prepareSelectors';
+import { editItems } from '@/redux/slices/prepareSlice';
 
 import { useClockValue } from '../useClock';
 import { useRuntime } from '../useRuntime';
-import { useTranslator } from '../useTranslator';
 import { useUserData } from '../useUserData';
-
-/** For one guide, or for all guides when `guideId` is omitted. */
-export function useProgress(guideId?: GuideId): Progress {
-  return useUserData(
-    (state) => calculateProgress(selectItems(state, guideId), state.prepare),
-    shallowEqual,
-  );
-}
 
 export function useToday(): CalendarDate {
   return useClockValue(toCalendarDate);
 }
 
-/** The actions read the store when they run, so their callers do not render on every tick. */
-export function useChecklistExport() {
-  const { store, services } = useRuntime();
-  const translator = useTranslator();
-  return {
-    shareShoppingList(guideId?: GuideId) {
-      const state = store.getState();
-      const items = selectItems(state, guideId);
-      return services.shareText(buildShoppingList(items, state.prepare, translator));
-    },
-    printPlan() {
-      const state = store.getState();
-      const items = selectItems(state);
-      const today = toCalendarDate(Date.now());
-      return services.printHtml(buildPrintout({ items, state: state.prepare, today, translator }));
-    },
+/**
+ * Renders again only when the selected value changes, compared one level deep. `items` are those of
+ * `guideId`, or of all guides.
+ */
+export function useChecklistValue<Value>(
+  selectValue: (items: readonly ChecklistItem[], state: ChecklistState) => Value,
+  guideId?: GuideId,
+): Value {
+  const today = useToday();
+  return useUserData(
+    (state) => selectValue(selectItems(state, guideId), selectChecklistState(state, today)),
+    shallowEqual,
+  );
+}
+
+export function useProgress(guideId?: GuideId): Progress {
+  return useChecklistValue(calculateProgress, guideId);
+}
+
+/** Returns a function that reads the current state, for actions that must not render on every tick. */
+export function useChecklistReader() {
+  const { store, clock } = useRuntime();
+  return () => selectChecklistState(store.getState(), toCalendarDate(clock.get()));
+}
+
+/** Returns a function that applies edits, and itself returns the function that undoes them. */
+export function useItemEditor() {
+  const { store } = useRuntime();
+  const readState = useChecklistReader();
+  return function applyEdits(buildEdits: (state: ChecklistState, now: number) => ItemEdit[]) {
+    const state = readState();
+    const edits = buildEdits(state, Date.now());
+    store.dispatch(editItems(edits));
+    return () =>
+      void store.dispatch(editItems(edits.map(({ itemId }) => captureItem(itemId, state))));
   };
 }

@@ -1,18 +1,17 @@
-import { shallowEqual } from 'react-redux';
+import { useMemo } from 'react';
 
 import {
   type ChecklistItem,
   type ChecklistState,
-  getItemStatus,
   groupByNeed,
   type GuideId,
   type Need,
 } from '@/domain/prepare/checklist';
 import { suggestCheckDate } from '@/domain/prepare/dueDates';
+import { getItemStatus } from '@/domain/prepare/progress';
 import type { Timestamp } from '@/domain/time/timestamps';
-import { selectItems } from '@/redux/prepareSelectors';
 
-import { useUserData } from '../useUserData';
+import { useChecklistValue } from './useChecklist';
 
 /** A need is the heading of the items that follow it. */
 export type ChecklistRow = Need | ChecklistItem;
@@ -32,10 +31,13 @@ export function useChecklistRows(
   guideId: GuideId,
   filteredSince: Timestamp | null,
 ): ChecklistRow[] {
-  return useUserData((state) => {
-    const visibleItems = selectItems(state, guideId).filter(
-      (item) => !filteredSince || passesFilter(item, state.prepare, filteredSince),
-    );
-    return groupByNeed(visibleItems).flatMap(({ need, items }) => [need, ...items]);
-  }, shallowEqual);
+  const visibleItems = useChecklistValue(
+    (items, state) =>
+      filteredSince ? items.filter((item) => passesFilter(item, state, filteredSince)) : items,
+    guideId,
+  );
+  return useMemo(
+    () => groupByNeed(visibleItems).flatMap(({ need, items }) => [need, ...items]),
+    [visibleItems],
+  );
 }

@@ -9,6 +9,8 @@ import { prepare } from './prepare';
 import { settings } from './settings';
 import { shelters } from './shelters';
 import { status } from './status';
+import { supplies } from './supplies';
+import { transfer } from './transfer';
 
 export const ENGLISH_TEXTS = {
   alerts,
@@ -22,4 +24,6 @@ export const ENGLISH_TEXTS = {
   settings,
   shelters,
   status,
+  supplies,
+  transfer,
 };

@@ -43,6 +43,6 @@ export const settings = {
     mapPolicy: 'Google’s privacy policy',
     storageTitle: 'What you enter',
     storageText:
-      'Places, checklists and your household plan stay on this phone and are left out of cloud backups. There is no account, advertising or analytics.',
+      'Places, checklists and your household plan stay on this phone and are left out of cloud backups. They leave it only in a copy, text or print-out that you make yourself. There is no account, advertising or analytics.',
   },
 };

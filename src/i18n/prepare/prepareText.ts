@@ -1,26 +1,51 @@
 import {
+  type Amount,
   type AmountKind,
   calculateAmount,
   type NumberRange,
-  type Amount,
 } from '@/domain/prepare/amounts';
 import { type CalendarDate, toLocalDate } from '@/domain/prepare/calendarDate';
 import type { DateKind } from '@/domain/prepare/checklist';
-import { type Household, meetsCondition, MEMBER_KINDS } from '@/domain/prepare/household';
+import {
+  type Household,
+  isHouseholdAssumed,
+  meetsCondition,
+  MEMBER_KINDS,
+} from '@/domain/prepare/household';
 import type { Plan, PlanField } from '@/domain/prepare/plan';
+import type { QuantityUnit } from '@/domain/prepare/stock';
 import { type Language, LANGUAGE_TAGS } from '@/domain/text/language';
 
 import { formatDate } from '../timeFormat';
 import type { Translator } from '../translator';
 
-type Unit = Amount['unit'] | Amount['memberKind'] | 'days' | 'weeks';
+type Unit = QuantityUnit | Amount['memberKind'] | 'weeks' | 'kcal';
 
-function formatQuantity(quantity: number | NumberRange, unit: Unit, translator: Translator) {
+export function formatNumber(value: number, language: Language): string {
+  // Home shows only small whole numbers, and so does not have to start `Intl`.
+  if (Number.isInteger(value) && value < 1000) return String(value);
+  return value.toLocaleString(LANGUAGE_TAGS[language], { maximumFractionDigits: 2 });
+}
+
+export function formatQuantity(quantity: number | NumberRange, unit: Unit, translator: Translator) {
   const { min, max } = typeof quantity === 'number' ? { min: quantity, max: quantity } : quantity;
   const value = [...new Set([min, max])]
-    .map((bound) => bound.toLocaleString(LANGUAGE_TAGS[translator.language]))
+    .map((bound) => formatNumber(bound, translator.language))
     .join('–');
   return translator.t(`prepare.units.${unit}`, { count: max, value });
+}
+
+/** "7 days for 4 people" */
+export function formatMemberDays(dayCount: number, amount: Amount, translator: Translator): string {
+  return translator.t('supplies.stock.daysFor', {
+    days: formatQuantity(dayCount, 'days', translator),
+    members: formatQuantity(amount.memberCount, amount.memberKind, translator),
+  });
+}
+
+/** For a number without digit grouping, as it is typed. */
+export function localizeDecimal(numberText: string, language: Language): string {
+  return language === 'sv' ? numberText.replace('.', ',') : numberText;
 }
 
 function getAmountNote(kind: AmountKind, household: Household, { t }: Translator): string | null {
@@ -31,10 +56,11 @@ function getAmountNote(kind: AmountKind, household: Household, { t }: Translator
 
 /** `total` is "84–140 litres". `calculation` is "4 people × 7 days × 3–5 litres", or empty. */
 export function describeAmount(kind: AmountKind, household: Household, translator: Translator) {
-  const { total, unit, memberCount, memberKind, dayCount, weekCount, rate } = calculateAmount(
-    kind,
-    household,
-  );
+  const amount = calculateAmount(kind, household);
+  const { total, unit, memberCount, memberKind, dayCount, weekCount, rate } = amount;
+  if (unit === 'days') {
+    return { total: formatMemberDays(household.days, amount, translator), calculation: '' };
+  }
   const factors = [
     formatQuantity(memberCount, memberKind, translator),
     dayCount && formatQuantity(dayCount, 'days', translator),
@@ -56,6 +82,13 @@ export function describeHousehold(household: Household, translator: Translator):
   return `${members.join(', ')} · ${formatQuantity(household.days, 'days', translator)}`;
 }
 
+/** Like `describeHousehold`, but says so while one adult is only assumed. */
+export function describeAmountBasis(household: Household, translator: Translator): string {
+  if (!isHouseholdAssumed(household)) return describeHousehold(household, translator);
+  const days = formatQuantity(household.days, 'days', translator);
+  return `${translator.t('prepare.household.assumed')} · ${days}`;
+}
+
 export function formatCalendarDate(date: CalendarDate, language: Language): string {
   return formatDate(toLocalDate(date), language);
 }
@@ -73,5 +106,5 @@ export function describeDueDate(
 export function formatPlanValue(plan: Plan, field: PlanField, language: Language): string {
   const value = plan[field];
   if (field !== 'radioFrequency' || !value) return value;
-  return `${language === 'sv' ? value.replace('.', ',') : value} MHz`;
+  return `${localizeDecimal(value, language)} MHz`;
 }

@@ -2,14 +2,9 @@ import escapeHtml from 'escape-html';
 
 import { FLAME_WARNING } from '@/content/flameWarning';
 import { PHONE_NUMBERS } from '@/content/phoneNumbers';
-import type { CalendarDate } from '@/domain/prepare/calendarDate';
-import {
-  type ChecklistItem,
-  type ChecklistState,
-  getItemStatus,
-  GUIDE_IDS,
-} from '@/domain/prepare/checklist';
+import { type ChecklistItem, type ChecklistState, GUIDE_IDS } from '@/domain/prepare/checklist';
 import { type Contact, type Plan, PLAN_FIELDS } from '@/domain/prepare/plan';
+import { getItemStatus } from '@/domain/prepare/progress';
 
 import type { Translator } from '../translator';
 import {
@@ -18,12 +13,11 @@ import {
   formatCalendarDate,
   formatPlanValue,
 } from './prepareText';
-import { describeItem } from './shoppingList';
+import { describeShortfall, describeStock } from './stockText';
 
 interface PrintoutInput {
   items: readonly ChecklistItem[];
   state: ChecklistState & { plan: Plan; contacts: readonly Contact[] };
-  today: CalendarDate;
   translator: Translator;
 }
 
@@ -46,6 +40,7 @@ const STYLE_SHEET = `
   td, small { white-space: pre-wrap; }
   ul { columns: 2; column-gap: 16pt; margin: 0; padding: 0; list-style: none; }
   li { padding: 2pt 0 2pt 14pt; text-indent: -14pt; }
+  li ul { columns: auto; font-size: 9.5pt; }
   tr, li { break-inside: avoid; }
   small { display: block; text-indent: 0; }
 `;
@@ -62,21 +57,33 @@ function renderTable(rows: readonly TableRow[]): string {
   return `<table>${rowsHtml.join('')}</table>`;
 }
 
-function renderItem(item: ChecklistItem, { state, today, translator }: PrintoutInput): string {
+function renderItem(item: ChecklistItem, input: PrintoutInput): string {
+  const { state, translator } = input;
+  const { t, language } = translator;
   const details = state.details[item.id];
-  const box = getItemStatus(item, state) === 'done' ? '☒' : '☐';
+  const isDone = getItemStatus(item, state) === 'done';
+  const stock = describeStock(item, state, translator);
+  const shortfall = describeShortfall(item, state, translator);
   const remarksHtml = [
-    details?.date && describeDueDate({ ...details, date: details.date }, today, translator),
+    shortfall && shortfall !== stock && t('supplies.stock.missing', { amount: shortfall }),
+    details?.date && describeDueDate({ ...details, date: details.date }, state.today, translator),
     details?.note,
-    item.hasFlameWarning && FLAME_WARNING.short[translator.language],
+    item.hasFlameWarning && FLAME_WARNING.short[language],
   ].map((remark) => (remark ? renderText('small', remark) : ''));
-  const titleHtml = renderText('span', `${box}\u00a0${describeItem(item, state, translator)}`);
-  return `<li>${titleHtml}${remarksHtml.join('')}</li>`;
+  // A household with enough food is not told to buy the rest of the example.
+  const partsHtml = (item.parts ?? [])
+    .filter((part) => !isDone || !part.pack || part.id in state.ticks)
+    .map((part) => renderItem(part, input));
+
+  const title = [item.title[language], stock].filter(Boolean).join(': ');
+  const titleHtml = renderText('span', `${isDone ? '☒' : '☐'}\u00a0${title}`);
+  const listHtml = partsHtml.length > 0 ? `<ul>${partsHtml.join('')}</ul>` : '';
+  return `<li>${titleHtml}${remarksHtml.join('')}${listHtml}</li>`;
 }
 
 /** The plan, the phone numbers and every checklist as one self-contained HTML document. */
 export function buildPrintout(input: PrintoutInput): string {
-  const { items, state, today, translator } = input;
+  const { items, state, translator } = input;
   const { t, language } = translator;
   const planRows = PLAN_FIELDS.map((field): TableRow => [
     t(`prepare.plan.fields.${field}`),
@@ -102,7 +109,7 @@ export function buildPrintout(input: PrintoutInput): string {
     renderText('h2', t('prepare.numbers')),
     renderTable(PHONE_NUMBERS.map(({ number, purpose }) => [number, purpose[language]])),
     ...checklistsHtml,
-    renderText('p', t('prepare.plan.printed', { date: formatCalendarDate(today, language) })),
+    renderText('p', t('prepare.plan.printed', { date: formatCalendarDate(state.today, language) })),
     '</body></html>',
   ].join('\n');
 }

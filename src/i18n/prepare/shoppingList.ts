@@ -1,35 +1,39 @@
-import {
-  type ChecklistItem,
-  type ChecklistState,
-  getItemStatus,
-  getRemainingItems,
-  groupByNeed,
-} from '@/domain/prepare/checklist';
+import { type ChecklistItem, type ChecklistState, groupByNeed } from '@/domain/prepare/checklist';
+import { getMissingItems } from '@/domain/prepare/progress';
+import { isExpired } from '@/domain/prepare/stock';
 
 import type { Translator } from '../translator';
-import { describeAmount, describeHousehold } from './prepareText';
+import { describeHousehold } from './prepareText';
+import { describeShortfall } from './stockText';
 
-/** "Drinking water: 84–140 litres", marked when it was ticked for a smaller amount. */
-export function describeItem(item: ChecklistItem, state: ChecklistState, translator: Translator) {
+/** The item with its shortfall, followed by its missing parts. */
+function buildLines(item: ChecklistItem, state: ChecklistState, translator: Translator): string[] {
   const { t, language } = translator;
-  const amount = item.amountKind && describeAmount(item.amountKind, state.household, translator);
-  const text = amount ? `${item.title[language]}: ${amount.total}` : item.title[language];
-  const needsRecheck = getItemStatus(item, state) === 'recheck';
-  return needsRecheck ? `${text} (${t('prepare.checklist.recheck')})` : text;
+  const shortfall = describeShortfall(item, state, translator);
+  const text = [item.title[language], shortfall].filter(Boolean).join(': ');
+  const line = isExpired(item.id, state) ? t('supplies.expiry.replace', { text }) : text;
+  const partLines = getMissingItems(item.parts ?? [], state).flatMap((part) =>
+    buildLines(part, state, translator),
+  );
+  const hasExample = shortfall !== null && partLines.length > 0;
+  return [
+    `- ${hasExample ? t('supplies.food.forExample', { line }) : line}`,
+    ...partLines.map((partLine) => `  ${partLine}`),
+  ];
 }
 
-/** The remaining `items` as plain text. Notes are private, so they are left out. */
+/** What is missing of `items`, as plain text. Notes are private, so they are left out. */
 export function buildShoppingList(
   items: readonly ChecklistItem[],
   state: ChecklistState,
   translator: Translator,
 ): string {
   const { t } = translator;
-  const remainingItems = getRemainingItems(items, state);
-  const purchaseGroups = groupByNeed(remainingItems.filter((item) => !item.isTask));
-  const tasks = remainingItems.filter((item) => item.isTask);
+  const missingItems = getMissingItems(items, state);
+  const purchaseGroups = groupByNeed(missingItems.filter((item) => !item.isTask));
+  const tasks = missingItems.filter((item) => item.isTask);
   const formatGroup = (heading: string, groupItems: ChecklistItem[]) =>
-    [heading, ...groupItems.map((item) => `- ${describeItem(item, state, translator)}`)].join('\n');
+    [heading, ...groupItems.flatMap((item) => buildLines(item, state, translator))].join('\n');
 
   return [
     `${t('prepare.shoppingList.title')}\n${describeHousehold(state.household, translator)}`,

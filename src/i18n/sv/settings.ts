@@ -45,6 +45,6 @@ export const settings: typeof english = {
     mapPolicy: 'Googles integritetspolicy',
     storageTitle: 'Det du fyller i',
     storageText:
-      'Platser, checklistor och hushållets plan stannar i telefonen och ingår inte i säkerhetskopior i molnet. Det finns inget konto, ingen reklam och ingen statistikinsamling.',
+      'Platser, checklistor och hushållets plan stannar i telefonen och ingår inte i säkerhetskopior i molnet. De lämnar den bara i en kopia, text eller utskrift som du själv gör. Det finns inget konto, ingen reklam och ingen statistikinsamling.',
   },
 };

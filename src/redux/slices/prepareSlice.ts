@@ -1,20 +1,29 @@
-import { createSlice, nanoid, type PayloadAction } from '@reduxjs/toolkit';
+import { createSlice, nanoid, type PayloadAction, type Reducer } from '@reduxjs/toolkit';
 import { z } from 'zod/v3';
 
 import { isCalendarDate } from '@/domain/prepare/calendarDate';
 import {
   DATE_KINDS,
+  EMPTY_DETAILS,
   GUIDE_IDS,
   type ItemDetails,
   type OwnItem,
-  type Tick,
 } from '@/domain/prepare/checklist';
-import { type Household, HOUSEHOLD_RANGES, type HouseholdCount } from '@/domain/prepare/household';
+import { type PrepareData, recordEditTimes } from '@/domain/prepare/entries';
+import {
+  DEFAULT_HOUSEHOLD,
+  HOME_KINDS,
+  type Household,
+  HOUSEHOLD_RANGES,
+  type HouseholdCount,
+} from '@/domain/prepare/household';
+import { createTick, type ItemEdit } from '@/domain/prepare/itemEdits';
 import { MAX_CONTACTS, MAX_OWN_ITEMS } from '@/domain/prepare/limits';
-import type { Contact, Plan } from '@/domain/prepare/plan';
+import { type Contact, type Plan, PLAN_FIELDS, PLAN_ITEM_IDS } from '@/domain/prepare/plan';
 import { createListField, textField, timestampSchema } from '@/domain/schemas/fieldSchemas';
 import { toTimestamp } from '@/domain/time/timestamps';
 
+import { getActionTime } from '../actionTime';
 import { createStoredObject, createStoredRecord } from '../storedSchemas';
 
 /** The prefix keeps these ids apart from those of bundled items. */
@@ -23,8 +32,12 @@ export const createContactId = () => `contact-${nanoid()}`;
 
 function createCountField(name: HouseholdCount) {
   const { min, max } = HOUSEHOLD_RANGES[name];
-  return z.number().int().min(min).max(max).catch(min);
+  return z.number().int().min(min).max(max).catch(DEFAULT_HOUSEHOLD[name]);
 }
+
+const answerField = z.boolean().catch(false);
+const quantitySchema = z.number().nonnegative().finite();
+const editTimesField = createStoredRecord(z.number().int().positive().safe());
 
 export const prepareSchema = createStoredObject({
   household: createStoredObject({
@@ -33,16 +46,24 @@ export const prepareSchema = createStoredObject({
     infants: createCountField('infants'),
     pets: createCountField('pets'),
     days: createCountField('days'),
-    hasRegularMedicine: z.boolean().catch(false),
+    homeKind: z.enum(HOME_KINDS).nullable().catch(null),
+    hasWell: answerField,
+    hasCar: answerField,
+    hasRegularMedicine: answerField,
+    hasChilledMedicine: answerField,
+    hasCareAlarm: answerField,
+    hasPoweredAid: answerField,
+    isConfirmed: answerField,
   }),
   ticks: createStoredRecord(
     z.object({
       checkedAt: timestampSchema
         .refine((timestamp) => !Number.isNaN(Date.parse(timestamp)))
         .catch(() => toTimestamp(Date.now())),
-      quantity: z.number().nullable().catch(null),
+      quantity: quantitySchema.nullable().catch(null),
     }),
   ),
+  quantities: createStoredRecord(quantitySchema),
   details: createStoredRecord(
     z.object({
       note: textField,
@@ -72,14 +93,23 @@ export const prepareSchema = createStoredObject({
   contacts: createListField(
     z.object({ id: z.string().catch(createContactId), name: textField, phoneNumber: textField }),
   ),
+  editTimes: createStoredObject({
+    household: editTimesField,
+    tick: editTimesField,
+    quantity: editTimesField,
+    note: editTimesField,
+    date: editTimesField,
+    ownItem: editTimesField,
+    plan: editTimesField,
+    contact: editTimesField,
+  }),
 });
 
 /** Everything that undoing a deletion puts back. */
 interface OwnItemSnapshot {
   item: OwnItem;
   index: number;
-  tick: Tick | undefined;
-  details: ItemDetails | undefined;
+  records: ItemEdit;
 }
 
 function upsertEntry<Entry extends { id: string }>(list: Entry[], entry: Entry, maxLength: number) {
@@ -88,42 +118,60 @@ function upsertEntry<Entry extends { id: string }>(list: Entry[], entry: Entry, 
   else if (list.length < maxLength) list.push(entry);
 }
 
-export const prepareSlice = createSlice({
+/** Undefined leaves the value as it is, and null removes it. */
+function updateRecord<Value>(record: Record<string, Value>, id: string, value?: Value | null) {
+  if (value === null) delete record[id];
+  else if (value !== undefined) record[id] = value;
+}
+
+function normalizeDetails(details: ItemDetails): ItemDetails | null {
+  if (details.date) return details;
+  return details.note ? { ...EMPTY_DETAILS, note: details.note } : null;
+}
+
+function applyItemEdit(state: PrepareData, { itemId, tick, quantity, details }: ItemEdit) {
+  updateRecord(state.ticks, itemId, tick);
+  updateRecord(state.quantities, itemId, quantity);
+  updateRecord(state.details, itemId, details && normalizeDetails(details));
+}
+
+const initialState: PrepareData = prepareSchema.parse(undefined);
+
+const prepareSlice = createSlice({
   name: 'prepare',
-  initialState: prepareSchema.parse(undefined),
+  initialState,
   reducers: {
     updateHousehold({ household }, { payload }: PayloadAction<Partial<Household>>) {
       Object.assign(household, payload);
     },
-    setTick({ ticks }, { payload }: PayloadAction<{ itemId: string; tick: Tick | undefined }>) {
-      if (payload.tick) ticks[payload.itemId] = payload.tick;
-      else delete ticks[payload.itemId];
+    editItems(state, { payload: edits }: PayloadAction<ItemEdit[]>) {
+      for (const edit of edits) applyItemEdit(state, edit);
     },
     clearTicks({ ticks }, { payload: itemIds }: PayloadAction<string[]>) {
       for (const itemId of itemIds) delete ticks[itemId];
-    },
-    saveItemDetails({ details }, { payload }: PayloadAction<{ itemId: string } & ItemDetails>) {
-      const { itemId, ...entry } = payload;
-      if (entry.note || entry.date) details[itemId] = entry;
-      else delete details[itemId];
     },
     saveOwnItem({ ownItems }, { payload: item }: PayloadAction<OwnItem>) {
       upsertEntry(ownItems, item, MAX_OWN_ITEMS);
     },
     removeOwnItem(state, { payload: itemId }: PayloadAction<string>) {
       state.ownItems = state.ownItems.filter(({ id }) => id !== itemId);
-      delete state.ticks[itemId];
-      delete state.details[itemId];
+      applyItemEdit(state, { itemId, tick: null, quantity: null, details: null });
     },
     restoreOwnItem(state, { payload }: PayloadAction<OwnItemSnapshot>) {
-      const { item, index, tick, details } = payload;
+      const { item, index, records } = payload;
       if (state.ownItems.some(({ id }) => id === item.id)) return;
       state.ownItems.splice(index, 0, item);
-      if (tick) state.ticks[item.id] = tick;
-      if (details) state.details[item.id] = details;
+      applyItemEdit(state, records);
     },
-    updatePlan({ plan }, { payload }: PayloadAction<Partial<Plan>>) {
-      Object.assign(plan, payload);
+    updatePlan({ plan, ticks }, action: PayloadAction<Partial<Plan>>) {
+      for (const field of PLAN_FIELDS) {
+        const value = action.payload[field];
+        if (value === undefined) continue;
+        const itemId = PLAN_ITEM_IDS[field];
+        if (itemId && value) ticks[itemId] = createTick(null, getActionTime(action));
+        else if (itemId && plan[field]) delete ticks[itemId];
+        plan[field] = value;
+      }
     },
     saveContact({ contacts }, { payload: contact }: PayloadAction<Contact>) {
       upsertEntry(contacts, contact, MAX_CONTACTS);
@@ -138,11 +186,16 @@ export const prepareSlice = createSlice({
   },
 });
 
+/** Records the time of every edit, which a merge with another phone's data needs. */
+export const prepareReducer: Reducer<PrepareData> = (state = initialState, action) => {
+  const nextState = prepareSlice.reducer(state, action);
+  return nextState === state ? state : recordEditTimes(state, nextState, getActionTime(action));
+};
+
 export const {
   updateHousehold,
-  setTick,
+  editItems,
   clearTicks,
-  saveItemDetails,
   saveOwnItem,
   removeOwnItem,
   restoreOwnItem,

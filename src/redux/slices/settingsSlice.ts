@@ -20,6 +20,7 @@ export const settingsSchema = createStoredObject({
   language: z.enum(LANGUAGE_OPTIONS).catch('system'),
   notifyVma: z.boolean().catch(true),
   notifyNews: z.boolean().catch(true),
+  notifyReview: z.boolean().catch(true),
   notifyWeatherMinLevel: z.enum(WEATHER_THRESHOLDS).catch('orange'),
   notifyHazards: z.array(z.enum(HAZARDS)).catch([...HAZARDS]),
   mapFilters: createStoredObject({
@@ -34,6 +35,9 @@ export const settingsSchema = createStoredObject({
     .refine((code) => code === COUNTRY_CODE || findCounty(code))
     .nullable()
     .catch(null),
+  offersHouseholdQuestions: z.boolean().catch(true),
+  /** The contacts that were last chosen for "I'm OK". */
+  okRecipientIds: createListField(z.string()),
 });
 
 export type Settings = z.output<typeof settingsSchema>;

@@ -1,51 +1,45 @@
-import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
-
-import { TitleRow } from '@/components/layout/TitleRow';
 import {
   HomeStep,
   LocationStep,
   NotificationStep,
   WelcomeStep,
 } from '@/components/onboarding/OnboardingSteps';
-import { Button } from '@/components/ui/Button';
-import { ProgressTrack } from '@/components/ui/ProgressTrack';
-import { Typography } from '@/components/ui/Typography';
-import { useTranslator } from '@/hooks/useTranslator';
+import { StepProgress } from '@/components/onboarding/StepProgress';
+import { useSteps } from '@/hooks/useSteps';
 import { useSetting } from '@/hooks/useUserData';
-import { SPACE } from '@/theme/metrics';
-
-const STEPS = [WelcomeStep, LocationStep, NotificationStep, HomeStep];
+import { lastMerge } from '@/services/prepare/copyTransfer';
 
 export function OnboardingScreen() {
-  const { t } = useTranslator();
   const [, setIsOnboarded] = useSetting('isOnboarded');
-  const [stepIndex, setStepIndex] = useState(0);
-  const Step = STEPS[stepIndex] ?? HomeStep;
-  const progressLabel = t('onboarding.progress', { step: stepIndex + 1, total: STEPS.length });
+  const [homeCode] = useSetting('homeMunicipality');
+  const [usesLocation] = useSetting('useLocation');
+  const { stepIndex, showNextStep, showPreviousStep } = useSteps();
+  // A restored copy may have answered some steps already.
+  const steps = [
+    WelcomeStep,
+    ...(usesLocation ? [LocationStep] : []),
+    NotificationStep,
+    ...(homeCode ? [] : [HomeStep]),
+  ];
+  const Step = steps[stepIndex] ?? HomeStep;
+
+  function finishOnboarding() {
+    // Undoing a restore from here on would undo onboarding too.
+    lastMerge.set(null);
+    setIsOnboarded(true);
+  }
 
   return (
     <>
-      <View style={styles.header}>
-        <TitleRow>
-          <Typography variant="captionStrong" isMuted aria-hidden>
-            {progressLabel}
-          </Typography>
-          {stepIndex > 0 && (
-            <Button
-              appearance="text"
-              label={t('common.back')}
-              onPress={() => setStepIndex(stepIndex - 1)}
-            />
-          )}
-        </TitleRow>
-        <ProgressTrack label={progressLabel} value={stepIndex + 1} max={STEPS.length} />
-      </View>
-      <Step onNext={() => setStepIndex(stepIndex + 1)} onFinish={() => setIsOnboarded(true)} />
+      <StepProgress
+        stepIndex={stepIndex}
+        stepCount={Math.max(steps.length, stepIndex + 1)}
+        onBack={stepIndex > 0 ? showPreviousStep : undefined}
+      />
+      <Step
+        onNext={stepIndex + 1 < steps.length ? showNextStep : finishOnboarding}
+        onFinish={finishOnboarding}
+      />
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  header: { paddingHorizontal: SPACE.lg, paddingBottom: SPACE.lg },
-});

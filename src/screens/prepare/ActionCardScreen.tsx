@@ -9,6 +9,7 @@ import { CprFooter } from '@/components/prepare/CprFooter';
 import { EmergencyFooter } from '@/components/prepare/EmergencyFooter';
 import { FlameWarning } from '@/components/prepare/FlameWarning';
 import { MissingGuide } from '@/components/prepare/MissingGuide';
+import { OwnPlanSection } from '@/components/prepare/OwnPlanSection';
 import { PageHeader } from '@/components/prepare/PageHeader';
 import { PartLinks } from '@/components/prepare/PartLinks';
 import { ACTION_CARD_ICONS } from '@/components/prepare/prepareIcons';
@@ -16,9 +17,21 @@ import { StepsCard } from '@/components/prepare/StepsCard';
 import { Button } from '@/components/ui/Button';
 import { ACTION_CARDS } from '@/content/cards';
 import { ACTION_CARD_IDS, type ActionCardId } from '@/content/cards/cardIds';
+import { getHouseholdAdviceIds } from '@/content/guideAdvice';
 import { usePartScroll } from '@/hooks/prepare/usePartScroll';
 import { useServices } from '@/hooks/useRuntime';
 import { useTranslator } from '@/hooks/useTranslator';
+import { useUserData } from '@/hooks/useUserData';
+import { selectHousehold } from '@/redux/prepareSelectors';
+
+const CARD_IDS_WITH_PLAN: readonly ActionCardId[] = ['power-cut', 'vma', 'evacuation'];
+
+function RelatedAdvice({ cardId }: { cardId: ActionCardId }) {
+  const household = useUserData(selectHousehold);
+  const householdIds = cardId === 'power-cut' ? getHouseholdAdviceIds(cardId, household) : [];
+  const adviceIds = new Set([...householdIds, ...ACTION_CARDS[cardId].relatedAdviceIds]);
+  return <AdviceAccordions adviceIds={[...adviceIds]} />;
+}
 
 function FindShelterButton() {
   const navigation = useNavigation();
@@ -68,9 +81,10 @@ function ActionCard({ cardId, initialPartId }: { cardId: ActionCardId; initialPa
         />
       ))}
       {card.hasFlameWarning && <FlameWarning />}
+      {CARD_IDS_WITH_PLAN.includes(cardId) && <OwnPlanSection />}
       <AdviceCredit advice={card} />
       <Section title={t('prepare.actionCards.related')}>
-        <AdviceAccordions adviceIds={card.relatedAdviceIds} />
+        <RelatedAdvice cardId={cardId} />
       </Section>
     </StackScreen>
   );

@@ -1,6 +1,6 @@
 import { CommonActions, type StaticScreenProps, useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { PillGroup } from '@/components/form/PillGroup';
 import { SwitchRow } from '@/components/form/SwitchRow';
@@ -9,11 +9,9 @@ import { Checklist } from '@/components/prepare/Checklist';
 import { ResetChecklistButton, ShareListButton } from '@/components/prepare/ChecklistActions';
 import { GuideAdvice } from '@/components/prepare/GuideAdvice';
 import { GuideHeader } from '@/components/prepare/GuideHeader';
-import { HouseholdRow } from '@/components/prepare/HouseholdRow';
 import { ItemForm } from '@/components/prepare/ItemForm';
 import { MissingGuide } from '@/components/prepare/MissingGuide';
 import { Button } from '@/components/ui/Button';
-import { RowCard } from '@/components/ui/Card';
 import { MessageCard } from '@/components/ui/MessageCard';
 import { showToast } from '@/components/ui/toasts';
 import { type ChecklistItem, GUIDE_IDS, type GuideId } from '@/domain/prepare/checklist';
@@ -22,6 +20,7 @@ import { type Timestamp, toTimestamp } from '@/domain/time/timestamps';
 import { useChecklistRows } from '@/hooks/prepare/useChecklistRows';
 import { useTranslator } from '@/hooks/useTranslator';
 import { useUserData } from '@/hooks/useUserData';
+import { SPACE } from '@/theme/metrics';
 
 const GUIDE_VIEWS = ['checklist', 'advice'] as const;
 
@@ -70,14 +69,13 @@ function Guide({ guideId, view, highlightedId }: GuideProps) {
         onChange={(option) => setParams({ view: option })}
       />
       {showsChecklist && (
-        <RowCard>
-          <HouseholdRow />
+        <View style={styles.filter}>
           <SwitchRow
             title={t('prepare.checklist.onlyRemaining')}
             value={isFiltered}
             onChange={(isOn) => setFilteredSince(isOn ? toTimestamp(Date.now()) : null)}
           />
-        </RowCard>
+        </View>
       )}
     </>
   );
@@ -128,5 +126,7 @@ export function GuideScreen({
 }
 
 const styles = StyleSheet.create({
+  // The row's own padding stands in for the gaps around it.
+  filter: { marginTop: -SPACE.sm, marginBottom: -(SPACE.md + SPACE.sm) },
   addButton: { flexShrink: 1 },
 });

@@ -4,6 +4,7 @@ import { loadAsync } from 'expo-font';
 import { openSettings, openURL } from 'expo-linking';
 import { getLocales } from 'expo-localization';
 import { printAsync } from 'expo-print';
+import { sendSMSAsync } from 'expo-sms';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { createElement } from 'react';
 import { AccessibilityInfo, Appearance, Share, Vibration } from 'react-native';
@@ -16,6 +17,7 @@ import { subscribeToForeground } from './appState';
 import { deviceBackground } from './deviceBackground';
 import { DeviceBrowserView } from './DeviceBrowserView';
 import { DeviceDatePicker } from './DeviceDatePicker';
+import { deviceFilePicker } from './deviceFilePicker';
 import { deviceFiles } from './deviceFiles';
 import { keepScreenAwake } from './deviceKeepAwake';
 import { DeviceMapView } from './DeviceMapView';
@@ -35,6 +37,7 @@ export function createDeviceServices(): Services {
     fetch: (url, request) => fetch(url, { ...request, credentials: 'omit' }),
     storage: AsyncStorage,
     files: deviceFiles,
+    filePicker: deviceFilePicker,
     position: devicePosition,
     notifications: deviceNotifications,
     background: deviceBackground,
@@ -66,6 +69,9 @@ export function createDeviceServices(): Services {
     subscribeToForeground,
     async shareText(message) {
       await Share.share({ message });
+    },
+    async composeTextMessage(phoneNumbers, text) {
+      await sendSMSAsync(phoneNumbers, text);
     },
     printHtml: (html) =>
       printAsync({ html }).catch((error: { code?: string }) => {

@@ -9,10 +9,12 @@ import {
   PLAN_FIELD_KEYWORDS,
   PLAN_KEYWORDS,
   POSITION_KEYWORDS,
+  TOOL_KEYWORDS,
+  type ToolId,
 } from '@/content/searchWords';
 import { SIGNALS, SIREN_ADVICE } from '@/content/signals';
 import type { Advice } from '@/content/types';
-import type { ChecklistItem, ItemDetails } from '@/domain/prepare/checklist';
+import { type ChecklistItem, includeParts, type ItemDetails } from '@/domain/prepare/checklist';
 import type { LocalizedText } from '@/domain/prepare/localizedText';
 import { type Contact, type Plan, PLAN_FIELDS, type PlanField } from '@/domain/prepare/plan';
 import type { SearchDocument } from '@/domain/search/searchIndex';
@@ -26,6 +28,7 @@ export type SearchHit =
   | { kind: 'position'; id: 'position' }
   | { kind: 'phoneNumber'; id: string; purpose: LocalizedText }
   | { kind: 'item'; id: string; item: ChecklistItem }
+  | { kind: 'tool'; id: ToolId }
   | { kind: 'plan'; id: 'plan' }
   | { kind: 'planField'; id: PlanField }
   | { kind: 'contact'; id: string; contact: Contact };
@@ -92,6 +95,12 @@ export function buildAdviceDocuments(translator: Translator): HitDocument[] {
       title: '',
       body: '',
     },
+    ...(Object.keys(TOOL_KEYWORDS) as ToolId[]).map((id): HitDocument => ({
+      target: { kind: 'tool', id },
+      keywords: TOOL_KEYWORDS[id][language],
+      title: '',
+      body: '',
+    })),
   ];
 }
 
@@ -100,10 +109,14 @@ export function buildItemDocuments(
   details: Record<string, ItemDetails>,
   { t, language }: Translator,
 ): HitDocument[] {
-  return items.map((item) => ({
+  return includeParts(items).map((item) => ({
     target: { kind: 'item', id: item.id, item },
     keywords: item.keywords?.[language] ?? '',
-    title: [item.title[language], t(`prepare.needs.${item.need}`), details[item.id]?.note].join(),
+    title: [
+      item.title[language],
+      item.bundle ? '' : t(`prepare.needs.${item.need}`),
+      details[item.id]?.note,
+    ].join(),
     body: item.hint?.[language] ?? '',
   }));
 }

@@ -2,7 +2,7 @@ import {
   type DatedItem,
   type DueStatus,
   getDueStatus,
-  getItemsDueSoon,
+  getItemsDueWithin,
 } from '@/domain/prepare/dueDates';
 import { useToday } from '@/hooks/prepare/useChecklist';
 import { useTranslator } from '@/hooks/useTranslator';
@@ -20,10 +20,11 @@ export const DUE_TONES: Record<DueStatus, Tone> = {
   later: 'neutral',
 };
 
-export function DueSoonSection() {
+/** The items whose date comes within `dayCount` days. */
+export function DueItems({ title, dayCount }: { title: string; dayCount: number }) {
   const translator = useTranslator();
   const today = useToday();
-  const dueItems = getItemsDueSoon(useUserData(selectDatedItems), today);
+  const dueItems = getItemsDueWithin(useUserData(selectDatedItems), today, dayCount);
   const renderRow = (datedItem: DatedItem) => (
     <ItemLinkRow
       key={datedItem.item.id}
@@ -32,11 +33,5 @@ export function DueSoonSection() {
       subtitle={describeDueDate(datedItem, today, translator)}
     />
   );
-  return (
-    <PagedRows
-      title={translator.t('prepare.dates.dueSoon')}
-      entries={dueItems}
-      renderRow={renderRow}
-    />
-  );
+  return <PagedRows title={title} entries={dueItems} renderRow={renderRow} />;
 }

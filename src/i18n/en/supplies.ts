@@ -1,0 +1,88 @@
+export const supplies = {
+  stock: {
+    heldOf: '{{held}} of {{required}}',
+    daysFor: '{{days}} for {{members}}',
+    packs: '{{packs}} of about {{grams}}\u00a0g',
+    packSize: 'About {{grams}}\u00a0g each',
+    missing: 'Missing: {{amount}}',
+    enter: 'We have…',
+    enterFor: 'We have: {{title}}',
+    fieldLabel: 'We have ({{unit}})',
+    needed: 'You need: {{amount}}',
+    unitNames: {
+      litres: 'litres',
+      days: 'days',
+      kronor: 'SEK',
+      sets: 'people covered',
+      tins: 'tins',
+      packs: 'packs',
+      jars: 'jars',
+      bottles: 'bottles',
+    },
+    invalid: 'Enter the amount ({{unit}}) as a number, such as 4 or 2.5.',
+  },
+  bundle: {
+    open: 'Open list',
+    openOf: 'Open list: {{title}}',
+    ticked: '{{held}} of {{required}} ticked',
+  },
+  food: {
+    title: 'Food store',
+    other: 'Other food',
+    empty: 'Tick or enter what you have',
+    otherHint: 'What you have besides the list below, in days',
+    example: 'An example to shop from',
+    scale:
+      'Scaled to {{amount}}, and rounded up to whole packs. Choose what you normally eat, and allow for allergies.',
+    credit:
+      'The example comes from the Civil Defence Association, which credits the Swedish Food Agency’s figures of 2019. It is not the agency’s current advice, and the pack sizes are Varsko’s. Energy values: Livsmedelsverkets Livsmedelsdatabas version 2025-06-09.',
+    forExample: '{{line}}, for example:',
+  },
+  days: {
+    title: 'How long can we manage?',
+    estimateFor: 'Estimate for {{people}}',
+    assumedEstimate: 'Estimate for one adult',
+    summary: 'The days that water and food last',
+    enough: 'Nothing is missing',
+    method:
+      'Children count as adults, and each food line as one typical food of its kind. Eggs, and oil beyond the example’s amount, add nothing. With an infant, food lasts no longer than the infant’s food.',
+    seeHow: 'See how',
+    intro:
+      'An estimate from what you have ticked and entered, rounded down. What is past its date does not count.',
+    division: '{{held}} ÷ ({{members}} × {{rate}} a day) = {{days}}',
+    listedFood: 'From the example store',
+    minimumRate: 'At the minimum',
+    upperRate: 'With more for cooking and washing',
+  },
+  expiry: {
+    somePassed: 'Some of it is past its date',
+    outcomes: {
+      stillFine: 'Still fine',
+      replaced: 'Replaced',
+      usedUp: 'Used up',
+    },
+    nextCheck: 'The next check is on {{date}}.',
+    addDate: 'You can add the new date in the checklist.',
+    hints: {
+      water: 'Check its look, smell and taste, and replace it if in doubt.',
+      food: 'Past “best before”, food can be eaten if the pack is intact and was stored properly. Look, smell and taste.',
+      health: 'Damage to a medicine does not always show. Go by its package leaflet.',
+    },
+    more_one: '{{count}} more is past its date',
+    more_other: '{{count}} more are past their date',
+    replace: '{{text}} (past its date)',
+    formNotice: 'This date has passed, so the item does not count.',
+  },
+  review: {
+    title: 'Review your supplies',
+    summary: 'What is due, and whether the rest still holds',
+    upcoming: 'Due before the next review',
+    nothingDue: 'Nothing is past its date, or due in the next three months.',
+    stillRight: 'Is this still right?',
+    setting: 'Review on siren test days',
+    settingText: 'A quiet reminder four times a year, once you have begun a checklist.',
+    notificationTitle: 'Time to review your supplies',
+    notificationBody:
+      'The sirens are tested today at 15:00. Take a minute to see what is due at home.',
+  },
+};
