@@ -1,14 +1,8 @@
 import { expect, test } from './support/fixtures';
+import { getCheckbox, getField, submitForm } from './support/prepareForms';
 import { START_TIME } from '../test/support/items';
 
-const getCheckbox = (page, name) => page.getByRole('checkbox', { name });
-const getField = (page, name) => page.getByRole('textbox', { name });
 const getProgress = (page) => page.getByTestId('checklist-progress');
-
-async function submitForm(page, values) {
-  for (const [name, text] of Object.entries(values)) await getField(page, name).fill(text);
-  await page.getByRole('button', { name: 'Save', exact: true }).click();
-}
 
 test('acceptance 1: Prepare shows the three guides at 0 %', async ({ app, page }) => {
   await app.openPath('/', { scenario: 'quiet', home: null });
@@ -49,19 +43,19 @@ test('a family prepares, goes offline, restarts and finds it all intact', async 
   await getCheckbox(page, /^Drinking water\. 84–140 litres/).click();
   await app.pressButton('Remind me');
   await app.pressButton('Add own item');
-  await submitForm(page, { Name: 'Dog biscuits' });
+  await submitForm({ app, page }, { Name: 'Dog biscuits' });
   await expect(getCheckbox(page, 'Dog biscuits')).toBeInViewport();
   await app.pressButton('Edit: Dog biscuits');
-  await submitForm(page, { Date: '1/2 2027' });
+  await submitForm({ app, page }, { Date: '1/2 2027' });
   await app.pressButton(/^Back$/);
 
   await app.pressButton('Household plan');
   await app.pressButton(/^Meeting place/);
-  await submitForm(page, { 'Meeting place': 'The big oak' });
+  await submitForm({ app, page }, { 'Meeting place': 'The big oak' });
   await app.pressButton(/^P4 frequency/);
-  await submitForm(page, { 'P4 frequency': '102,5' });
+  await submitForm({ app, page }, { 'P4 frequency': '102,5' });
   await app.pressButton('Add contact');
-  await submitForm(page, { Name: 'Grandma', 'Phone number': '070-174 06 05' });
+  await submitForm({ app, page }, { Name: 'Grandma', 'Phone number': '070-174 06 05' });
   await app.pressButton(/^Back$/);
 
   await context.setOffline(true);
@@ -73,7 +67,7 @@ test('a family prepares, goes offline, restarts and finds it all intact', async 
   await app.pressButton('Clear search');
   await app.pressButton('Share shopping list');
   const shareSheet = page.getByRole('dialog', { name: 'Share sheet' });
-  await expect(shareSheet).toContainText('Food that needs no fridge: 28 daily rations');
+  await expect(shareSheet).toContainText('Food that needs no fridge: 7 days for 4 people');
   await expect(shareSheet).toContainText('Dog biscuits');
   await expect(shareSheet).not.toContainText('Drinking water');
 
@@ -96,8 +90,8 @@ test('reset clears only the ticks of its own guide', async ({ app, page }) => {
   await getCheckbox(page, /^Drinking water/).click();
   await app.openPath('/prepare/power-cut', { scenario: 'quiet' });
   await app.pressButton('Add own item');
-  await submitForm(page, { Name: 'Thermos', Date: '2040-01-01', Note: 'Top shelf' });
-  await getCheckbox(page, 'Thermos').click();
+  await submitForm({ app, page }, { Name: 'Thermos', Date: '2040-01-01', Note: 'Top shelf' });
+  await app.tapElement(getCheckbox(page, 'Thermos'));
   await app.pressButton('Reset checklist');
   await app.pressButton(/^Reset$/);
 
@@ -122,11 +116,21 @@ test('the filter hides a ticked amount until the household outgrows it', async (
   await expect(water).not.toBeChecked();
 });
 
+test('the first row starts in the upper half, and shrinks when ticked', async ({ app, page }) => {
+  await app.openPath('/prepare/power-cut', { scenario: 'quiet' });
+  const row = page.getByRole('checkbox').first();
+  const { y, height } = await row.boundingBox();
+  await row.click();
+
+  expect(y + 44).toBeLessThan(page.viewportSize().height / 2);
+  expect((await row.boundingBox()).height).toBeLessThan(height);
+});
+
 test('undo restores a deleted own item with its tick and note', async ({ app, page }) => {
   await app.openPath('/prepare/power-cut', { scenario: 'quiet' });
   await app.pressButton('Add own item');
-  await submitForm(page, { Name: 'Thermos', Note: 'Top shelf' });
-  await getCheckbox(page, 'Thermos').click();
+  await submitForm({ app, page }, { Name: 'Thermos', Note: 'Top shelf' });
+  await app.tapElement(getCheckbox(page, 'Thermos'));
   await app.pressButton('Edit: Thermos');
   await app.pressButton('Delete item');
   await expect(getProgress(page)).toHaveText('0/10');
@@ -138,7 +142,7 @@ test('undo restores a deleted own item with its tick and note', async ({ app, pa
 test('a refused date names the cause and keeps what was typed', async ({ app, page }) => {
   await app.openPath('/prepare/power-cut', { scenario: 'quiet' });
   await app.pressButton('Note and date: Warm clothes');
-  await submitForm(page, { Date: '31/2 2040', Note: 'In the attic' });
+  await submitForm({ app, page }, { Date: '31/2 2040', Note: 'In the attic' });
   await expect(page.getByRole('alert')).toContainText('Enter a date that exists');
   await app.pressButton(/^Close$/);
   await app.pressButton('Keep editing');
@@ -162,7 +166,7 @@ test('markup typed into the plan prints as text', async ({ app, page }) => {
   const markup = '<b>Key</b> & <img src=x>';
   await app.openPath('/prepare/plan', { scenario: 'quiet' });
   await app.pressButton(/^Notes/);
-  await submitForm(page, { Notes: markup });
+  await submitForm({ app, page }, { Notes: markup });
   await app.pressButton('Print plan');
 
   const printout = page.frameLocator('#print-frame');
@@ -175,7 +179,7 @@ test('a reminder arrives a week ahead and opens the guide', async ({ app, page }
   await app.openPath('/prepare/power-cut', { scenario: 'quiet' });
   await app.pressButton('Note and date: Spare batteries');
   await app.pressButton('Choose in calendar');
-  await submitForm(page, { 'Choose in calendar': '2027-01-20' });
+  await submitForm({ app, page }, { 'Choose in calendar': '2027-01-20' });
   await app.pressButton(/^Back$/);
   await page.clock.fastForward('22:00:00');
   await app.notifications.filter({ hasText: 'Due in a week: Spare batteries' }).click();

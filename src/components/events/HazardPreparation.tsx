@@ -1,6 +1,6 @@
 import { getHazardPreparation } from '@/content/hazardPreparation';
 import type { EventState } from '@/domain/events/lifecycle';
-import { getMissingItems } from '@/domain/prepare/progress';
+import { getMissingItems } from '@/domain/prepare/shortfall';
 import { useChecklistValue } from '@/hooks/prepare/useChecklist';
 import { useTranslator } from '@/hooks/useTranslator';
 

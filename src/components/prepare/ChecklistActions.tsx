@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
 import { type GuideId, includeParts } from '@/domain/prepare/checklist';
-import { getMissingItems } from '@/domain/prepare/progress';
+import { getMissingItems } from '@/domain/prepare/shortfall';
 import { useChecklistValue } from '@/hooks/prepare/useChecklist';
 import { useChecklistExport } from '@/hooks/prepare/useChecklistExport';
 import { useTranslator } from '@/hooks/useTranslator';

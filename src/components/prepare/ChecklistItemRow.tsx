@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { FLAME_WARNING } from '@/content/flameWarning';
 import { type ChecklistItem, EMPTY_DETAILS } from '@/domain/prepare/checklist';
-import { getDueStatus, suggestCheckDate } from '@/domain/prepare/dueDates';
+import { getDueStatus, needsCheck, suggestCheckDate } from '@/domain/prepare/dueDates';
 import { toggleTick } from '@/domain/prepare/itemEdits';
 import { getItemStatus } from '@/domain/prepare/progress';
 import { getStock, isExpired } from '@/domain/prepare/stock';
@@ -46,6 +46,11 @@ function Remark({ children, ...textProps }: TypographyProps) {
   ) : null;
 }
 
+function getEditLabelKey({ need, amountKind, pack }: ChecklistItem) {
+  if (need === 'own') return 'editOf';
+  return (amountKind ?? pack) ? 'amountOf' : 'detailsOf';
+}
+
 export const ChecklistItemRow = memo(function ChecklistItemRow(props: ChecklistItemRowProps) {
   const { item, isHighlighted, offersUndo, onEdit } = props;
   const translator = useTranslator();
@@ -69,8 +74,8 @@ export const ChecklistItemRow = memo(function ChecklistItemRow(props: ChecklistI
   const warning = item.hasFlameWarning && FLAME_WARNING.short[language];
   const { note, date, dateKind } = state.details[item.id] ?? EMPTY_DETAILS;
   const dateText = date && describeDueDate({ date, dateKind }, today, translator);
-  const hasExpired = isExpired(item.id, state);
-  const expiredPartText = status === 'expired' && !hasExpired && t('supplies.expiry.somePassed');
+  const expiredPartText =
+    status === 'expired' && !isExpired(item.id, state) && t('supplies.expiry.somePassed');
   const noteExcerpt = truncateText(note, NOTE_EXCERPT_LENGTH);
   const suggestedDate = suggestCheckDate(item, state);
   const problemText = recheckText || expiredPartText;
@@ -129,12 +134,12 @@ export const ChecklistItemRow = memo(function ChecklistItemRow(props: ChecklistI
         {onEdit && (
           <IconButton
             icon="create-outline"
-            label={t(`prepare.item.${item.need === 'own' ? 'editOf' : 'detailsOf'}`, { title })}
+            label={t(`prepare.item.${getEditLabelKey(item)}`, { title })}
             onPress={() => onEdit(item)}
           />
         )}
       </View>
-      {hasExpired && (
+      {date && needsCheck(date, today) && (
         <View style={styles.expiry}>
           <ExpiryActions item={item} />
         </View>

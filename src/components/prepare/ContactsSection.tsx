@@ -58,7 +58,7 @@ export function ContactsSection() {
           ))}
         </RowCard>
       )}
-      {contacts.length > 0 && <OkMessageButton />}
+      {contacts.length > 0 && <OkMessageButton appearance="outlined" />}
       {contacts.length < MAX_CONTACTS ? (
         <Button
           appearance="outlined"

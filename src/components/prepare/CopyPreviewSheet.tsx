@@ -1,5 +1,5 @@
 import isEqual from 'fast-deep-equal';
-import { useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { getMunicipalityName } from '@/domain/places/municipalities';
@@ -16,9 +16,8 @@ import type { RootState } from '@/redux/rootReducer';
 import { mergeCopy, previewMerge } from '@/services/prepare/copyTransfer';
 import { SPACE } from '@/theme/metrics';
 
-import { PagedRows } from './PagedRows';
+import { PagedCard } from './PagedRows';
 import { SwitchRow } from '../form/SwitchRow';
-import { Section } from '../layout/Section';
 import { Button } from '../ui/Button';
 import { RowCard } from '../ui/Card';
 import { Sheet } from '../ui/Sheet';
@@ -56,6 +55,17 @@ function listChanges(
   ];
 }
 
+function ChangeGroup({ title, children }: { title: string; children: ReactNode }) {
+  return (
+    <View style={styles.group}>
+      <Typography variant="label" isMuted headingLevel={3}>
+        {title}
+      </Typography>
+      {children}
+    </View>
+  );
+}
+
 function ChangeRows({ title, changes }: { title: string; changes: readonly Change[] }) {
   const { t } = useTranslator();
   const renderRow = ({ key, title: entryTitle, previousText, nextText }: Change) => (
@@ -77,13 +87,11 @@ function ChangeRows({ title, changes }: { title: string; changes: readonly Chang
       )}
     </View>
   );
+  if (changes.length === 0) return null;
   return (
-    <PagedRows
-      title={title}
-      entries={changes}
-      firstPageSize={FIRST_PAGE_SIZE}
-      renderRow={renderRow}
-    />
+    <ChangeGroup title={title}>
+      <PagedCard entries={changes} firstPageSize={FIRST_PAGE_SIZE} renderRow={renderRow} />
+    </ChangeGroup>
   );
 }
 
@@ -132,7 +140,7 @@ export function CopyPreviewSheet(props: CopyPreviewSheetProps) {
       {/* Focusable, since it may hold no control through which a keyboard could scroll it. */}
       <View tabIndex={0} style={styles.groups}>
         {deletions.length > 0 && (
-          <Section title={t('transfer.preview.deleted')}>
+          <ChangeGroup title={t('transfer.preview.deleted')}>
             <RowCard>
               <SwitchRow
                 title={t('transfer.preview.applyDeletions')}
@@ -143,7 +151,7 @@ export function CopyPreviewSheet(props: CopyPreviewSheetProps) {
                 onChange={setAppliesDeletions}
               />
             </RowCard>
-          </Section>
+          </ChangeGroup>
         )}
         <ChangeRows
           title={t('transfer.preview.changed')}
@@ -159,6 +167,7 @@ export function CopyPreviewSheet(props: CopyPreviewSheetProps) {
 }
 
 const styles = StyleSheet.create({
-  groups: { gap: SPACE.sm },
+  groups: { gap: SPACE.lg },
+  group: { gap: SPACE.sm },
   change: { paddingVertical: SPACE.sm },
 });

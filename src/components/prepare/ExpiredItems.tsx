@@ -19,7 +19,7 @@ import { Typography } from '../ui/Typography';
 
 const NEEDS_WITH_HINT = ['water', 'food', 'health'] as const;
 
-/** How to judge an item that is past its date, and one button for each outcome. */
+/** How to judge an item that is due, and one button for each outcome. */
 export function ExpiryActions({ item }: { item: ChecklistItem }) {
   const { t, language } = useTranslator();
   const applyEdits = useItemEditor();

@@ -13,7 +13,7 @@ import { getMeasure } from '@/domain/prepare/stock';
 import { useChecklistReader, useItemEditor } from '@/hooks/prepare/useChecklist';
 import { useTranslator } from '@/hooks/useTranslator';
 import { useUserData, useUserDataDispatch } from '@/hooks/useUserData';
-import { describeNeed, getQuantityTexts, getRecordTitle } from '@/i18n/prepare/stockText';
+import { describeNeed, getQuantityTexts } from '@/i18n/prepare/stockText';
 import {
   createOwnItemId,
   removeOwnItem,
@@ -113,7 +113,7 @@ export function ItemForm({ guideId, item, onAdded, onClose }: ItemFormProps) {
   const ownTitle = t(item ? 'prepare.item.edit' : 'prepare.item.add');
   return (
     <FormSheet
-      title={isOwn ? ownTitle : getRecordTitle(item, translator)}
+      title={isOwn ? ownTitle : item.title[language]}
       isDirty={formState.isDirty}
       onSubmit={saveItem}
       onClose={onClose}
@@ -133,7 +133,11 @@ export function ItemForm({ guideId, item, onAdded, onClose }: ItemFormProps) {
           label={t('supplies.stock.fieldLabel', {
             unit: t(`supplies.stock.unitNames.${measure.unit}`),
           })}
-          hint={t('supplies.stock.needed', { amount: describeNeed(item, state, translator) })}
+          hint={
+            item.parts
+              ? t('supplies.food.otherField')
+              : t('supplies.stock.needed', { amount: describeNeed(item, state, translator) })
+          }
           placeholder={quantityTexts.placeholder}
           inputMode="decimal"
           selectTextOnFocus

@@ -85,12 +85,13 @@ function OkMessageSheet({ onClose }: { onClose(): void }) {
   );
 }
 
-export function OkMessageButton() {
+export function OkMessageButton({ appearance }: { appearance: 'filled' | 'outlined' }) {
   const { t } = useTranslator();
   const [isOpen, setIsOpen] = useState(false);
   return (
     <>
       <Button
+        appearance={appearance}
         icon="chatbubble-ellipses"
         label={t('prepare.okMessage.title')}
         onPress={() => setIsOpen(true)}

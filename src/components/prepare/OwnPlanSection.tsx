@@ -9,16 +9,18 @@ import { ContactCallRow } from './ContactsSection';
 import { OkMessageButton } from './OkMessageButton';
 import { Section } from '../layout/Section';
 import { RowCard } from '../ui/Card';
-import { FactList } from '../ui/FactList';
+import type { IconName } from '../ui/Icon';
+import { ListRow } from '../ui/ListRow';
 import { MessageCard } from '../ui/MessageCard';
 
-const SHOWN_FIELDS: readonly PlanField[] = [
-  'radioFrequency',
-  'safetyPoint',
-  'meetingPlace',
-  'backupMeetingPlace',
-  'fireStation',
-];
+const FIELD_ICONS: Partial<Record<PlanField, IconName>> = {
+  radioFrequency: 'radio',
+  safetyPoint: 'location',
+  meetingPlace: 'people',
+  backupMeetingPlace: 'people-outline',
+  fireStation: 'flame',
+};
+const SHOWN_FIELDS = Object.keys(FIELD_ICONS) as PlanField[];
 
 /** The household's own frequency, places and contacts, for a screen that is read in an emergency. */
 export function OwnPlanSection() {
@@ -36,10 +38,16 @@ export function OwnPlanSection() {
 
   return (
     <Section title={t('prepare.ownPlan.title')} action={action}>
-      {facts.length > 0 && <FactList facts={facts} />}
+      {facts.length > 0 && (
+        <RowCard>
+          {facts.map(({ field, label, value }) => (
+            <ListRow key={field} icon={FIELD_ICONS[field]} title={value} subtitle={label} />
+          ))}
+        </RowCard>
+      )}
       {contacts.length > 0 && (
         <>
-          <OkMessageButton />
+          <OkMessageButton appearance="filled" />
           <RowCard>
             {contacts.map((contact) => (
               <ContactCallRow key={contact.id} contact={contact} />

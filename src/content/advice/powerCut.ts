@@ -113,8 +113,8 @@ export const POWER_CUT_SECTIONS = {
     icon: 'business',
     title: { sv: 'Klara ett avbrott i lägenhet', en: 'Get through a cut in a flat' },
     keywords: {
-      sv: 'strömavbrott lägenhet, elavbrott lägenhet, flerbostadshus, hiss',
-      en: 'power cut flat, power cut apartment, outage apartment, lift, elevator',
+      sv: 'strömavbrott lägenhet, elavbrott lägenhet, flerbostadshus',
+      en: 'power cut flat, power cut apartment, outage apartment',
     },
     sources: ['krisinformation', 'municipalities', 'civilDefenceAssociation', 'landlords'],
     page: 'warmth',

@@ -4,6 +4,7 @@ import { addCalendarMonths, type CalendarDate, toCalendarDate, toLocalDate } fro
 import type { ChecklistItem, ChecklistState, DateKind } from './checklist';
 import { getStock } from './stock';
 
+export const REMINDER_LEAD_DAYS = 7;
 export const DUE_SOON_DAYS = 30;
 /** A review looks ahead to the next one, which is at most this many days later. */
 export const REVIEW_PERIOD_DAYS = 98;
@@ -23,6 +24,11 @@ function getLimitDate(today: CalendarDate, dayCount: number): CalendarDate {
 export function getDueStatus(date: CalendarDate, today: CalendarDate): DueStatus {
   if (date < today) return 'overdue';
   return date <= getLimitDate(today, DUE_SOON_DAYS) ? 'dueSoon' : 'later';
+}
+
+/** True from the day of the first reminder. */
+export function needsCheck(date: CalendarDate, today: CalendarDate): boolean {
+  return date <= getLimitDate(today, REMINDER_LEAD_DAYS);
 }
 
 /** The items that have a date, earliest first. */

@@ -88,7 +88,9 @@ export function resolveExpiry(
 ): ItemEdit[] {
   const { id, checkIntervalMonths } = item;
   if (outcome === 'usedUp') {
-    return [...removeTick(item, state), { ...renewDate(id, state), quantity: null }];
+    // The food item's date is that of its other food, so its lines stay.
+    const tickEdits = item.amountKind ? [{ itemId: id, tick: null }] : removeTick(item, state);
+    return [...tickEdits, { ...renewDate(id, state), quantity: null }];
   }
   const postponementMonths = outcome === 'stillFine' ? POSTPONEMENT_MONTHS : undefined;
   const tick =

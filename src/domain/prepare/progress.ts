@@ -1,5 +1,5 @@
 import type { ChecklistData, ChecklistItem, ChecklistState, Tick } from './checklist';
-import { getStock, isExpired } from './stock';
+import { getStock, hasExpiredStock, isExpired } from './stock';
 
 /** `recheck` is a tick for a smaller amount than the household needs now. */
 export type ItemStatus = 'missing' | 'recheck' | 'expired' | 'done';
@@ -31,22 +31,11 @@ function isDone(item: ChecklistItem, state: ChecklistState): boolean {
 }
 
 export function getItemStatus(item: ChecklistItem, state: ChecklistState): ItemStatus {
-  const { id, parts = [], amountKind, pack } = item;
+  const { id, amountKind, pack } = item;
   if (isDone(item, state)) return 'done';
-  if ([item, ...parts].some((entry) => isExpired(entry.id, state))) return 'expired';
+  if (hasExpiredStock(item, state)) return 'expired';
   const isPlainTick = id in state.ticks && !(id in state.quantities);
   return isPlainTick && (amountKind ?? pack) ? 'recheck' : 'missing';
-}
-
-/** What is left to get or do. An unticked item whose full amount is at home is not missing. */
-export function getMissingItems(
-  items: readonly ChecklistItem[],
-  state: ChecklistState,
-): ChecklistItem[] {
-  return items.filter((item) => {
-    const stock = getStock(item, state);
-    return stock ? stock.held < stock.required : !isDone(item, state);
-  });
 }
 
 export function calculateProgress(

@@ -3,13 +3,13 @@ import { setHours } from 'date-fns/setHours';
 
 import { type CalendarDate, toLocalDate } from './calendarDate';
 import type { ChecklistItem } from './checklist';
-import type { DatedItem } from './dueDates';
+import { type DatedItem, REMINDER_LEAD_DAYS } from './dueDates';
 import { getNextSirenTestDate } from './sirens';
 import { DAY_MS } from '../time/durations';
 
 const REMINDER_HOUR = 10;
 /** Days from the due date. */
-const STAGE_OFFSETS = { weekAhead: -7, today: 0, passed: 1 } as const;
+const STAGE_OFFSETS = { weekAhead: -REMINDER_LEAD_DAYS, today: 0, passed: 1 } as const;
 type ReminderStage = keyof typeof STAGE_OFFSETS;
 
 /** Together these stay under the 64 scheduled notifications that iOS keeps. */

@@ -36,6 +36,10 @@ export function isExpired(itemId: string, { details, today }: ChecklistState): b
   return (details[itemId]?.date ?? today) < today;
 }
 
+export function hasExpiredStock({ id, parts = [] }: ChecklistItem, state: ChecklistState): boolean {
+  return isExpired(id, state) || parts.some((part) => isExpired(part.id, state));
+}
+
 /** Ignores dates and parts. A tick from before its item had an amount stands for `required`. */
 export function getRecordedQuantity(itemId: string, data: ChecklistData, required = 0): number {
   const tick = data.ticks[itemId];
@@ -62,11 +66,20 @@ export function getExampleRations(foodItemId: string, state: ChecklistState): nu
   return remainder > 0 ? remainder : required;
 }
 
-function countPacks({ weeklyGrams, grams }: FoodPack, rations: number): number {
-  return Math.ceil((weeklyGrams * rations) / (DAYS_PER_WEEK * grams));
+/** The packs that the example has for `rations`, not rounded. */
+export function scaleExample({ weeklyGrams, grams }: FoodPack, rations: number): number {
+  return (weeklyGrams * rations) / (DAYS_PER_WEEK * grams);
 }
 
-function calculateLineKcal(line: ChecklistItem, state: ChecklistState): number {
+function countPacks(pack: FoodPack, rations: number): number {
+  return Math.ceil(scaleExample(pack, rations));
+}
+
+export function calculateKcal({ grams, kcalPer100Grams }: FoodPack, packCount: number): number {
+  return (packCount * grams * kcalPer100Grams) / 100;
+}
+
+export function calculateLineKcal(line: ChecklistItem, state: ChecklistState): number {
   const { pack } = line;
   if (!pack) return 0;
   // Oil is no meal by itself, so a surplus of it adds no days.
@@ -74,7 +87,7 @@ function calculateLineKcal(line: ChecklistItem, state: ChecklistState): number {
     ? countPacks(pack, getRequiredRations(state.household))
     : Infinity;
   const packCount = Math.min(getStock(line, state)?.held ?? 0, maxPackCount);
-  return (packCount * pack.grams * pack.kcalPer100Grams) / 100;
+  return calculateKcal(pack, packCount);
 }
 
 /** The energy in the item's food lines. Zero for any other item. */

@@ -1,6 +1,6 @@
 import { type Amount, calculateAmount } from './amounts';
 import type { ChecklistItem, ChecklistState } from './checklist';
-import { getMissingItems } from './progress';
+import { getMissingItems } from './shortfall';
 import { getStock } from './stock';
 
 const SUPPLY_NEEDS = ['water', 'food'] as const;

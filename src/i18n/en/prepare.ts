@@ -129,6 +129,7 @@ export const prepare = {
     add: 'Add own item',
     edit: 'Edit item',
     editOf: 'Edit: {{title}}',
+    amountOf: 'Amount, note and date: {{title}}',
     detailsOf: 'Note and date: {{title}}',
     name: 'Name',
     nameRequired: 'Enter a name.',
@@ -234,8 +235,9 @@ export const prepare = {
     },
   },
   questions: {
-    offer: 'Answer four short questions, and the lists and advice will fit your home.',
-    start: 'Answer',
+    offer: 'Answer four questions about your home',
+    untilThen: 'Until then, amounts are for one adult.',
+    benefit: 'The lists and advice will then fit it.',
     dismiss: 'Not now',
     next: 'Next',
     titles: {

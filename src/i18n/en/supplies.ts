@@ -29,7 +29,8 @@ export const supplies = {
   food: {
     title: 'Food store',
     other: 'Other food',
-    empty: 'Tick or enter what you have',
+    empty: 'Tick a line, or tap its pen to enter an amount',
+    otherField: 'Other food: leave out what you have entered in the example store.',
     otherHint: 'What you have besides the list below, in days',
     example: 'An example to shop from',
     scale:
@@ -49,7 +50,7 @@ export const supplies = {
     seeHow: 'See how',
     intro:
       'An estimate from what you have ticked and entered, rounded down. What is past its date does not count.',
-    division: '{{held}} ÷ ({{members}} × {{rate}} a day) = {{days}}',
+    division: '{{held}} ÷ ({{members}} × {{rate}} a day) =\u00a0{{days}}',
     listedFood: 'From the example store',
     minimumRate: 'At the minimum',
     upperRate: 'With more for cooking and washing',

@@ -12,6 +12,7 @@ export function listPlanFacts(
   return fields
     .filter((field) => plan[field])
     .map((field) => ({
+      field,
       label: t(`prepare.plan.fields.${field}`),
       value: formatPlanValue(plan, field, language),
     }));

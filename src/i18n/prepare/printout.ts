@@ -5,6 +5,7 @@ import { PHONE_NUMBERS } from '@/content/phoneNumbers';
 import { type ChecklistItem, type ChecklistState, GUIDE_IDS } from '@/domain/prepare/checklist';
 import { type Contact, type Plan, PLAN_FIELDS } from '@/domain/prepare/plan';
 import { getItemStatus } from '@/domain/prepare/progress';
+import { getRecordedQuantity } from '@/domain/prepare/stock';
 
 import type { Translator } from '../translator';
 import {
@@ -13,7 +14,7 @@ import {
   formatCalendarDate,
   formatPlanValue,
 } from './prepareText';
-import { describeShortfall, describeStock } from './stockText';
+import { describeMissingParts, describeShortfall, describeStock } from './stockText';
 
 interface PrintoutInput {
   items: readonly ChecklistItem[];
@@ -57,23 +58,27 @@ function renderTable(rows: readonly TableRow[]): string {
   return `<table>${rowsHtml.join('')}</table>`;
 }
 
-function renderItem(item: ChecklistItem, input: PrintoutInput): string {
+function renderItem(item: ChecklistItem, shortfall: string | null, input: PrintoutInput): string {
   const { state, translator } = input;
   const { t, language } = translator;
   const details = state.details[item.id];
   const isDone = getItemStatus(item, state) === 'done';
   const stock = describeStock(item, state, translator);
-  const shortfall = describeShortfall(item, state, translator);
   const remarksHtml = [
     shortfall && shortfall !== stock && t('supplies.stock.missing', { amount: shortfall }),
     details?.date && describeDueDate({ ...details, date: details.date }, state.today, translator),
     details?.note,
     item.hasFlameWarning && FLAME_WARNING.short[language],
   ].map((remark) => (remark ? renderText('small', remark) : ''));
+  const partShortfalls = new Map(
+    describeMissingParts(item, state, translator).map(({ part, amount }) => [part, amount]),
+  );
   // A household with enough food is not told to buy the rest of the example.
   const partsHtml = (item.parts ?? [])
-    .filter((part) => !isDone || !part.pack || part.id in state.ticks)
-    .map((part) => renderItem(part, input));
+    .filter(
+      (part) => !part.pack || partShortfalls.has(part) || getRecordedQuantity(part.id, state) > 0,
+    )
+    .map((part) => renderItem(part, partShortfalls.get(part) ?? null, input));
 
   const title = [item.title[language], stock].filter(Boolean).join(': ');
   const titleHtml = renderText('span', `${isDone ? '☒' : '☐'}\u00a0${title}`);
@@ -93,7 +98,7 @@ export function buildPrintout(input: PrintoutInput): string {
   const checklistsHtml = GUIDE_IDS.map((guideId) => {
     const itemsHtml = items
       .filter((item) => item.guideId === guideId)
-      .map((item) => renderItem(item, input));
+      .map((item) => renderItem(item, describeShortfall(item, state, translator), input));
     return `${renderText('h2', t(`prepare.guides.names.${guideId}`))}<ul>${itemsHtml.join('')}</ul>`;
   });
 

@@ -1,25 +1,26 @@
 import { type ChecklistItem, type ChecklistState, groupByNeed } from '@/domain/prepare/checklist';
-import { getMissingItems } from '@/domain/prepare/progress';
+import { getMissingItems } from '@/domain/prepare/shortfall';
 import { isExpired } from '@/domain/prepare/stock';
 
 import type { Translator } from '../translator';
 import { describeHousehold } from './prepareText';
-import { describeShortfall } from './stockText';
+import { describeMissingParts, describeShortfall } from './stockText';
 
 /** The item with its shortfall, followed by its missing parts. */
 function buildLines(item: ChecklistItem, state: ChecklistState, translator: Translator): string[] {
   const { t, language } = translator;
+  function formatLine({ id, title }: ChecklistItem, amount: string | null): string {
+    const text = [title[language], amount].filter(Boolean).join(': ');
+    return isExpired(id, state) ? t('supplies.expiry.replace', { text }) : text;
+  }
+
   const shortfall = describeShortfall(item, state, translator);
-  const text = [item.title[language], shortfall].filter(Boolean).join(': ');
-  const line = isExpired(item.id, state) ? t('supplies.expiry.replace', { text }) : text;
-  const partLines = getMissingItems(item.parts ?? [], state).flatMap((part) =>
-    buildLines(part, state, translator),
+  const line = formatLine(item, shortfall);
+  const partLines = describeMissingParts(item, state, translator).map(
+    ({ part, amount }) => `  - ${formatLine(part, amount)}`,
   );
   const hasExample = shortfall !== null && partLines.length > 0;
-  return [
-    `- ${hasExample ? t('supplies.food.forExample', { line }) : line}`,
-    ...partLines.map((partLine) => `  ${partLine}`),
-  ];
+  return [`- ${hasExample ? t('supplies.food.forExample', { line }) : line}`, ...partLines];
 }
 
 /** What is missing of `items`, as plain text. Notes are private, so they are left out. */

@@ -1,7 +1,8 @@
 import { calculateAmount } from '@/domain/prepare/amounts';
 import type { ChecklistItem, ChecklistState } from '@/domain/prepare/checklist';
 import type { Household } from '@/domain/prepare/household';
-import { calculateProgress, getMissingItems } from '@/domain/prepare/progress';
+import { calculateProgress } from '@/domain/prepare/progress';
+import { getMissingParts } from '@/domain/prepare/shortfall';
 import { getMeasure, getRecordedQuantity, getStock } from '@/domain/prepare/stock';
 import type { Language } from '@/domain/text/language';
 
@@ -70,9 +71,18 @@ export function describeShortfall(
   const stock = getStock(item, state);
   if (!stock || stock.held >= stock.required) return null;
   if (stock.held === 0) return describeNeed(item, state, translator);
-  const shortfall = stock.required - stock.held;
-  const quantity = item.pack ? Math.ceil(shortfall) : roundUp(shortfall);
-  return describeQuantity(item, quantity, state.household, translator);
+  return describeQuantity(item, roundUp(stock.required - stock.held), state.household, translator);
+}
+
+export function describeMissingParts(
+  item: ChecklistItem,
+  state: ChecklistState,
+  translator: Translator,
+) {
+  return getMissingParts(item, state).map(({ part, packCount }) => ({
+    part,
+    amount: packCount > 0 ? describeQuantity(part, packCount, state.household, translator) : null,
+  }));
 }
 
 /** "2 of 5 ticked". Null unless `item` is a bundle without an amount. */
@@ -90,15 +100,10 @@ export function describeMissing(
 ) {
   const amount =
     describeShortfall(item, state, translator) ??
-    getMissingItems(item.amountKind ? [] : (item.parts ?? []), state)
-      .map((part) => part.title[translator.language].toLowerCase())
+    getMissingParts(item, state)
+      .map(({ part }) => part.title[translator.language].toLowerCase())
       .join('; ');
   return amount ? translator.t('supplies.stock.missing', { amount }) : null;
-}
-
-/** The food item's own amount and date are those of "Other food". */
-export function getRecordTitle(item: ChecklistItem, { t, language }: Translator): string {
-  return item.amountKind && item.parts ? t('supplies.food.other') : item.title[language];
 }
 
 /** For the "We have" field. An amount that only a tick stands for is the placeholder. */

@@ -20,7 +20,7 @@ export function describeArithmetic(
       held: formatQuantity(total, unit, translator),
       members: formatQuantity(memberCount, memberKind, translator),
       rate: formatQuantity(dailyRate, unit, translator),
-      days: formatDays(total / (memberCount * dailyRate)),
+      days: formatDays(total / (memberCount * dailyRate)).replace(' ', '\u00a0'),
     });
 
   if (rate) {

@@ -131,6 +131,7 @@ export const prepare: typeof english = {
     add: 'Lägg till egen sak',
     edit: 'Ändra sak',
     editOf: 'Ändra: {{title}}',
+    amountOf: 'Mängd, anteckning och datum: {{title}}',
     detailsOf: 'Anteckning och datum: {{title}}',
     name: 'Namn',
     nameRequired: 'Skriv ett namn.',
@@ -236,8 +237,9 @@ export const prepare: typeof english = {
     },
   },
   questions: {
-    offer: 'Svara på fyra korta frågor, så passar listor och råd ditt hem.',
-    start: 'Svara',
+    offer: 'Svara på fyra frågor om ditt hem',
+    untilThen: 'Till dess gäller mängderna en vuxen.',
+    benefit: 'Då passar listor och råd just er.',
     dismiss: 'Inte nu',
     next: 'Nästa',
     titles: {

@@ -31,7 +31,8 @@ export const supplies: typeof english = {
   food: {
     title: 'Matförråd',
     other: 'Annan mat',
-    empty: 'Bocka av eller fyll i det ni har',
+    empty: 'Bocka av en rad, eller fyll i en mängd med pennan',
+    otherField: 'Annan mat: räkna inte med det du har fyllt i i exempelförrådet.',
     otherHint: 'Det ni har utöver listan nedan, i dygn',
     example: 'Ett exempel att handla efter',
     scale:
@@ -51,7 +52,7 @@ export const supplies: typeof english = {
     seeHow: 'Se hur',
     intro:
       'En uppskattning utifrån det du har bockat av och fyllt i, avrundad nedåt. Det som har passerat sitt datum räknas inte.',
-    division: '{{held}} ÷ ({{members}} × {{rate}} per dygn) = {{days}}',
+    division: '{{held}} ÷ ({{members}} × {{rate}} per dygn) =\u00a0{{days}}',
     listedFood: 'Från exempelförrådet',
     minimumRate: 'Med minsta mängd',
     upperRate: 'Med mer till matlagning och hygien',

@@ -1,19 +1,11 @@
 import fc from 'fast-check';
 
-import { AMOUNT_KINDS } from '@/domain/prepare/amounts';
-import { getNextItems } from '@/domain/prepare/checklist';
-import { HOUSEHOLD_RANGES } from '@/domain/prepare/household';
+import { getGuideAdvice } from '@/content/guideAdvice';
+import { getNextItems } from '@/domain/prepare/supplyDays';
 import { describeAmount } from '@/i18n/prepare/prepareText';
 import { getTranslator } from '@/i18n/translator';
 
-import { launchPrepareApp } from './prepareApp';
-
-const householdArbitrary = fc.record({
-  ...Object.fromEntries(
-    Object.entries(HOUSEHOLD_RANGES).map(([name, range]) => [name, fc.integer(range)]),
-  ),
-  hasRegularMedicine: fc.boolean(),
-});
+import { householdArbitrary, launchPrepareApp } from './prepareApp';
 
 let app;
 beforeEach(async () => {
@@ -41,8 +33,8 @@ describe('amounts', () => {
 
   test('an infant has its own food instead of a ration', () => {
     app.setHousehold({ adults: 2, infants: 1, days: 10 });
-    expect(getAmountText('food').total).toBe('20 daily rations');
-    expect(getAmountText('infantFood').total).toBe('10 daily rations');
+    expect(getAmountText('food').total).toBe('10 days for 2 people');
+    expect(getAmountText('infantFood').total).toBe('10 days for 1 infant');
   });
 
   test.each([
@@ -56,7 +48,7 @@ describe('amounts', () => {
 
   test('the arithmetic that is shown gives the total that is shown', () => {
     const parseFirstNumber = (text) => Number(text.replaceAll(',', '').match(/\d+/)[0]);
-    const kinds = AMOUNT_KINDS.filter((kind) => kind !== 'perPerson');
+    const kinds = ['water', 'cash'];
     fc.assert(
       fc.property(householdArbitrary, fc.constantFrom(...kinds), (household, kind) => {
         app.setHousehold(household);
@@ -81,7 +73,7 @@ describe('totals', () => {
   test('a ticked item that no longer applies leaves both counts', () => {
     const initialProgress = app.getProgress();
     app.setHousehold({ pets: 1 });
-    app.tickItem('pet-carrier');
+    app.toggleItem('pet-carrier');
     expect(app.getProgress().doneCount).toBe(1);
     app.setHousehold({ pets: 0 });
     expect(app.getProgress()).toEqual(initialProgress);
@@ -89,7 +81,7 @@ describe('totals', () => {
 
   test('the percentage is 100 only when nothing is left', () => {
     for (let index = 0; index < 200; index += 1) app.addOwnItem(`own-${index}`);
-    for (const { id } of app.getChecklist().slice(1)) app.tickItem(id);
+    for (const { id } of app.getChecklist().slice(1)) app.toggleItem(id);
     expect(app.getProgress().percentage).toBe(99);
   });
 });
@@ -98,7 +90,7 @@ describe('a ticked amount', () => {
   test.each([{ adults: 2 }, { children: 1 }, { infants: 1 }, { days: 8 }])(
     'needs a recheck after %j',
     (change) => {
-      app.tickItem('drinking-water');
+      app.toggleItem('drinking-water');
       app.setHousehold(change);
       expect(app.getItemStatus('drinking-water')).toBe('recheck');
       expect(app.getProgress().doneCount).toBe(0);
@@ -106,13 +98,13 @@ describe('a ticked amount', () => {
   );
 
   test('stays done when the change does not affect it', () => {
-    app.tickItem('cash');
+    app.toggleItem('cash');
     app.setHousehold({ children: 3, pets: 1 });
     expect(app.getItemStatus('cash')).toBe('done');
   });
 
   test('is done again when the household shrinks back', () => {
-    app.tickItem('drinking-water');
+    app.toggleItem('drinking-water');
     app.setHousehold({ adults: 2 });
     app.setHousehold({ adults: 1 });
     expect(app.getItemStatus('drinking-water')).toBe('done');
@@ -120,13 +112,49 @@ describe('a ticked amount', () => {
 });
 
 describe('the next three things', () => {
-  test('start with water, food and warmth', () => {
-    expect(getNextIds()).toEqual(['drinking-water', 'food-store', 'warm-clothes-and-bedding']);
+  test('are water and food, then what costs nothing', () => {
+    expect(getNextIds()).toEqual(['drinking-water', 'food-store', 'nearest-shelter']);
   });
 
-  test('put a recheck first', () => {
-    app.tickItem('cash');
-    app.setHousehold({ adults: 2 });
-    expect(getNextIds()).toEqual(['cash', 'drinking-water', 'food-store']);
+  test('start with the supply that runs out first', () => {
+    app.setQuantity('drinking-water', 10);
+    expect(getNextIds().slice(0, 2)).toEqual(['food-store', 'drinking-water']);
+  });
+
+  test('cost nothing once water and food are at home', () => {
+    app.toggleItem('drinking-water');
+    app.toggleItem('food-store');
+    expect(getNextIds().map((id) => app.findItem(id).isTask)).toEqual([true, true, true]);
+  });
+});
+
+describe('the answers about the home', () => {
+  const getItemIds = () => app.getChecklist().map(({ id }) => id);
+
+  describe.each([
+    [{ hasWell: true }, 'well-backup', 'power-cut', 'private-well'],
+    [{ hasCar: true }, 'car-kit', 'crisis', 'winter-roads'],
+    [{ hasCareAlarm: true }, 'care-alarm-plan', 'power-cut', 'care-alarms'],
+    [{ hasPoweredAid: true }, 'powered-aid-plan', 'power-cut', 'medical-aids'],
+    [{ hasChilledMedicine: true }, 'chilled-medicine-plan', 'power-cut', 'chilled-medicine'],
+    [{ homeKind: 'house' }, 'main-water-valve', 'power-cut', 'house-without-power'],
+  ])('%j', (answer, itemId, guideId, adviceId) => {
+    test(`adds the item ${itemId}`, () => {
+      expect(getItemIds()).not.toContain(itemId);
+      app.setHousehold(answer);
+      expect(getItemIds()).toContain(itemId);
+    });
+
+    test(`leads the advice with ${adviceId}`, () => {
+      app.setHousehold(answer);
+      expect(getGuideAdvice(guideId, app.getState().household)[0].adviceIds[0]).toBe(adviceId);
+    });
+  });
+
+  test('give a flat its fuel limits instead of a wood stove', () => {
+    app.setHousehold({ homeKind: 'flat' });
+    const { hint } = app.findItem('backup-heater');
+    expect(hint.en).toContain('at most 5 litres of LPG or 10 litres');
+    expect(hint.en).not.toMatch(/wood|paraffin/);
   });
 });

@@ -8,6 +8,7 @@ import { ADVICE_PAGES } from '@/content/pages';
 import { PHONE_NUMBERS } from '@/content/phoneNumbers';
 import { SIGNALS, SIREN_ADVICE } from '@/content/signals';
 import { ADVICE_SOURCES } from '@/content/sources';
+import { includeParts } from '@/domain/prepare/checklist';
 import { buildStepsSpeech, describeSources } from '@/i18n/prepare/adviceText';
 import { getTranslator } from '@/i18n/translator';
 
@@ -133,11 +134,15 @@ test('section ids, which are public links, are unchanged', () => {
 });
 
 test('item ids are unique and cannot collide with own items', () => {
-  const itemIds = BUNDLED_ITEMS.map(({ id }) => id);
+  const itemIds = includeParts(BUNDLED_ITEMS).map(({ id }) => id);
   expect(new Set(itemIds).size).toBe(itemIds.length);
   expect(itemIds.filter((id) => id.startsWith('own-'))).toEqual([]);
 });
 
 test('item ids, to which stored progress refers, are unchanged', () => {
-  expect(BUNDLED_ITEMS.map(({ id }) => id).sort()).toMatchSnapshot();
+  expect(
+    includeParts(BUNDLED_ITEMS)
+      .map(({ id }) => id)
+      .sort(),
+  ).toMatchSnapshot();
 });

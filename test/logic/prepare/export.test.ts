@@ -1,12 +1,12 @@
 import fc from 'fast-check';
 
 import { PLAN_FIELDS } from '@/domain/prepare/plan';
+import { buildPlanText } from '@/i18n/prepare/planText';
 import { buildPrintout } from '@/i18n/prepare/printout';
-import { buildShoppingList } from '@/i18n/prepare/shoppingList';
 import { getTranslator } from '@/i18n/translator';
 import { saveContact, updatePlan } from '@/redux/slices/prepareSlice';
 
-import { launchPrepareApp } from './prepareApp';
+import { FAMILY, launchPrepareApp } from './prepareApp';
 
 const translator = getTranslator('en');
 
@@ -15,18 +15,17 @@ beforeEach(async () => {
   app = await launchPrepareApp();
 });
 
-const getShoppingList = () => buildShoppingList(app.getChecklist(), app.getState(), translator);
+const getShoppingList = () => app.getShoppingList();
 const getPrintout = () =>
   buildPrintout({
     items: app.getChecklist(),
     state: app.getState(),
-    today: '2027-01-12',
     translator,
   });
 
 describe('the shopping list', () => {
   test('has what is missing, with amounts', () => {
-    app.tickItem('water-containers');
+    app.toggleItem('water-containers');
     expect(getShoppingList()).toContain('\n\nWater\n- Drinking water: 21–35 litres\n\n');
   });
 
@@ -36,10 +35,13 @@ describe('the shopping list', () => {
     expect(tasks).toContain('- Choose a meeting place');
   });
 
-  test('marks an amount that the household has outgrown', () => {
-    app.tickItem('drinking-water');
-    app.setHousehold({ adults: 2 });
-    expect(getShoppingList()).toContain('42–70 litres (Check again: you need more now)');
+  test('asks for one day of food after going from 7 to 8 days', () => {
+    app.setHousehold(FAMILY);
+    app.toggleItem('food-store');
+    app.setHousehold({ days: 8 });
+    expect(getShoppingList()).toContain(
+      'no fridge: 1 day for 4 people, for example:\n  - Tinned meat and fish: 2 tins of',
+    );
   });
 
   test('leaves out notes', () => {
@@ -51,7 +53,7 @@ describe('the shopping list', () => {
 describe('the print-out', () => {
   test('has the plan, the numbers and the checklist', () => {
     app.dispatchAction(updatePlan({ radioFrequency: '102.5' }));
-    app.tickItem('torch');
+    app.toggleItem('torch');
     for (const text of [
       '102.5 MHz',
       '112',
@@ -63,6 +65,12 @@ describe('the print-out', () => {
     ]) {
       expect(getPrintout()).toContain(text);
     }
+  });
+
+  test('has the shortfall', () => {
+    app.setHousehold(FAMILY);
+    app.setQuantity('drinking-water', 40);
+    expect(getPrintout()).toContain('40 of 84 litres</span><small>Missing: 44 litres');
   });
 
   test('has the same tags whatever the user typed', () => {
@@ -81,4 +89,12 @@ describe('the print-out', () => {
       }),
     );
   });
+});
+
+test('the plan as text has what is filled in', () => {
+  app.dispatchAction(updatePlan({ radioFrequency: '102.5' }));
+  app.dispatchAction(saveContact({ id: 'contact-1', name: 'Mum', phoneNumber: '070-174 06 05' }));
+  expect(buildPlanText(app.getState(), translator)).toBe(
+    'Household plan\nP4 frequency: 102.5 MHz\n\nContacts\nMum: 070-174 06 05',
+  );
 });

@@ -49,12 +49,71 @@ describe('typed dates', () => {
     expect(parseDateInput(text)).toBe('2028-02-29');
   });
 
-  test.each(['2027-02-29', '2027-13-01', '2027-07-00', '27-07-08', '8/7', '2027', 'soon', ''])(
-    '"%s" is refused',
+  test.each([
+    ['BF 2028-03', '2028-03-31'],
+    ['Bäst före 2028-03-05', '2028-03-05'],
+    ['EXP 03/2028', '2028-03-31'],
+    ['B.F.05.03.2028', '2028-03-05'],
+    ['BÄST FÖRE UTGÅNGEN AV: mars 2028', '2028-03-31'],
+    ['Best before end MAR2028', '2028-03-31'],
+    ['Utg.dat. 03-2028', '2028-03-31'],
+    ['BF20280305', '2028-03-05'],
+  ])('the pack date "%s" is %s', (text, expectedDate) => {
+    expect(parseDateInput(text)).toBe(expectedDate);
+  });
+
+  test.each([
+    'Packad 2027-01-05',
+    'LOT 2028-03',
+    '2027-02-29',
+    '2027-13-01',
+    '2027-07-00',
+    '27-07-08',
+    '8/7',
+    '2027',
+    'soon',
+    '',
+  ])('"%s" is refused', (text) => {
+    expect(parseDateInput(text)).toBeNull();
+  });
+});
+
+describe('typed amounts', () => {
+  const LITRES = { unit: 'litres', scale: 1 };
+  const KRONOR = { unit: 'kronor', scale: 1 };
+  const DAYS_FOR_FOUR = { unit: 'days', scale: 4 };
+  const TINS = { unit: 'tins', scale: 1, pack: { grams: 400 } };
+  const getSchema = (measure) => createItemSchema(t, '2027-01-12', measure).shape.quantity;
+
+  test.each([
+    ['40', 40, LITRES],
+    ['40,5', 40.5, LITRES],
+    ['40.5', 40.5, LITRES],
+    ['40 l', 40, LITRES],
+    [' ca 40 LITER ', 40, LITRES],
+    ['6 x 1,5L', 9, LITRES],
+    ['', 0, LITRES],
+    ['1 500 kr', 1500, KRONOR],
+    ['SEK 1,500', 1500, KRONOR],
+    ['1.500:-', 1500, KRONOR],
+    ['2,5 dygn', 10, DAYS_FOR_FOUR],
+    ['1 week', 28, DAYS_FOR_FOUR],
+    ['3 burkar', 3, TINS],
+    ['1,2 kg', 3, TINS],
+  ])('"%s" is stored as %d', (text, expectedQuantity, measure) => {
+    expect(getSchema(measure).parse(text)).toBe(expectedQuantity);
+  });
+
+  test.each(['-4', '40 kg', '4 0', '30-40', '1,500', '1e3', 'lots'])(
+    '"%s" is refused as litres, with the cause',
     (text) => {
-      expect(parseDateInput(text)).toBeNull();
+      expect(getFirstError(getSchema(LITRES), text)).toMatch(/amount \(litres\) as a number/);
     },
   );
+
+  test('an amount past the limit is refused with the limit', () => {
+    expect(getFirstError(getSchema(LITRES), '1000000')).toBe('You can enter at most 999999.');
+  });
 });
 
 describe('P4 frequencies', () => {
@@ -70,13 +129,22 @@ describe('P4 frequencies', () => {
 describe('phone numbers', () => {
   test.each([
     ['070-174 06 05', 'tel:0701740605'],
+    ['+46 070-123 45 67', 'tel:+46701234567'],
+    ['(+46) (0)70 123 45 67', 'tel:+46701234567'],
+    ['0046 (070) 123 45 67', 'tel:0046701234567'],
+    ['+44 (0)20 7946 0000', 'tel:+442079460000'],
+    ['+39 06 1234567', 'tel:+39061234567'],
+    ['08-123 45 67 (2)', 'tel:081234567'],
+    ['(08) 123 45 67', 'tel:081234567'],
+    ['018/12 34 56', 'tel:018123456'],
+    ['+46 18/12 34 56', 'tel:+4618123456'],
     ['+46 (0)70 174 06 05', 'tel:+46701740605'],
     ['\u202a+46 70\u2011174\u00a006 05\u202c', 'tel:+46701740605'],
   ])('%j dials %s', (text, expectedUrl) => {
     expect(toPhoneUrl(parsePhoneNumber(text))).toBe(expectedUrl);
   });
 
-  test.each(['', '12', 'ask Mum', '070-174 06 05 070-174 06 06'])(
+  test.each(['', '12', 'ask Mum', '112/11313', '018-12 34 56/57', '070-174 06 05 070-174 06 06'])(
     '"%s" is refused with the cause',
     (phoneNumber) => {
       expect(getFirstError(createContactSchema(t), { name: 'Mum', phoneNumber })).toMatch(
@@ -87,8 +155,8 @@ describe('phone numbers', () => {
 });
 
 describe('length limits', () => {
-  const item = { title: 'Rope', note: '', date: '', dateKind: 'checkBy' };
-  const itemSchema = createItemSchema(t, '2027-01-12');
+  const item = { title: 'Rope', quantity: '', note: '', date: '', dateKind: 'checkBy' };
+  const itemSchema = createItemSchema(t, '2027-01-12', null);
 
   test.each([
     ['title', 200, itemSchema, item],

@@ -268,7 +268,7 @@ describe("the user's own data", () => {
 
   test('a tick does not rebuild the index', () => {
     const searchDocuments = selectSearch(app.getRootState(), 'en');
-    app.tickItem('torch');
+    app.toggleItem('torch');
     expect(selectSearch(app.getRootState(), 'en')).toBe(searchDocuments);
   });
 });

@@ -18,7 +18,7 @@ test('everything survives a change of language and a restart', async () => {
   const app = await launchPrepareApp();
   app.setHousehold({ adults: 2, hasRegularMedicine: true });
   app.addOwnItem('own-1');
-  app.tickItem('drinking-water');
+  app.toggleItem('drinking-water');
   app.setDetails('own-1', { note: 'Cellar', date: '2027-07-08' });
   app.dispatchAction(updatePlan({ meetingPlace: 'The oak' }));
   app.dispatchAction(saveContact({ id: 'contact-1', name: 'Mum', phoneNumber: '070-174 06 05' }));
@@ -31,7 +31,7 @@ test('everything survives a change of language and a restart', async () => {
 
 test('progress for an unknown item id is kept but not counted', async () => {
   const app = await launchWithStoredState({ ticks: { 'removed-item': TICK } });
-  app.tickItem('torch');
+  app.toggleItem('torch');
   await app.restartApp();
 
   expect(app.getState().ticks['removed-item']).toEqual(TICK);
@@ -41,6 +41,19 @@ test('progress for an unknown item id is kept but not counted', async () => {
 test('a tick stays done when a release gives its item an amount', async () => {
   const app = await launchWithStoredState({ ticks: { 'drinking-water': TICK } });
   expect(app.getItemStatus('drinking-water')).toBe('done');
+});
+
+test('ticks from format 1 count as the amounts that they stored', async () => {
+  const app = await launchWithStoredState({
+    household: { adults: 4, days: 14 },
+    ticks: { 'drinking-water': { ...TICK, quantity: 84 }, 'food-store': { ...TICK, quantity: 56 } },
+  });
+  expect(app.getSupplyDays()).toEqual({ water: 7, food: 14 });
+});
+
+test('a tick from format 1 covers the parts that its item has now', async () => {
+  const app = await launchWithStoredState({ ticks: { 'home-pharmacy': TICK } });
+  expect(['home-pharmacy', 'pharmacy-plasters'].map(app.getItemStatus)).toEqual(['done', 'done']);
 });
 
 test('a damaged field falls back alone', async () => {

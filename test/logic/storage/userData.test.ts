@@ -116,6 +116,9 @@ describe('damaged data', () => {
     ['a misspelt key', JSON.stringify({ ...otherSlices, prepaer: prepare })],
     ['a contact that is a string', withPrepare({ contacts: ['Mormor'] })],
     ['a note that is a number', withPrepare({ plan: { notes: 4711 } })],
+    ['format 1 with a list of ticks', JSON.stringify({ version: 1, prepare: { ticks: [1] } })],
+    ['format 1 with a null tick', JSON.stringify({ version: 1, prepare: { ticks: { a: null } } })],
+    ['format 1 with text for a slice', JSON.stringify({ version: 1, prepare: 'x' })],
     ['a version that is no number', JSON.stringify({ ...currentFormat, version: 'two' })],
   ])('%s', (_name, text) => {
     test('is kept under another key', async () => {
