@@ -127,12 +127,10 @@ describe('from a card', () => {
 
 describe('the file pickers', () => {
   async function openFile(text) {
-    jest
-      .spyOn(File, 'pickFileAsync')
-      .mockResolvedValue({
-        canceled: false,
-        result: { size: text.length, text: async () => text },
-      });
+    jest.spyOn(File, 'pickFileAsync').mockResolvedValue({
+      canceled: false,
+      result: { size: text.length, text: async () => text },
+    });
     await pressButton(/^Open a copy/);
   }
 

@@ -25,7 +25,7 @@ function Tile({ icon, label, spokenLabel, onPress }: TileProps) {
   return (
     <View style={styles.cell}>
       <Touchable label={spokenLabel} onPress={onPress} style={[useCardStyle(), styles.tile]}>
-        <IconCircle name={icon} isSolid />
+        <IconCircle name={icon} size={32} isSolid />
         <Typography variant="captionStrong">{label}</Typography>
       </Touchable>
     </View>
@@ -90,5 +90,6 @@ const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -SPACE.xs },
   // Three columns, or fewer when large text makes a label wider than a third.
   cell: { flexGrow: 1, minWidth: '33.3%', maxWidth: '100%', padding: SPACE.xs },
-  tile: { alignItems: 'center', paddingHorizontal: 2, paddingVertical: SPACE.md },
+  // Low enough for every tile to fit on the first screen, below the supply days.
+  tile: { alignItems: 'center', gap: SPACE.xs, paddingHorizontal: 2, paddingVertical: SPACE.sm },
 });

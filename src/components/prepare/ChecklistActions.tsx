@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
 import { type GuideId, includeParts } from '@/domain/prepare/checklist';
-import { getMissingItems } from '@/domain/prepare/shortfall';
+import { isMissing } from '@/domain/prepare/shortfall';
 import { useChecklistValue } from '@/hooks/prepare/useChecklist';
 import { useChecklistExport } from '@/hooks/prepare/useChecklistExport';
 import { useTranslator } from '@/hooks/useTranslator';
@@ -17,7 +17,7 @@ export function ShareListButton({ guideId }: { guideId?: GuideId }) {
   const { t } = useTranslator();
   const { shareShoppingList } = useChecklistExport();
   const isComplete = useChecklistValue(
-    (items, state) => getMissingItems(items, state).length === 0,
+    (items, state) => !items.some((item) => isMissing(item, state)),
     guideId,
   );
   if (isComplete) return null;

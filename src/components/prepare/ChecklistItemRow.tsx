@@ -108,7 +108,7 @@ export const ChecklistItemRow = memo(function ChecklistItemRow(props: ChecklistI
 
   return (
     <Card style={[styles.card, isHighlighted && { borderColor: colors.primary }]}>
-      <View style={styles.row}>
+      <View style={[styles.row, !onEdit && styles.rowWithoutButton]}>
         <Checkbox
           label={joinSentences([
             title,
@@ -157,6 +157,7 @@ export const ChecklistItemRow = memo(function ChecklistItemRow(props: ChecklistI
 const styles = StyleSheet.create({
   card: { gap: 0, padding: 0, paddingLeft: SPACE.md, borderWidth: 2, borderColor: 'transparent' },
   row: { flexDirection: 'row', alignItems: 'flex-start' },
+  rowWithoutButton: { paddingRight: SPACE.md },
   note: { paddingLeft: SPACE.sm, borderLeftWidth: 2 },
   expiry: { paddingRight: SPACE.md, paddingBottom: SPACE.md },
   stockButton: { alignItems: 'flex-start', paddingLeft: CHECKBOX_INDENT, marginTop: -SPACE.md },

@@ -33,26 +33,30 @@ export function SupplyFigure({ need, dayCount, isCompact }: SupplyFigureProps) {
   const targetDayCount = useUserData((state) => selectHousehold(state).days);
   const color = dayCount >= targetDayCount ? colors.tones.success.text : colors.primary;
   const name = translator.t(`prepare.needs.${need}`);
+  const days = formatQuantity(dayCount, 'days', translator);
   return (
-    <View style={styles.figure}>
+    <View>
       <View style={styles.line}>
-        <Icon name={NEED_ICONS[need]} size={18} color={color} />
+        <Icon name={NEED_ICONS[need]} size={16} color={color} />
         <Typography variant="label">{name}</Typography>
-        <Typography
-          variant={isCompact ? 'subheading' : 'title'}
-          color={color}
-          style={!isCompact && styles.largeValue}
-        >
-          {formatQuantity(dayCount, 'days', translator)}
-        </Typography>
+        {isCompact && (
+          <Typography variant="subheading" color={color}>
+            {days}
+          </Typography>
+        )}
       </View>
       {!isCompact && (
-        <ProgressTrack
-          label={name}
-          value={Math.min(dayCount, targetDayCount)}
-          max={targetDayCount}
-          color={color}
-        />
+        <View style={styles.figure}>
+          <Typography variant="title" color={color}>
+            {days}
+          </Typography>
+          <ProgressTrack
+            label={name}
+            value={Math.min(dayCount, targetDayCount)}
+            max={targetDayCount}
+            color={color}
+          />
+        </View>
       )}
     </View>
   );
@@ -81,7 +85,7 @@ export function SupplyDaysCard({ isCompact }: { isCompact?: boolean }) {
     <Touchable
       label={joinSentences([...spokenFigures, caption, t('supplies.days.seeHow')])}
       onPress={() => navigation.navigate('SupplyDays')}
-      style={[useCardStyle(), isCompact && styles.compactCard]}
+      style={[useCardStyle(), styles.card, isCompact && styles.compactCard]}
     >
       <View aria-hidden style={styles.figures}>
         {needs.map((need) => (
@@ -103,12 +107,12 @@ export function SupplyDaysCard({ isCompact }: { isCompact?: boolean }) {
 }
 
 const styles = StyleSheet.create({
-  compactCard: { gap: 2, paddingVertical: SPACE.md },
-  figures: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACE.lg, rowGap: SPACE.xs },
-  column: { flexGrow: 1, minWidth: '45%', maxWidth: '100%' },
+  card: { paddingVertical: SPACE.md },
+  compactCard: { gap: 2 },
+  figures: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACE.md, rowGap: SPACE.xs },
+  column: { flexGrow: 1, minWidth: '40%', maxWidth: '100%' },
   figure: { gap: SPACE.xs },
   line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACE.xs },
-  largeValue: { width: '100%' },
   footer: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -23,11 +23,15 @@ function isShort(item: ChecklistItem, state: ChecklistState): boolean {
   return stock ? stock.held < stock.required : getItemStatus(item, state) !== 'done';
 }
 
+export function isMissing(item: ChecklistItem, state: ChecklistState): boolean {
+  return isShort(item, state) || hasExpiredStock(item, state);
+}
+
 export function getMissingItems(
   items: readonly ChecklistItem[],
   state: ChecklistState,
 ): ChecklistItem[] {
-  return items.filter((item) => isShort(item, state) || hasExpiredStock(item, state));
+  return items.filter((item) => isMissing(item, state));
 }
 
 /** What each food line lacks of the example, reduced by the energy that other lines have to spare. */

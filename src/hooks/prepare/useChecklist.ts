@@ -1,3 +1,5 @@
+import { weakMapMemoize } from '@reduxjs/toolkit';
+import { useMemo } from 'react';
 import { shallowEqual } from 'react-redux';
 
 import { type CalendarDate, toCalendarDate } from '@/domain/prepare/calendarDate';
@@ -24,8 +26,10 @@ export function useChecklistValue<Value>(
   guideId?: GuideId,
 ): Value {
   const today = useToday();
+  // A tick would otherwise run it three times: for the edit, the write and the render.
+  const selectOnce = useMemo(() => weakMapMemoize(selectValue), [selectValue]);
   return useUserData(
-    (state) => selectValue(selectItems(state, guideId), selectChecklistState(state, today)),
+    (state) => selectOnce(selectItems(state, guideId), selectChecklistState(state, today)),
     shallowEqual,
   );
 }

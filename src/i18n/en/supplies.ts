@@ -77,7 +77,7 @@ export const supplies = {
   review: {
     title: 'Review your supplies',
     summary: 'What is due, and whether the rest still holds',
-    upcoming: 'Due before the next review',
+    upcoming: 'Coming up',
     nothingDue: 'Nothing is past its date, or due in the next three months.',
     stillRight: 'Is this still right?',
     setting: 'Review on siren test days',

@@ -84,9 +84,9 @@ export function describeHousehold(household: Household, translator: Translator):
 
 /** Like `describeHousehold`, but says so while one adult is only assumed. */
 export function describeAmountBasis(household: Household, translator: Translator): string {
-  if (!isHouseholdAssumed(household)) return describeHousehold(household, translator);
-  const days = formatQuantity(household.days, 'days', translator);
-  return `${translator.t('prepare.household.assumed')} · ${days}`;
+  return isHouseholdAssumed(household)
+    ? translator.t('prepare.household.assumed')
+    : describeHousehold(household, translator);
 }
 
 export function formatCalendarDate(date: CalendarDate, language: Language): string {

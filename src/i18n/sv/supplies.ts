@@ -58,7 +58,7 @@ export const supplies: typeof english = {
     upperRate: 'Med mer till matlagning och hygien',
   },
   expiry: {
-    somePassed: 'En del har passerat sitt datum',
+    somePassed: 'En del har gått ut',
     outcomes: {
       stillFine: 'Duger än',
       replaced: 'Utbytt',
@@ -79,7 +79,7 @@ export const supplies: typeof english = {
   review: {
     title: 'Se över förrådet',
     summary: 'Det som ska ses över, och om resten stämmer',
-    upcoming: 'Att se över före nästa genomgång',
+    upcoming: 'På tur',
     nothingDue: 'Inget har passerat sitt datum eller ska ses över de närmaste tre månaderna.',
     stillRight: 'Stämmer det här fortfarande?',
     setting: 'Genomgång när sirenerna testas',

@@ -45,7 +45,7 @@ function SupplyDetails({ supply, state, onEdit }: SupplyDetailsProps) {
       <View>
         <Divider />
         <TitleRow>
-          <Typography variant="label">
+          <Typography variant="label" style={styles.shortfall}>
             {describeMissing(item, state, translator) ?? translator.t('supplies.days.enough')}
           </Typography>
           <ItemStockButton item={item} onEdit={onEdit} />
@@ -102,5 +102,6 @@ export function SupplyDaysScreen() {
 }
 
 const styles = StyleSheet.create({
+  shortfall: { paddingVertical: SPACE.sm },
   card: { gap: SPACE.md, paddingBottom: SPACE.xs },
 });
