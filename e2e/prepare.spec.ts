@@ -40,7 +40,7 @@ test('a family prepares, goes offline, restarts and finds it all intact', async 
   await app.pressButton(/^Done$/);
 
   await app.pressButton(/^Crisis\./);
-  await getCheckbox(page, /^Drinking water\. 84–140 litres/).click();
+  await app.tapElement(getCheckbox(page, /^Drinking water\. 84–140 litres/));
   await app.pressButton('Remind me');
   await app.pressButton('Add own item');
   await submitForm({ app, page }, { Name: 'Dog biscuits' });
