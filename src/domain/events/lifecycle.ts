@@ -1,4 +1,4 @@
-import type { Classification, Event } from './event';
+import { type Classification, type Event, getSeverityRank } from './event';
 import { SOURCE_POLICIES } from './sourcePolicies';
 import { DAY_MS } from '../time/durations';
 
@@ -21,9 +21,38 @@ export function getRemovalTime(event: Event): number {
   return Math.min(getEndTime(event) + ENDED_VISIBILITY_MS, ageLimitTime);
 }
 
+/**
+ * The period of one classification of `event`, such as a closure within longer roadworks.
+ * `phaseIndex` counts the event's own classification as 0. A more severe phase hides a
+ * classification without ending it.
+ */
+function getPhasePeriod(
+  event: Event,
+  phaseIndex: number,
+  { kind, headline, severity }: Classification,
+): Pick<Event, 'startsAt' | 'expiresAt'> {
+  const phases = [{ startsAt: event.startsAt, classification: event }, ...event.laterPhases];
+  const isInForce = (index: number): boolean => {
+    const other = phases[index]?.classification;
+    if (!other) return false;
+    // Disruptions are of many types, which only their headlines tell apart.
+    const isSame = other.kind === kind && (kind !== 'disruption' || other.headline === headline);
+    return isSame || getSeverityRank(other.severity) > getSeverityRank(severity);
+  };
+
+  let firstIndex = phaseIndex;
+  while (isInForce(firstIndex - 1)) firstIndex--;
+  let endIndex = phaseIndex + 1;
+  while (isInForce(endIndex)) endIndex++;
+  return {
+    startsAt: phases[firstIndex]?.startsAt ?? null,
+    expiresAt: phases[endIndex]?.startsAt ?? event.expiresAt,
+  };
+}
+
 /** An event as it stands at one instant. */
 export interface EventState {
-  /** Carries the classification in force. */
+  /** Carries the classification in force, and its period. */
   event: Event;
   isVisible: boolean;
   hasStarted: boolean;
@@ -47,13 +76,18 @@ export function getEventState(event: Event, now: number): EventState {
   const startTime = event.startsAt ? Date.parse(event.startsAt) : -Infinity;
   let classification: Classification | null = event;
   let kindStartTime = startTime;
+  let phaseIndex = 0;
   for (const phase of event.laterPhases) {
     const phaseStartTime = Date.parse(phase.startsAt);
     if (!hasPassed(phaseStartTime)) break;
     if (phase.classification?.kind !== classification?.kind) kindStartTime = phaseStartTime;
     classification = phase.classification;
+    phaseIndex++;
   }
-  const current = classification === event ? event : { ...event, ...classification };
+  const current =
+    classification && event.laterPhases.length > 0
+      ? { ...event, ...classification, ...getPhasePeriod(event, phaseIndex, classification) }
+      : event;
 
   const endTime = getEndTime(event);
   const hasStarted = hasPassed(startTime) && startTime < endTime;

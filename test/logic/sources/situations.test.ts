@@ -1,5 +1,7 @@
 import { ALL_MUNICIPALITY_CODES } from '@/domain/places/municipalities';
 import { DAY_MS, HOUR_MS } from '@/domain/time/durations';
+import { describePeriod } from '@/i18n/eventText';
+import { getTranslator } from '@/i18n/translator';
 
 import { advanceClock, installFakeClock } from '../../support/clock';
 import { createRoadCondition, createSituation, START_TIME } from '../../support/items';
@@ -66,6 +68,62 @@ test('the classification follows the deviations in force', async () => {
     return app.getEvents('traffic')[0].kind;
   });
   expect(kinds).toEqual(['roadwork', 'closure', 'roadwork']);
+});
+
+describe('the period shown', () => {
+  const atHour = (hour) => START_TIME + (hour - 13) * HOUR_MS;
+  const roadwork = {
+    type: 'roadwork',
+    startTime: START_TIME - 5 * DAY_MS,
+    endTime: Date.parse('2027-02-18T15:00:00Z'),
+  };
+  const closure = { type: 'closure', startTime: atHour(12), endTime: atHour(14) };
+  const obstruction = { type: 'fallenTrees', endTime: atHour(14) };
+  const getPeriod = (app) =>
+    describePeriod(app.getEvents('traffic')[0], Date.now(), getTranslator('en'));
+
+  test.each([
+    ['a closure within roadworks', 'Until 14:00', [roadwork, closure]],
+    [
+      'a closure that starts with its roadworks',
+      'Until 14:00',
+      [{ ...roadwork, startTime: closure.startTime }, closure],
+    ],
+    ['a closure within open-ended roadworks', 'Until 14:00', ['roadwork', closure]],
+    ['an accident within roadworks', 'Until 14:00', [roadwork, { ...closure, type: 'accident' }]],
+    ['an obstruction within another disruption', 'Until 14:00', ['equipmentFault', obstruction]],
+    [
+      'two closures in a row',
+      'Until 16:00',
+      [roadwork, closure, { ...closure, startTime: atHour(14), endTime: atHour(16) }],
+    ],
+    [
+      'roadworks before a closure',
+      'Until 18 Feb 16:00',
+      [roadwork, { ...closure, startTime: atHour(15), endTime: atHour(16) }],
+    ],
+    [
+      'roadworks that pause',
+      'Until 14:00',
+      [
+        { ...roadwork, endTime: atHour(14) },
+        { ...roadwork, startTime: atHour(20) },
+      ],
+    ],
+  ])('for %s is "%s"', async (_name, expected, deviations) => {
+    expect(getPeriod(await launchWithSituation(deviations))).toBe(expected);
+  });
+
+  test("is the roadworks' once the closure is over", async () => {
+    const app = await launchWithSituation([roadwork, closure]);
+    advanceClock(HOUR_MS);
+    expect(getPeriod(app)).toBe('Until 18 Feb 16:00');
+  });
+
+  test('starts when the closure does', async () => {
+    const [event] = (await launchWithSituation([roadwork, closure])).getEvents('traffic');
+    expect(Date.parse(event.startsAt)).toBe(closure.startTime);
+  });
 });
 
 test('county 0 is all of Sweden', async () => {
