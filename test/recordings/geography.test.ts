@@ -1,4 +1,5 @@
-import { MUNICIPALITIES } from '@/domain/places/municipalities';
+import { getPaths, toPosition } from '@/domain/places/geometry';
+import { ALL_MUNICIPALITY_CODES, MUNICIPALITIES } from '@/domain/places/municipalities';
 import { createTownLocator } from '@/domain/places/townLocator';
 import { createLocatorLoader } from '@/services/places/locatorLoader';
 
@@ -34,6 +35,24 @@ test('with boundaries, at least 99.5 % of shelters resolve to their own municipa
 
 test('without boundaries, at least 94 % do', () => {
   expect(getHitRate(createTownLocator())).toBeGreaterThanOrEqual(0.94);
+});
+
+test('without boundaries, no locality is abroad', () => {
+  const { findAtPosition } = createTownLocator();
+  expect(
+    readDataTable('places/localities.csv').filter(
+      ({ lat, lon }) => findAtPosition({ lat: Number(lat), lon: Number(lon) }).length === 0,
+    ),
+  ).toEqual([]);
+});
+
+test('without boundaries, no point on the national border is abroad', async () => {
+  const { findAtPosition } = createTownLocator();
+  const border = (await getLocator())
+    .getAreaShapes(ALL_MUNICIPALITY_CODES)
+    .flatMap(getPaths)
+    .flat();
+  expect(border.filter((vertex) => findAtPosition(toPosition(vertex)).length === 0)).toEqual([]);
 });
 
 test.each([

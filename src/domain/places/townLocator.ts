@@ -1,16 +1,12 @@
 import { around } from 'geokdbush';
 import KDBush from 'kdbush';
 
+import { COUNTRY_OUTLINE } from './countryOutline';
 import { type Coordinate, getPaths, type Shape, toPointShape } from './geometry';
 import type { MunicipalityLocator } from './locator';
 import { findMunicipality } from './municipalities';
 import { createPolygonIndex } from './polygonIndex';
 import { TOWNS } from './towns';
-
-// A position farther than this from every town counts as abroad. The north has few towns.
-const SPARSE_REGION_MIN_LATITUDE = 60.5;
-const MAX_SOUTHERN_DISTANCE_KM = 22;
-const MAX_NORTHERN_DISTANCE_KM = 110;
 
 const SAMPLE_SPACING_DEGREES = 0.05;
 
@@ -30,13 +26,13 @@ export function createTownLocator(): MunicipalityLocator {
   const townIndex = new KDBush(TOWNS.length, 8);
   for (const { lon, lat } of TOWNS) townIndex.add(lon, lat);
   townIndex.finish();
+  const country = createPolygonIndex([COUNTRY_OUTLINE]);
 
   const getTowns = (indexes: number[]) => indexes.flatMap((index) => TOWNS[index] ?? []);
 
-  function findNearestTown([lon, lat]: Coordinate) {
-    const maxDistanceKm =
-      lat < SPARSE_REGION_MIN_LATITUDE ? MAX_SOUTHERN_DISTANCE_KM : MAX_NORTHERN_DISTANCE_KM;
-    return getTowns(around(townIndex, lon, lat, 1, maxDistanceKm));
+  function findNearestTown(coordinate: Coordinate) {
+    if (!country.containsCoordinate(coordinate)) return [];
+    return getTowns(around(townIndex, coordinate[0], coordinate[1], 1));
   }
 
   function findEnclosedTowns(shape: Shape) {
