@@ -23,10 +23,10 @@ async function downloadShelters(
     previousRegister,
   });
   if (addressError) {
-    const fallback = previousRegister ? 'the previous addresses' : 'property names';
-    console.warn(
-      `Street addresses failed, so the snapshot has ${fallback}: ${addressError.message}`,
-    );
+    const message = `The street addresses could not be downloaded: ${addressError.message}`;
+    // Phones take a bundled snapshot for complete, and would show property names for a week.
+    if (!previousRegister) throw new Error(message);
+    console.warn(`${message}. The snapshot keeps the previous ones.`);
   }
   return pack;
 }

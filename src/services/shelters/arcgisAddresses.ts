@@ -4,7 +4,7 @@ import { isMunicipalityCode } from '@/domain/places/municipalities';
 import { resolvePlaceName } from '@/domain/places/placeNames';
 import type { Shelter } from '@/domain/shelters/shelter';
 
-import { cleanRegisterText, MAX_SHELTER_COUNT } from './inspireList';
+import { cleanRegisterText, MAX_SHELTER_COUNT, MIN_SHELTER_COUNT } from './inspireList';
 import { mapInTimeSlices } from '../async/timeSlicing';
 import { parseJsonBody, type RequestSender } from '../http/httpClient';
 import { SourceError } from '../http/sourceError';
@@ -48,7 +48,10 @@ export async function fetchShelterAddresses(
         municipalityCode: getMunicipalityCode(Kommunnamn),
       });
     });
-    if (!exceededTransferLimit || features.length === 0) return addressesById;
+    if (!exceededTransferLimit || features.length === 0) {
+      if (addressesById.size >= MIN_SHELTER_COUNT) return addressesById;
+      throw new SourceError('incomplete', `Implausible address count=${addressesById.size}`);
+    }
     offset += features.length;
   }
   throw new SourceError('tooLarge', `The address layer exceeds limit=${MAX_SHELTER_COUNT}`);

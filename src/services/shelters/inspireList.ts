@@ -17,7 +17,7 @@ const RESTRICTED_STATUS_CODE = '7';
 const MAX_TEXT_LENGTH = 100;
 
 /** The register has held between 63,000 and 69,000 shelters. */
-const MIN_SHELTER_COUNT = 55_000;
+export const MIN_SHELTER_COUNT = 55_000;
 export const MAX_SHELTER_COUNT = 85_000;
 
 export function cleanRegisterText(text: unknown): string {
