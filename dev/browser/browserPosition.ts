@@ -21,4 +21,6 @@ export const browserPosition: PositionService = {
   // A browser prompts only when a position is requested.
   requestPermission: () => getPosition().then(getPermission, getPermission),
   getPosition,
+  // A page has no access to the system's cached fix.
+  getLastKnownPosition: async () => null,
 };

@@ -1,7 +1,17 @@
 // Native modules are mocked, so these tests check the app's calls and props, not native behaviour.
 import 'react-native-gesture-handler/jestSetup';
 
-jest.mock('expo', () => ({ ...jest.requireActual('expo'), registerRootComponent: jest.fn() }));
+jest.mock('expo', () => {
+  const expo = jest.requireActual('expo');
+  const isAndroid = require('react-native').Platform.OS === 'android';
+  const browserData = isAndroid ? { clearAsync: jest.fn(async () => {}) } : null;
+  return {
+    ...expo,
+    registerRootComponent: jest.fn(),
+    requireOptionalNativeModule: (name) =>
+      name === 'BrowserData' ? browserData : expo.requireOptionalNativeModule(name),
+  };
+});
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
@@ -63,6 +73,7 @@ jest.mock('expo-location', () => ({
   requestForegroundPermissionsAsync: jest.fn(async () => ({ granted: true })),
   hasServicesEnabledAsync: jest.fn(async () => true),
   getCurrentPositionAsync: jest.fn(),
+  getLastKnownPositionAsync: jest.fn(async () => null),
 }));
 
 jest.mock('expo-notifications', () => require('./expoNotificationsMock'));

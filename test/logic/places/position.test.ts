@@ -2,8 +2,14 @@ import { MINUTE_MS } from '@/domain/time/durations';
 import { updateSettings } from '@/redux/slices/settingsSlice';
 
 import { advanceClock, installFakeClock } from '../../support/clock';
-import { CODES, createWarning, MALMO_POSITION } from '../../support/items';
-import { launchAndPoll, launchTestApp } from '../../support/testApp';
+import {
+  CODES,
+  createWarning,
+  MALMO_POSITION,
+  START_TIME,
+  UPPSALA_POSITION,
+} from '../../support/items';
+import { launchAndPoll, launchTestApp, waitForPendingTasks } from '../../support/testApp';
 
 installFakeClock();
 
@@ -57,3 +63,81 @@ test.each([
     expect(app.getItems('weather')).toMatchObject([{ isLocal }]);
   },
 );
+
+describe("after a failed fix, the system's last known position", () => {
+  const LUND_POSITION = { lat: 55.7047, lon: 13.191 };
+
+  async function refreshWithCachedFix(app, position, ageMinutes) {
+    app.services.position.getPosition.mockRejectedValue(new Error('no fix'));
+    app.services.position.getLastKnownPosition = async () => ({
+      position,
+      ageMs: ageMinutes * MINUTE_MS,
+    });
+    const state = await app.runtime.positionTracker.refreshPosition();
+    const { lastKnownCodes, lastKnownAt } = app.runtime.store.getState().places;
+    return { ...state, codes: lastKnownCodes, time: Date.parse(lastKnownAt) };
+  }
+
+  test('is used with its own time', async () => {
+    expect(await refreshWithCachedFix(await launchTestApp(), LUND_POSITION, 20)).toEqual({
+      status: 'failed',
+      position: LUND_POSITION,
+      codes: [CODES.lund],
+      time: START_TIME - 20 * MINUTE_MS,
+    });
+  });
+
+  test('gives only the municipality when it is an hour old', async () => {
+    expect(await refreshWithCachedFix(await launchTestApp(), LUND_POSITION, 60)).toMatchObject({
+      position: null,
+      codes: [CODES.lund],
+    });
+  });
+
+  test.each([
+    [5, LUND_POSITION],
+    [15, MALMO_POSITION],
+  ])(
+    "aged %d minutes, competes by age with the app's own aged 10",
+    async (ageMinutes, position) => {
+      const app = await launchInMalmo();
+      advanceClock(10 * MINUTE_MS);
+      expect(await refreshWithCachedFix(app, LUND_POSITION, ageMinutes)).toMatchObject({
+        position,
+      });
+    },
+  );
+
+  test('restores the position after a restart', async () => {
+    const app = await launchInMalmo();
+    await app.restartApp();
+    expect(await refreshWithCachedFix(app, MALMO_POSITION, 1)).toMatchObject({
+      position: MALMO_POSITION,
+    });
+  });
+});
+
+test('a superseded refresh gives the result of the later one', async () => {
+  const { services, runtime } = await launchTestApp();
+  services.position.getPosition
+    .mockResolvedValueOnce(UPPSALA_POSITION)
+    .mockImplementationOnce(() => waitForPendingTasks().then(() => MALMO_POSITION));
+  const { refreshPosition } = runtime.positionTracker;
+  const [firstResult] = await Promise.all([refreshPosition(), refreshPosition()]);
+  expect(firstResult.position).toEqual(MALMO_POSITION);
+});
+
+test.each([
+  ['Burgsvik', 'located', 57.033, 18.276],
+  ['Grönhögen', 'located', 56.27, 16.4],
+  ['Stöllet', 'located', 60.41, 13.27],
+  ['Ritsem', 'located', 67.72, 17.47],
+  ['Gotska Sandön', 'located', 58.37, 19.25],
+  ['Helsingør', 'abroad', 56.036, 12.61],
+  ['Røros', 'abroad', 62.57, 11.38],
+  ['Vaasa', 'abroad', 63.1, 21.62],
+  ['Mariehamn', 'abroad', 60.1, 19.94],
+])('without boundaries, a phone in %s is %s', async (_name, expectedStatus, lat, lon) => {
+  const app = await launchTestApp();
+  expect((await app.moveDevice({ lat, lon })).status).toBe(expectedStatus);
+});
