@@ -7,10 +7,11 @@ export interface ReadableFile {
   arrayBuffer(): Promise<ArrayBuffer>;
 }
 
+/** Stored files are left out of backups, and hold only what can be downloaded again. */
 export interface FileService {
   /** Null when the build was made without the file. */
   openBundledFile(name: string): Promise<ReadableFile | null>;
-  /** Null when the app has not written the file. */
+  /** Null when the app has not written the file, or iOS has deleted it to free storage. */
   openStoredFile(name: string): Promise<ReadableFile | null>;
   /** Replaces the file whole; an interrupted write leaves the previous one. */
   writeStoredFile(name: string, content: string | Uint8Array<ArrayBuffer>): Promise<void>;
