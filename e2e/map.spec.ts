@@ -45,6 +45,25 @@ test('events on the very same point open as a list', async ({ app, page, sources
   await expect(app.eventRows).toHaveCount(2);
 });
 
+test('both maps move to a new home municipality', async ({ app, page }) => {
+  const getTownLabel = (name) =>
+    page.getByRole('region', { name: 'Map' }).getByText(name, { exact: true });
+  await app.openPath('/map', { scenario: 'quiet' });
+  await app.selectTab('Shelters');
+  await page.getByRole('radio', { name: 'Map' }).click();
+  await expect(getTownLabel('Uppsala')).toBeInViewport();
+  await app.selectTab('Settings');
+  await app.pressButton(/^Home municipality/);
+  await page.getByRole('textbox').fill('Malmö');
+  await app.tapElement(app.getText(/^Malmö$/).first());
+
+  for (const tab of ['Map', 'Shelters']) {
+    await app.selectTab(tab);
+    await expect(page.getByRole('heading', { name: tab })).toBeVisible();
+    await expect(getTownLabel('Malmö')).toBeInViewport();
+  }
+});
+
 test.describe('with the phone in Malmö and home in Uppsala', () => {
   test.use({ permissions: ['geolocation'], geolocation: { latitude: 55.59, longitude: 13.02 } });
 

@@ -1,9 +1,4 @@
-import {
-  type MapMarker,
-  type MapOverlay,
-  type MapViewProps,
-  MARKER_SIZE,
-} from '@/services/map/mapView';
+import type { MapMarker, MapOverlay, MapViewProps } from '@/services/map/mapView';
 import { divIcon, GeoJSON, Map as LeafletMap, Marker, type Path } from 'leaflet';
 import { memo, useCallback, useEffect, useEffectEvent, useState } from 'react';
 import { createPortal } from 'react-dom';
@@ -18,12 +13,13 @@ function DrawnMarker({ map, marker, onPress }: LayerProps & { marker: MapMarker 
     position: { lat, lon },
     label,
     zIndex,
+    size,
   } = marker;
   const interactive = onPress !== undefined;
   const reportPress = useEffectEvent(() => onPress?.(marker.key));
 
   useEffect(() => {
-    const icon = divIcon({ html: element, className: '', iconSize: [MARKER_SIZE, MARKER_SIZE] });
+    const icon = divIcon({ html: element, className: '', iconSize: [size, size] });
     const layer = new Marker([lat, lon], {
       icon,
       interactive,
@@ -34,7 +30,7 @@ function DrawnMarker({ map, marker, onPress }: LayerProps & { marker: MapMarker 
       .addTo(map);
     if (interactive) layer.getElement()?.setAttribute('aria-label', label);
     return () => void layer.remove();
-  }, [map, element, lat, lon, label, zIndex, interactive]);
+  }, [map, element, lat, lon, label, zIndex, size, interactive]);
 
   return createPortal(marker.content, element);
 }
@@ -46,9 +42,11 @@ const DrawnOverlay = memo(function DrawnOverlay({
 }: LayerProps & { overlay: MapOverlay }) {
   const reportPress = useEffectEvent(() => onPress?.(overlay.key));
   useEffect(() => {
-    const { shape, label, strokeColor, strokeWidth, fillColor } = overlay;
-    // Lines go in a pane above the polygons.
-    const pane = shape.type === 'LineString' ? 'shadowPane' : 'overlayPane';
+    const { shape, label, zIndex, strokeColor, strokeWidth, fillColor } = overlay;
+    // Leaflet orders paths only by pane.
+    const pane = `overlays-${zIndex}`;
+    if (!map.getPane(pane))
+      map.createPane(pane, map.getPane('overlayPane')).style.zIndex = String(zIndex);
     const layer = GeoJSON.geometryToLayer(
       { type: 'Feature', geometry: shape, properties: {} },
       { pane, bubblingMouseEvents: false },

@@ -1,24 +1,80 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { getCurrentPositionAsync, getForegroundPermissionsAsync } from 'expo-location';
+import { requireOptionalNativeModule } from 'expo';
+import { File, Paths } from 'expo-file-system';
+import { openURL } from 'expo-linking';
+import {
+  getCurrentPositionAsync,
+  getForegroundPermissionsAsync,
+  getLastKnownPositionAsync,
+  requestForegroundPermissionsAsync,
+} from 'expo-location';
+import { AppState, Platform } from 'react-native';
 import MapView from 'react-native-maps';
 
 import { findMunicipality } from '@/domain/places/municipalities';
+import { MINUTE_MS } from '@/domain/time/durations';
+import { packShelters } from '@/services/shelters/packShelters';
+import { SHELTERS_FILE_NAME } from '@/services/storage/fileService';
+import { USER_DATA_KEY } from '@/services/storage/userData';
 
-import { CODES, createRoadCondition, createSituation, createWarning } from '../support/items';
-import { renderApp, renderAppWithServices, resetPhone } from '../support/phoneApp';
+import {
+  CODES,
+  createPoliceItem,
+  createRoadCondition,
+  createSituation,
+  createWarning,
+  START_TIME,
+} from '../support/items';
+import {
+  advanceTime,
+  pressButton,
+  renderApp,
+  renderAppWithServices,
+  resetPhone,
+} from '../support/phoneApp';
 
 const getMap = () => screen.UNSAFE_getByType('MapView');
 const { animateToRegion } = MapView.prototype;
 
-beforeEach(() =>
-  resetPhone({
+const [SOUTH_SHELTER, NORTH_SHELTER] = [
+  { id: '100001-7', address: 'Södra vägen 1', lat: 59.72, lon: 17.4 },
+  { id: '100002-5', address: 'Norra vägen 2', lat: 59.99, lon: 17.4 },
+].map((fields) => ({
+  ...fields,
+  municipalityCode: CODES.uppsala,
+  capacity: 60,
+  isRestricted: false,
+}));
+
+let shelterPack;
+let server;
+
+beforeAll(async () => {
+  shelterPack = new Uint8Array(await packShelters([SOUTH_SHELTER, NORTH_SHELTER], START_TIME));
+});
+
+beforeEach(async () => {
+  server = await resetPhone({
     weather: [createWarning()],
     roadCondition: [createRoadCondition()],
     traffic: [17.9, 17.901].map((lon) =>
       createSituation(['accident'], { id: String(lon), path: [[lon, 59.75]] }),
     ),
-  }),
-);
+  });
+  for (const file of [...Paths.document.list(), ...Paths.cache.list()]) file.delete();
+  // Where release 1.0.0 stored the register.
+  new File(Paths.document, SHELTERS_FILE_NAME).write(shelterPack);
+});
+
+const toLatLng = ({ lat, lon }) => ({ latitude: lat, longitude: lon });
+
+function moveDevice(position) {
+  getForegroundPermissionsAsync.mockResolvedValue({ granted: true });
+  getCurrentPositionAsync.mockResolvedValue({ coords: toLatLng(position) });
+}
+
+const findFirstShelterRow = async () => (await screen.findAllByTestId('shelter-row'))[0];
 
 async function renderMap() {
   renderApp('map');
@@ -75,12 +131,32 @@ test('panning away removes what is out of view', async () => {
   ).toEqual([]);
 });
 
-test('when tiles do not load, the items show as a list', async () => {
-  await renderMap();
-  await act(() => jest.advanceTimersByTimeAsync(15_000));
+describe('when tiles do not load', () => {
+  test('the items show as a list', async () => {
+    await renderMap();
+    await advanceTime(15_000);
 
-  expect(screen.getByText(/The map could not be loaded/)).toBeOnTheScreen();
-  expect(screen.getAllByTestId('event-row')).toHaveLength(4);
+    expect(screen.getByText(/The map could not be loaded/)).toBeOnTheScreen();
+    expect(screen.getAllByTestId('event-row')).toHaveLength(4);
+  });
+
+  test('the shelters show as a list', async () => {
+    renderApp('shelters');
+    await pressButton('Map', 'radio');
+    await advanceTime(15_000);
+
+    expect(screen.getByText(/The map could not be loaded/)).toBeOnTheScreen();
+    expect(screen.getAllByTestId('shelter-row')).toHaveLength(2);
+  });
+
+  test('"Try again" restores a map that then loads', async () => {
+    await renderMap();
+    await advanceTime(15_000);
+    await pressButton('Try again');
+    fireEvent(getMap(), 'mapLoaded');
+    await advanceTime(15_000);
+    expect(screen.getByLabelText(/^2 events/)).toBeOnTheScreen();
+  });
 });
 
 test('without a key, the items show as a list', async () => {
@@ -98,4 +174,273 @@ test("the mini-map draws the event's shape", async () => {
     latitude: 59.83,
     longitude: 17.55,
   });
+});
+
+test('a very difficult road is wider than a difficult one, as the legend says', async () => {
+  server.updateData({
+    roadCondition: [2, 3].map((code) => createRoadCondition({ id: String(code), code })),
+  });
+  await renderMap();
+  const widths = screen.UNSAFE_getAllByType('Polyline').map(({ props }) => props.strokeWidth);
+
+  expect(widths).toEqual([7, 12]);
+  expect(
+    screen.getByLabelText(/thinnest line to the widest.*Difficult, Very difficult$/),
+  ).toBeOnTheScreen();
+});
+
+test('the map says how many roads it leaves out', async () => {
+  server.updateData({
+    roadCondition: Array.from({ length: 202 }, (_, index) =>
+      createRoadCondition({ id: String(index) }),
+    ),
+  });
+  renderApp('map');
+  expect(await screen.findByText(/^2 roads are not shown/)).toBeOnTheScreen();
+});
+
+test('a shooting with only a county is counted above the map, and can be opened', async () => {
+  server.updateData({
+    police: [createPoliceItem({ type: 'Skottlossning', municipality: undefined })],
+  });
+  renderApp('map');
+  await pressButton('Show: 1 event is not on the map (severe)');
+  expect(screen.getByTestId('event-row')).toHaveTextContent(/Skottlossning/);
+});
+
+test('a shelter 1 km from roadworks is drawn too, with a line to its position', async () => {
+  const path = [[SOUTH_SHELTER.lon, SOUTH_SHELTER.lat + 0.009]];
+  server.updateData({ roadCondition: [], traffic: [createSituation(['roadwork'], { path })] });
+  renderApp('map');
+  await screen.findByLabelText(/^Roadworks/);
+  const { coordinate } = (await screen.findByLabelText(/Södra vägen 1/)).props;
+
+  expect(screen.UNSAFE_getByType('Polyline').props.coordinates).toEqual([
+    coordinate,
+    toLatLng(SOUTH_SHELTER),
+  ]);
+});
+
+describe('the selection', () => {
+  async function selectMarker(label) {
+    await renderMap();
+    const marker = await screen.findByLabelText(label);
+    fireEvent.press(marker);
+    return marker;
+  }
+
+  test('of a marker puts a ring at its position', async () => {
+    const marker = await selectMarker(/^Weather warning/);
+    expect(screen.getByLabelText('Selected on the map').props.coordinate).toEqual(
+      marker.props.coordinate,
+    );
+  });
+
+  test('of a road puts a wider line beneath it', async () => {
+    await renderMap();
+    fireEvent.press(screen.UNSAFE_getByType('Polyline'));
+    const [road, halo] = screen.UNSAFE_getAllByType('Polyline').map(({ props }) => props);
+
+    expect(halo.strokeWidth).toBeGreaterThan(road.strokeWidth);
+    expect(halo.zIndex).toBeLessThan(road.zIndex);
+  });
+
+  test('of a shelter says where its distance is from when location is denied', async () => {
+    await selectMarker(/Södra vägen 1/);
+    expect(screen.getByTestId('shelter-row')).toHaveTextContent(/km from the centre of Uppsala/);
+  });
+
+  test.each([
+    ['Weather warning', /^Weather warning/],
+    ['Shelters', /Södra vägen 1/],
+  ])('ends for good when the filter %s hides it', async (name, markerLabel) => {
+    await selectMarker(markerLabel);
+    await pressButton('Filters');
+    for (const isShown of [false, true]) {
+      fireEvent(
+        screen.UNSAFE_getByProps({ 'aria-label': name, value: !isShown }),
+        'valueChange',
+        isShown,
+      );
+      expect(screen.queryByText('Selected on the map', { includeHiddenElements: true })).toBeNull();
+    }
+  });
+});
+
+describe('"You are here"', () => {
+  beforeEach(async () => {
+    moveDevice(SOUTH_SHELTER);
+    await renderMap();
+  });
+
+  test('is above every other marker', async () => {
+    const { zIndex } = (await screen.findByLabelText('You are here')).props;
+    expect(
+      screen.UNSAFE_getAllByType('Marker').filter(({ props }) => props.zIndex >= zIndex),
+    ).toHaveLength(1);
+  });
+
+  test('passes a press to the marker beneath it', async () => {
+    fireEvent.press(await screen.findByLabelText('You are here'));
+    expect(screen.getByTestId('shelter-row')).toHaveTextContent(/Södra vägen 1/);
+  });
+});
+
+describe('"My location"', () => {
+  async function pressButtons(...names) {
+    renderApp('map');
+    await screen.findByLabelText('My location');
+    await advanceTime(100);
+    for (const name of names) await pressButton(name);
+    await advanceTime(100);
+  }
+
+  test("shows the system's prompt, and goes to the position once it is granted", async () => {
+    requestForegroundPermissionsAsync.mockImplementationOnce(async () => {
+      moveDevice(NORTH_SHELTER);
+      return { granted: true };
+    });
+    await pressButtons('My location');
+    expect(animateToRegion.mock.lastCall[0].latitude).toBeCloseTo(NORTH_SHELTER.lat);
+  });
+
+  test("says so when the system's prompt is refused", async () => {
+    requestForegroundPermissionsAsync.mockResolvedValueOnce({ granted: false, canAskAgain: false });
+    await pressButtons('My location');
+    expect(screen.getByText(/Your location is not available/)).toBeOnTheScreen();
+  });
+
+  test.each([
+    ['Cancel', false],
+    ['Turn on', true],
+  ])('asks when location is off in Settings, and "%s" leaves it %s', async (answer, isEnabled) => {
+    await resetPhone({}, { useLocation: false });
+    moveDevice(NORTH_SHELTER);
+    await pressButtons('My location', answer);
+
+    const { settings } = JSON.parse(await AsyncStorage.getItem(USER_DATA_KEY));
+    expect(settings.useLocation).toBe(isEnabled);
+    expect(getCurrentPositionAsync.mock.calls.length > 0).toBe(isEnabled);
+  });
+});
+
+describe('after the user has moved, the nearest shelter changes', () => {
+  async function launchAndMove(path) {
+    moveDevice(SOUTH_SHELTER);
+    renderApp(path);
+    await screen.findByLabelText(/^Södra vägen 1.* 0 m/);
+    moveDevice(NORTH_SHELTER);
+  }
+
+  test.each([
+    ['Shelters', 'tab'],
+    ['Check now', 'button'],
+  ])('on pressing "%s"', async (name, role) => {
+    await launchAndMove();
+    await pressButton(name, role);
+    await advanceTime(100);
+    expect(await findFirstShelterRow()).toHaveTextContent(/Norra vägen 2/);
+  });
+
+  test('while Shelters is open', async () => {
+    await launchAndMove('shelters');
+    await advanceTime(5000);
+    expect(await findFirstShelterRow()).toHaveTextContent(/Norra vägen 2/);
+  });
+});
+
+test('the position is no longer followed after leaving Shelters', async () => {
+  moveDevice(SOUTH_SHELTER);
+  renderApp('shelters');
+  await pressButton('Home', 'tab');
+  await advanceTime(100);
+  getCurrentPositionAsync.mockClear();
+  await advanceTime(15_000);
+  expect(getCurrentPositionAsync).not.toHaveBeenCalled();
+});
+
+test('following the position never prompts for permission', async () => {
+  renderApp('shelters');
+  await findFirstShelterRow();
+  await advanceTime(5000);
+  expect(requestForegroundPermissionsAsync).not.toHaveBeenCalled();
+});
+
+test("when a fix times out, shelters are listed from the system's last known position, with its time", async () => {
+  getForegroundPermissionsAsync.mockResolvedValue({ granted: true });
+  getCurrentPositionAsync.mockReturnValue(new Promise(() => {}));
+  getLastKnownPositionAsync.mockResolvedValue({
+    coords: toLatLng(SOUTH_SHELTER),
+    timestamp: START_TIME - 12 * MINUTE_MS,
+  });
+  renderApp('shelters');
+  await findFirstShelterRow();
+  await advanceTime(20_000);
+
+  expect(await findFirstShelterRow()).toHaveTextContent(/Södra vägen 1.*places0 m/);
+  expect(screen.getByText(/distances are from where you were at 12:48/)).toBeOnTheScreen();
+});
+
+test("Directions opens walking directions in the platform's maps app", async () => {
+  renderApp(`shelter/${SOUTH_SHELTER.id}`);
+  await pressButton('Directions');
+
+  expect(openURL).toHaveBeenCalledWith(
+    Platform.select({
+      ios: 'https://maps.apple.com/?daddr=59.72,17.4&dirflg=w',
+      android: 'https://www.google.com/maps/dir/?api=1&destination=59.72,17.4&travelmode=walking',
+    }),
+  );
+});
+
+test('the register and the traffic caches end up where no backup reaches them', async () => {
+  await renderMap();
+  await advanceTime(1000);
+  const listNames = (directory) =>
+    directory
+      .list()
+      .map(({ name }) => name)
+      .sort();
+  const names = [SHELTERS_FILE_NAME, 'source-roadCondition.json', 'source-traffic.json'];
+
+  expect({ cache: listNames(Paths.cache), documents: listNames(Paths.document) }).toEqual(
+    Platform.select({
+      ios: { cache: names, documents: [] },
+      android: { cache: [], documents: names },
+    }),
+  );
+});
+
+describe('the in-app browser', () => {
+  beforeEach(async () => {
+    renderApp('event/weather-1-10');
+    await pressButton('Open at source', 'link');
+  });
+
+  test('is incognito and refuses third-party cookies', () => {
+    expect(screen.UNSAFE_getByType('WebView').props).toMatchObject({
+      incognito: true,
+      thirdPartyCookiesEnabled: false,
+    });
+  });
+
+  if (Platform.OS === 'android') {
+    const { clearAsync } = requireOptionalNativeModule('BrowserData');
+
+    test('has its data cleared when it closes', async () => {
+      await pressButton('Back');
+      await advanceTime(1000);
+      expect(clearAsync).toHaveBeenCalledTimes(1);
+    });
+
+    test('has its data cleared when the app enters the background', () => {
+      const { currentState } = AppState;
+      AppState.currentState = 'background';
+      act(() =>
+        AppState.addEventListener.mock.calls.forEach(([, listener]) => listener('background')),
+      );
+      AppState.currentState = currentState;
+      expect(clearAsync).toHaveBeenCalledTimes(1);
+    });
+  }
 });

@@ -10,7 +10,8 @@ import { useTranslator } from '@/hooks/useTranslator';
 import { RADIUS } from '@/theme/metrics';
 import { useColors } from '@/theme/useColors';
 
-import { createEventMarker, createOverlays } from './mapFeatures';
+import { createEventMarker } from './mapMarkers';
+import { createOverlays } from './mapOverlays';
 import { Typography } from '../ui/Typography';
 
 const MIN_RADIUS_METERS = 4000;

@@ -1,13 +1,14 @@
+import { useIsFocused } from '@react-navigation/native';
 import { type ComponentType, useMemo, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
 
 import { addMargin, getInitialBox } from '@/domain/map/camera';
 import type { Viewport } from '@/domain/map/clustering';
-import type { EventLayer } from '@/domain/map/eventLayer';
+import type { MapContent } from '@/domain/map/selection';
 import { createBoxAround } from '@/domain/places/geometry';
-import type { ShelterRegister } from '@/domain/shelters/register';
-import { useLocationSetting } from '@/hooks/places/usePosition';
+import type { MapSelectionState } from '@/hooks/map/useMapSelection';
+import { usePositionFollowing } from '@/hooks/places/usePosition';
 import { useUserArea } from '@/hooks/places/useUserArea';
 import { useTranslator } from '@/hooks/useTranslator';
 import { useSetting } from '@/hooks/useUserData';
@@ -15,103 +16,80 @@ import type { MapViewProps } from '@/services/map/mapView';
 import { RADIUS, SPACE } from '@/theme/metrics';
 import { useColors } from '@/theme/useColors';
 
-import { createPositionMarker } from './mapFeatures';
-import {
-  createOverlayProvider,
-  getEventMarkers,
-  getShelterMarkers,
-  type SelectedEntry,
-} from './mapScene';
+import { MapCaveats } from './MapCaveats';
+import { createSceneBuilder } from './mapScene';
+import { MyLocationButton } from './MyLocationButton';
 import { SelectionCard } from './SelectionCard';
-import { IconButton } from '../ui/IconButton';
-import { showToast } from '../ui/toasts';
 
 const MIN_ZOOM_RADIUS_METERS = 10;
 
-interface InteractiveMapProps {
+interface InteractiveMapProps extends MapContent {
   MapView: ComponentType<MapViewProps>;
-  eventLayer?: EventLayer;
-  register: ShelterRegister | null;
+  selectionState: MapSelectionState;
   /** How much to show around the home municipality's centre, and around the position. */
   radiusMeters: { home: number; position: number };
   onLoadError(): void;
 }
 
-export function InteractiveMap({
-  MapView,
-  eventLayer,
-  register,
-  radiusMeters,
-  onLoadError,
-}: InteractiveMapProps) {
+function FramedMap(props: InteractiveMapProps & { homeCode: string | null }) {
+  const { MapView, eventLayer, register, selectionState, radiusMeters, homeCode } = props;
+  const { selection, setSelection } = selectionState;
   const translator = useTranslator();
-  const { t } = translator;
   const colors = useColors();
   const { position } = useUserArea();
-  const { setLocationEnabled } = useLocationSetting();
-  const [homeCode] = useSetting('homeMunicipality');
+  usePositionFollowing();
   const [cameraBox, setCameraBox] = useState(() => getInitialBox(homeCode, radiusMeters.home));
   const [viewport, setViewport] = useState<Viewport>({
     box: cameraBox,
     widthPx: useWindowDimensions().width,
   });
-  const [selection, setSelection] = useState<SelectedEntry[]>([]);
 
-  const getOverlays = useMemo(
-    () => createOverlayProvider(colors, translator),
-    [colors, translator],
+  const builder = useMemo(() => createSceneBuilder(colors, translator), [colors, translator]);
+  const scene = useMemo(
+    () => builder.buildScene({ eventLayer, register }, viewport),
+    [builder, eventLayer, register, viewport],
   );
-  const overlays = useMemo(
-    () => eventLayer?.getShapeItems(viewport).flatMap(getOverlays) ?? [],
-    [eventLayer, viewport, getOverlays],
+  const { markers, overlays } = useMemo(
+    () => builder.addIndicators(scene, selection, position),
+    [builder, scene, selection, position],
   );
-  const markers = useMemo(() => {
-    const eventMarkers = eventLayer ? getEventMarkers(eventLayer, viewport, translator) : [];
-    if (!register) return eventMarkers;
-    return [...eventMarkers, ...getShelterMarkers(register, eventMarkers, viewport, translator)];
-  }, [register, eventLayer, viewport, translator]);
 
   const handlePress = useLatestCallback((key: string | null) => {
     const result = [...markers, ...overlays]
       .find((feature) => feature.key === key)
       ?.getPressResult();
-    setSelection(result && 'entries' in result ? result.entries : []);
-    if (result && 'zoomBox' in result)
-      setCameraBox(addMargin(result.zoomBox, MIN_ZOOM_RADIUS_METERS));
+    setSelection(result?.selection ?? null);
+    if (result?.zoomBox) setCameraBox(addMargin(result.zoomBox, MIN_ZOOM_RADIUS_METERS));
   });
-
-  async function moveToPosition() {
-    // The known position gives an immediate response, and the new fix then corrects it.
-    if (position) setCameraBox(createBoxAround(position, radiusMeters.position));
-    const fix = await setLocationEnabled(true);
-    if (!fix.position) showToast({ text: t('map.noPosition') });
-    else if (fix.position !== position)
-      setCameraBox(createBoxAround(fix.position, radiusMeters.position));
-  }
 
   return (
     <View style={styles.frame}>
       <MapView
-        label={t('common.tabs.Map')}
+        label={translator.t('common.tabs.Map')}
         cameraBox={cameraBox}
-        markers={position ? [...markers, createPositionMarker(position, translator)] : markers}
+        markers={markers}
         overlays={overlays}
         isDark={colors.scheme === 'dark'}
         onPress={handlePress}
         onViewportChange={setViewport}
-        onLoadError={onLoadError}
+        onLoadError={props.onLoadError}
       />
-      <IconButton
-        icon="locate"
-        label={t('map.myLocation')}
-        onPress={moveToPosition}
-        style={[styles.locationButton, { backgroundColor: colors.card, boxShadow: colors.shadow }]}
+      <MapCaveats omittedRoadCount={scene.omittedRoadCount} />
+      <MyLocationButton
+        onLocate={(center) => setCameraBox(createBoxAround(center, radiusMeters.position))}
       />
-      {selection.length > 0 && (
-        <SelectionCard entries={selection} onClose={() => setSelection([])} />
-      )}
+      <SelectionCard {...selectionState} />
     </View>
   );
+}
+
+/** Starts over when the home municipality changes. */
+export function InteractiveMap(props: InteractiveMapProps) {
+  const [homeCode] = useSetting('homeMunicipality');
+  const [framedCode, setFramedCode] = useState(homeCode);
+  // A hidden map has no size to fit an area to and loads no tiles, so the change waits for focus.
+  if (useIsFocused() && framedCode !== homeCode) setFramedCode(homeCode);
+  return <FramedMap key={framedCode} {...props} homeCode={framedCode} />;
 }
 
 const styles = StyleSheet.create({
@@ -122,13 +100,5 @@ const styles = StyleSheet.create({
     marginBottom: SPACE.xs,
     borderRadius: RADIUS.sheet,
     overflow: 'hidden',
-  },
-  locationButton: {
-    position: 'absolute',
-    top: SPACE.md,
-    right: SPACE.md,
-    width: 48,
-    height: 48,
-    borderRadius: RADIUS.round,
   },
 });

@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { FeedItem } from '@/domain/events/ranking';
-import { MARKER_SIZE } from '@/services/map/mapView';
 import { RADIUS } from '@/theme/metrics';
 import { useColors } from '@/theme/useColors';
 
@@ -13,6 +12,8 @@ import { ShelterSign } from '../shelters/ShelterSign';
 import { Icon } from '../ui/Icon';
 import { Typography } from '../ui/Typography';
 
+/** The position's is small, since it lies on top of the others. */
+export const MARKER_SIZES = { item: 56, selection: 64, position: 20 };
 const SHAPE_SIZES = { info: 34, moderate: 42, severe: 44, extreme: 38 };
 
 function MarkerFrame({ children }: { children: ReactNode }) {
@@ -83,19 +84,26 @@ export function ShelterMarkerView({
   );
 }
 
-export function PositionMarkerView() {
+export type IndicatorType = 'position' | 'selection';
+
+/** The dot at the user's position, or the ring behind a selected marker. */
+export function IndicatorView({ type }: { type: IndicatorType }) {
   const { primary, card } = useColors();
+  const size = MARKER_SIZES[type];
+  const [backgroundColor, borderColor] =
+    type === 'position' ? [primary, card] : ['transparent', primary];
   return (
-    <MarkerFrame>
-      <View style={[styles.position, { backgroundColor: primary, borderColor: card }]} />
-    </MarkerFrame>
+    <View
+      collapsable={false}
+      style={[styles.circle, { width: size, height: size, backgroundColor, borderColor }]}
+    />
   );
 }
 
 const styles = StyleSheet.create({
   frame: {
-    width: MARKER_SIZE,
-    height: MARKER_SIZE,
+    width: MARKER_SIZES.item,
+    height: MARKER_SIZES.item,
     alignItems: 'center',
     justifyContent: 'center',
   },
@@ -110,5 +118,5 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: RADIUS.sm,
   },
-  position: { width: 22, height: 22, borderWidth: 3, borderRadius: RADIUS.round },
+  circle: { borderWidth: 3, borderRadius: RADIUS.round },
 });

@@ -1,50 +1,43 @@
 import { FlatList, StyleSheet, View } from 'react-native';
 
-import { useFeedItem } from '@/hooks/events/useFeed';
+import type { MapSelectionState } from '@/hooks/map/useMapSelection';
 import { useTranslator } from '@/hooks/useTranslator';
 import { RADIUS, SPACE } from '@/theme/metrics';
 import { useColors } from '@/theme/useColors';
 
-import type { SelectedEntry } from './mapScene';
 import { EventRow } from '../events/EventRow';
 import { ShelterRow } from '../shelters/ShelterRow';
 import { IconButton } from '../ui/IconButton';
 import { Typography } from '../ui/Typography';
 
-function SelectedEvent({ eventId }: { eventId: string }) {
-  const item = useFeedItem(eventId);
-  return item && <EventRow item={item} />;
-}
-
-interface SelectionCardProps {
-  entries: readonly SelectedEntry[];
-  onClose(): void;
-}
-
 /** The card at the foot of the map: the tapped thing, or a list of those on the same point. */
-export function SelectionCard({ entries, onClose }: SelectionCardProps) {
+export function SelectionCard({ selection, entries, setSelection }: MapSelectionState) {
   const { t } = useTranslator();
   const colors = useColors();
+  if (!selection) return null;
+
+  const title =
+    entries.length > 1 ? t('map.samePoint', { pointCount: entries.length }) : t('map.selected');
   return (
     <View style={[styles.card, { backgroundColor: colors.page, boxShadow: colors.shadow }]}>
       <View style={styles.header}>
         <Typography variant="label" isMuted style={styles.title}>
-          {entries.length > 1
-            ? t('map.samePoint', { pointCount: entries.length })
-            : t('map.selected')}
+          {selection.type === 'unplaced' ? t('map.unplacedTitle') : title}
         </Typography>
-        <IconButton icon="close" label={t('common.close')} color={colors.text} onPress={onClose} />
+        <IconButton
+          icon="close"
+          label={t('common.close')}
+          color={colors.text}
+          onPress={() => setSelection(null)}
+        />
       </View>
       <FlatList
         data={entries}
+        keyExtractor={(entry) => ('event' in entry ? entry.event.id : entry.id)}
         initialNumToRender={4}
         contentContainerStyle={styles.list}
         renderItem={({ item }) =>
-          'shelter' in item ? (
-            <ShelterRow shelter={item.shelter} />
-          ) : (
-            <SelectedEvent eventId={item.eventId} />
-          )
+          'event' in item ? <EventRow item={item} /> : <ShelterRow shelter={item} />
         }
       />
     </View>

@@ -1,3 +1,4 @@
+import type { Event } from '@/domain/events/event';
 import type { FeedItem } from '@/domain/events/ranking';
 import {
   type Cluster,
@@ -5,69 +6,76 @@ import {
   type PointSet,
   type Viewport,
 } from '@/domain/map/clustering';
-import { avoidObstacles } from '@/domain/map/declutter';
+import { avoidObstacles, findMarkerAt } from '@/domain/map/declutter';
 import type { EventLayer } from '@/domain/map/eventLayer';
-import type { BoundingBox } from '@/domain/places/geometry';
+import type { MapContent, MapSelection } from '@/domain/map/selection';
+import type { BoundingBox, Position } from '@/domain/places/geometry';
 import type { ShelterRegister } from '@/domain/shelters/register';
-import type { Shelter } from '@/domain/shelters/shelter';
 import type { Translator } from '@/i18n/translator';
 import type { MapMarker, MapOverlay } from '@/services/map/mapView';
 import type { Colors } from '@/theme/colors';
 
-import { createEventMarker, createOverlays, createShelterMarker } from './mapFeatures';
+import { createEventMarker, createIndicator, createShelterMarker } from './mapMarkers';
+import { createHalo, createLeaderLine, createOverlays } from './mapOverlays';
 
-/** Events are held by id, so that an open card follows their updates. */
-export type SelectedEntry = { eventId: string } | { shelter: Shelter };
-
-/** A press either zooms in or selects what is at that point. */
-type PressResult = { zoomBox: BoundingBox } | { entries: SelectedEntry[] };
-
-interface Pressable {
-  getPressResult(): PressResult;
+/** A press zooms in, selects what is at that point, or does neither. */
+interface PressResult {
+  zoomBox?: BoundingBox;
+  selection?: MapSelection;
 }
 
-type SceneMarker = MapMarker & Pressable;
-type SceneOverlay = MapOverlay & Pressable;
+interface Interaction {
+  getPressResult(): PressResult;
+  isInSelection?(selection: MapSelection): boolean;
+}
+
+/** `anchor` is the true position of a single shelter that has been moved aside. */
+type SceneMarker = MapMarker & Interaction & { anchor?: Position };
+type SceneOverlay = MapOverlay & Interaction;
+
+interface Scene {
+  markers: SceneMarker[];
+  overlays: SceneOverlay[];
+  viewport: Viewport;
+  omittedRoadCount: number;
+}
 
 function resolveClusterPress(
   points: PointSet,
   cluster: Cluster,
-  getEntry: (index: number) => SelectedEntry,
+  createSelection: (indexes: number[]) => MapSelection,
 ): PressResult {
   const zoomBox = getExpansionBox(points, cluster);
-  return zoomBox
-    ? { zoomBox }
-    : {
-        entries: cluster
-          .getIndexes()
-          .sort((a, b) => a - b)
-          .map(getEntry),
-      };
+  if (zoomBox) return { zoomBox };
+  return { selection: createSelection(cluster.getIndexes().sort((a, b) => a - b)) };
 }
 
-export function getEventMarkers(
-  layer: EventLayer,
-  viewport: Viewport,
-  translator: Translator,
-): SceneMarker[] {
-  const getEntry = (index: number) => ({ eventId: layer.markerItems[index]?.event.id ?? '' });
-  return layer.getClusters(viewport).flatMap((cluster) => {
+function getEventMarkers(layer: EventLayer, viewport: Viewport, translator: Translator) {
+  const getEventIds = (indexes: number[]) =>
+    indexes.flatMap((index) => layer.markerItems[index]?.event.id ?? []);
+  return layer.getClusters(viewport).flatMap<SceneMarker>((cluster) => {
     const item = layer.markerItems[cluster.firstIndex];
     if (!item) return [];
     return {
       ...createEventMarker(item, cluster, cluster.pointCount, translator),
-      getPressResult: () => resolveClusterPress(layer.points, cluster, getEntry),
+      getPressResult: () =>
+        resolveClusterPress(layer.points, cluster, (indexes) => ({
+          type: 'events',
+          eventIds: new Set(getEventIds(indexes)),
+        })),
+      isInSelection: (selection) =>
+        selection.type === 'events' &&
+        getEventIds(cluster.getIndexes()).some((id) => selection.eventIds.has(id)),
     };
   });
 }
 
-export function getShelterMarkers(
+function getShelterMarkers(
   register: ShelterRegister,
   eventMarkers: readonly MapMarker[],
   viewport: Viewport,
   translator: Translator,
 ): SceneMarker[] {
-  const getEntry = (index: number) => ({ shelter: register.getShelter(index) });
   const obstacles = eventMarkers.map(({ position }) => position);
   return avoidObstacles(register.getClusters(viewport), obstacles, viewport).map((cluster) => ({
     ...createShelterMarker(
@@ -76,21 +84,87 @@ export function getShelterMarkers(
       cluster.pointCount,
       translator,
     ),
-    getPressResult: () => resolveClusterPress(register.points, cluster, getEntry),
+    anchor: cluster.pointCount === 1 ? cluster.anchor : undefined,
+    getPressResult: () =>
+      resolveClusterPress(register.points, cluster, (indexes) => ({
+        type: 'shelters',
+        indexes,
+        register,
+      })),
+    isInSelection(selection) {
+      if (selection.type !== 'shelters') return false;
+      const indexes = cluster.getIndexes();
+      return selection.indexes.some((index) => indexes.includes(index));
+    },
   }));
 }
 
-/** Returns a memoized function, so that an overlay is not redrawn when the map moves. */
-export function createOverlayProvider(colors: Colors, translator: Translator) {
-  const cache = new WeakMap<FeedItem, SceneOverlay[]>();
-  return function getOverlays(item: FeedItem): SceneOverlay[] {
+export function createSceneBuilder(colors: Colors, translator: Translator) {
+  // An overlay keeps its identity, so that it is not redrawn when the map or the user moves.
+  const overlayCache = new WeakMap<Event, SceneOverlay[]>();
+
+  function getEventOverlays(item: FeedItem): SceneOverlay[] {
+    const { id, shapes } = item.event;
     const overlays =
-      cache.get(item) ??
-      createOverlays(item, item.event.shapes, colors, translator).map((overlay) => ({
+      overlayCache.get(item.event) ??
+      createOverlays(item, shapes, colors, translator).map<SceneOverlay>((overlay) => ({
         ...overlay,
-        getPressResult: () => ({ entries: [{ eventId: item.event.id }] }),
+        getPressResult: () => ({ selection: { type: 'events', eventIds: new Set([id]) } }),
+        isInSelection: (selection) => selection.type === 'events' && selection.eventIds.has(id),
       }));
-    cache.set(item, overlays);
+    overlayCache.set(item.event, overlays);
     return overlays;
+  }
+
+  function getLeaderLines(marker: SceneMarker): SceneOverlay[] {
+    const { anchor, getPressResult } = marker;
+    return anchor ? [{ ...createLeaderLine(marker, anchor, colors), getPressResult }] : [];
+  }
+
+  return {
+    buildScene({ eventLayer, register }: MapContent, viewport: Viewport): Scene {
+      const { shapeItems = [], omittedRoadCount = 0 } = eventLayer?.getShapes(viewport) ?? {};
+      const eventMarkers = eventLayer ? getEventMarkers(eventLayer, viewport, translator) : [];
+      const shelterMarkers = register
+        ? getShelterMarkers(register, eventMarkers, viewport, translator)
+        : [];
+      return {
+        markers: [...eventMarkers, ...shelterMarkers],
+        overlays: [
+          ...shapeItems.flatMap(getEventOverlays),
+          ...shelterMarkers.flatMap(getLeaderLines),
+        ],
+        viewport,
+        omittedRoadCount,
+      };
+    },
+
+    /**
+     * Marks `selection` and `position`. A native map gives a press to the topmost feature only, so
+     * each indicator passes it on to what it marks or covers.
+     */
+    addIndicators(scene: Scene, selection: MapSelection | null, position: Position | null): Scene {
+      const isSelected = (feature: Interaction) => selection && feature.isInSelection?.(selection);
+      const halos = scene.overlays.filter(isSelected).map((overlay) => ({
+        ...createHalo(overlay, colors, translator),
+        getPressResult: overlay.getPressResult,
+      }));
+      const indicators = scene.markers.filter(isSelected).map((marker) => ({
+        ...createIndicator('selection', marker.position, translator),
+        getPressResult: marker.getPressResult,
+      }));
+      if (position) {
+        indicators.push({
+          ...createIndicator('position', position, translator),
+          getPressResult: () =>
+            findMarkerAt(scene.markers, position, scene.viewport)?.getPressResult() ?? {},
+        });
+      }
+      return {
+        ...scene,
+        markers: [...scene.markers, ...indicators],
+        overlays: [...scene.overlays, ...halos],
+      };
+    },
   };
 }

@@ -1,12 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 
 import type { ShelterRegister } from '@/domain/shelters/register';
+import { useUserArea } from '@/hooks/places/useUserArea';
 import { useShelterOrigin, useShelterState } from '@/hooks/shelters/useShelters';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useRuntime } from '@/hooks/useRuntime';
 import { useTranslator } from '@/hooks/useTranslator';
 import { formatDate } from '@/i18n/timeFormat';
 
+import { MapNote } from '../map/MapNote';
 import { MessageCard } from '../ui/MessageCard';
 import { Notice } from '../ui/Notice';
 import { Typography } from '../ui/Typography';
@@ -31,15 +33,17 @@ export function MissingRegister() {
   return <Notice tone="moderate" text={t('shelters.downloadFailed')} action={action} />;
 }
 
-/** Says what the distances are measured from, when that is not the user's position. */
+/** Says what the distances are measured from, when that is not the current position. */
 export function OriginNotice() {
   const navigation = useNavigation();
   const { t } = useTranslator();
-  const { origin, centerName } = useShelterOrigin();
-  if (centerName) {
+  const { origin, centerName, fixTime } = useShelterOrigin();
+  if (centerName || fixTime) {
     return (
       <Typography variant="caption">
-        {t('shelters.fromCenter', { municipality: centerName })}
+        {centerName
+          ? t('shelters.fromCenter', { municipality: centerName })
+          : t('shelters.fromStaleFix', { time: fixTime })}
       </Typography>
     );
   }
@@ -57,6 +61,13 @@ export function OriginNotice() {
       />
     )
   );
+}
+
+/** The list starts at the position but the map does not, so they can show different shelters. */
+export function MapOriginHint() {
+  const { t } = useTranslator();
+  const { position } = useUserArea();
+  return position && <MapNote icon="locate" text={t('shelters.mapHint')} />;
 }
 
 export function RegisterDate({ register }: { register: ShelterRegister }) {

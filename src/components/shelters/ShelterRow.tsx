@@ -1,13 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 
-import { getDistanceMeters } from '@/domain/places/geometry';
 import { getMunicipalityName } from '@/domain/places/municipalities';
 import type { Shelter } from '@/domain/shelters/shelter';
 import { joinSentences } from '@/domain/text/normalization';
 import { useShelterOrigin } from '@/hooks/shelters/useShelters';
 import { useTranslator } from '@/hooks/useTranslator';
-import { describeCapacity, formatDistance, getShelterName } from '@/i18n/shelterText';
+import { describeCapacity, describeDistance, getShelterName } from '@/i18n/shelterText';
 import { SPACE } from '@/theme/metrics';
 import { useColors } from '@/theme/useColors';
 
@@ -26,19 +25,19 @@ interface ShelterRowProps {
 export function ShelterRow({ shelter, isOriginStated }: ShelterRowProps) {
   const navigation = useNavigation();
   const translator = useTranslator();
-  const { t, language } = translator;
+  const { t } = translator;
   const colors = useColors();
-  const { origin, centerName } = useShelterOrigin();
+  const shelterOrigin = useShelterOrigin();
   const name = getShelterName(shelter, translator);
   const details = [
     getMunicipalityName(shelter.municipalityCode),
     describeCapacity(shelter, translator),
   ];
-  const distance = origin && formatDistance(getDistanceMeters(origin, shelter), language);
-  const originText =
-    centerName &&
-    !isOriginStated &&
-    t('shelters.distanceFromCenter', { distance, municipality: centerName });
+  const distance = describeDistance(
+    shelter,
+    isOriginStated ? { origin: shelterOrigin.origin } : shelterOrigin,
+    translator,
+  );
 
   return (
     <Touchable
@@ -47,7 +46,7 @@ export function ShelterRow({ shelter, isOriginStated }: ShelterRowProps) {
         name,
         shelter.isRestricted && t('shelters.restricted'),
         ...details,
-        originText || distance,
+        distance,
       ])}
       onPress={() => navigation.navigate('ShelterDetail', { id: shelter.id })}
       style={[useCardStyle(), styles.row]}
@@ -63,7 +62,7 @@ export function ShelterRow({ shelter, isOriginStated }: ShelterRowProps) {
           </Typography>
           {shelter.isRestricted && <Chip label={t('shelters.restricted')} tone="severe" />}
         </View>
-        {distance && <Typography variant="label">{originText || distance}</Typography>}
+        {distance && <Typography variant="label">{distance}</Typography>}
       </View>
     </Touchable>
   );

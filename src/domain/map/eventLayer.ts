@@ -1,30 +1,13 @@
 import KDBush from 'kdbush';
 
 import { type Cluster, createClusterer, type PointSet, type Viewport } from './clustering';
-import {
-  type Event,
-  type EventKind,
-  getSeverityRank,
-  SEVERITIES,
-  type Severity,
-} from '../events/event';
+import { getPlacement } from './placement';
+import { type EventKind, getSeverityRank, SEVERITIES, type Severity } from '../events/event';
 import type { FeedItem } from '../events/ranking';
-import { isWarningSource } from '../events/sourcePolicies';
-import {
-  type BoundingBox,
-  doBoxesIntersect,
-  getBoundingBox,
-  getBoxCenter,
-  getDistanceMeters,
-  getPaths,
-  type Position,
-  toPointShape,
-  toPosition,
-} from '../places/geometry';
-import { findMunicipality } from '../places/municipalities';
+import { doBoxesIntersect } from '../places/geometry';
 
-/** Past this count the least severe shapes are left out until the user zooms in. */
-const MAX_SHAPE_ITEM_COUNT = 200;
+/** Past this count the least severe roads are left out until the user zooms in. */
+const MAX_ROAD_COUNT = 200;
 
 interface MapFilters {
   hiddenKinds: readonly EventKind[];
@@ -51,63 +34,27 @@ export function filterMapItems(items: readonly FeedItem[], filters: MapFilters):
     .flatMap((severity) => shownItems.filter(({ event }) => event.severity === severity));
 }
 
-/** The seat nearest the middle of the event's municipalities, which is always inside them. */
-function findCentralSeat(event: Event): Position | undefined {
-  const seats = event.areas.flatMap((code) => findMunicipality(code) ?? []);
-  const center = getBoxCenter(getBoundingBox(seats.map(toPointShape)));
-  const distances = seats.map((seat) => getDistanceMeters(seat, center));
-  return seats[distances.indexOf(Math.min(...distances))];
-}
-
-/** A road condition is only a line, and a police event with only a county has no position. */
-function findMarkerPosition(event: Event, box: BoundingBox): Position | undefined {
-  const [shape] = event.shapes;
-  if (event.source === 'roadCondition') return undefined;
-  if (!shape) return event.source === 'police' ? undefined : findCentralSeat(event);
-  if (shape.type === 'Polygon') return getBoxCenter(box);
-  const path = getPaths(shape)[0] ?? [];
-  return path.slice(Math.floor(path.length / 2)).map(toPosition)[0];
-}
-
-const placementCache = new WeakMap<Event, { box: BoundingBox; position?: Position }>();
-
-function getPlacement(event: Event) {
-  let placement = placementCache.get(event);
-  if (!placement) {
-    const box = getBoundingBox(event.shapes);
-    placement = { box, position: findMarkerPosition(event, box) };
-    placementCache.set(event, placement);
-  }
-  return placement;
-}
-
-/** A wide warning without a shape is marked at home, so that it is in the view the map opens on. */
-function getHomePlacement({ source, shapes, areas }: Event, homeCode: string | null) {
-  const isMarkedAtHome =
-    homeCode && shapes.length === 0 && isWarningSource(source) && areas.includes(homeCode);
-  return isMarkedAtHome ? { position: findMunicipality(homeCode) } : undefined;
-}
-
 export interface EventLayer {
+  /** Every item that passes the filters, drawn or not. */
+  items: readonly FeedItem[];
   points: PointSet;
   /** The items behind `points`, by index. The lowest index of a cluster is its most severe. */
   markerItems: readonly FeedItem[];
+  /** The items with neither a marker nor a shape, most severe first. */
+  unplacedItems: readonly FeedItem[];
   getClusters(viewport: Viewport): Cluster[];
-  /** The items whose polygons or lines are drawn in `viewport`, the most severe last. */
-  getShapeItems(viewport: Viewport): FeedItem[];
+  /** `shapeItems` have their polygons or lines drawn in `viewport`, the most severe last. */
+  getShapes(viewport: Viewport): { shapeItems: FeedItem[]; omittedRoadCount: number };
 }
+
+export const isRoadItem = ({ event }: FeedItem) => event.source === 'roadCondition';
 
 /** `items` are the result of `filterMapItems`. */
 export function createEventLayer(items: readonly FeedItem[], homeCode: string | null): EventLayer {
-  const placedItems = items.map((item) => ({
-    item,
-    ...getPlacement(item.event),
-    ...getHomePlacement(item.event, homeCode),
-  }));
-  const markers = placedItems.flatMap(({ item, position }) => (position ? { item, position } : []));
-  const shapeItems = placedItems.filter(
-    ({ item: { event } }) =>
-      event.source !== 'traffic' && event.shapes.some(({ type }) => type !== 'Point'),
+  const placements = items.map((item) => ({ item, ...getPlacement(item.event, homeCode) }));
+  const markers = placements.flatMap(({ item, position }) => (position ? { item, position } : []));
+  const overlays = placements.flatMap(({ item, overlayBox }) =>
+    overlayBox ? { item, overlayBox } : [],
   );
 
   const spatialIndex = new KDBush(markers.length);
@@ -120,14 +67,22 @@ export function createEventLayer(items: readonly FeedItem[], homeCode: string | 
   };
 
   return {
+    items,
     points,
     markerItems: markers.map(({ item }) => item),
+    unplacedItems: placements
+      .filter(({ position, overlayBox }) => !position && !overlayBox)
+      .map(({ item }) => item),
     getClusters: createClusterer(points),
-    getShapeItems: (viewport) =>
-      shapeItems
-        .filter(({ box }) => doBoxesIntersect(box, viewport.box))
-        .slice(0, MAX_SHAPE_ITEM_COUNT)
-        .map(({ item }) => item)
-        .reverse(),
+    getShapes({ box }) {
+      const itemsInView = overlays
+        .filter(({ overlayBox }) => doBoxesIntersect(overlayBox, box))
+        .map(({ item }) => item);
+      const omittedRoads = new Set(itemsInView.filter(isRoadItem).slice(MAX_ROAD_COUNT));
+      return {
+        shapeItems: itemsInView.filter((item) => !omittedRoads.has(item)).reverse(),
+        omittedRoadCount: omittedRoads.size,
+      };
+    },
   };
 }

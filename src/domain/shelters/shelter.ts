@@ -13,6 +13,14 @@ export interface Shelter extends Position {
   isRestricted: boolean;
 }
 
+export interface ShelterOrigin {
+  origin: Position | null;
+  /** Set when `origin` is a municipality's centre. */
+  centerName?: string;
+  /** The formatted time of the fix, when `origin` is a position that could not be refreshed. */
+  fixTime?: string | null;
+}
+
 /** Holds only the shelter's coordinates; the maps app finds the starting point itself. */
 export function buildDirectionsUrl({ lat, lon }: Position, platform: string): string {
   return platform === 'ios'

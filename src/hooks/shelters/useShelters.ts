@@ -1,9 +1,10 @@
 import { useEffect } from 'react';
 
-import type { Position } from '@/domain/places/geometry';
 import { findMunicipality } from '@/domain/places/municipalities';
+import type { ShelterOrigin } from '@/domain/shelters/shelter';
 import type { ShelterState } from '@/services/shelters/shelterStore';
 
+import { useStaleFixTime } from '../places/usePosition';
 import { useUserArea } from '../places/useUserArea';
 import { useObservable } from '../useObservable';
 import { useRuntime } from '../useRuntime';
@@ -15,10 +16,11 @@ export function useShelterState(): ShelterState {
   return useObservable(shelterStore.state);
 }
 
-/** What distances are measured from. `centerName` is set when that is a municipality's centre. */
-export function useShelterOrigin(): { origin: Position | null; centerName?: string } {
+/** What distances are measured from. */
+export function useShelterOrigin(): ShelterOrigin {
   const { position, localCodes } = useUserArea();
-  if (position) return { origin: position };
+  const fixTime = useStaleFixTime();
+  if (position) return { origin: position, fixTime };
   const municipality = findMunicipality(localCodes[0] ?? '');
   return { origin: municipality ?? null, centerName: municipality?.name };
 }

@@ -14,6 +14,10 @@ export const shelters = {
     'The register marks this shelter as temporarily restricted. Do not count on it.',
   fromCenter: 'Your position is not known, so distances are from the centre of {{municipality}}.',
   distanceFromCenter: '{{distance}} from the centre of {{municipality}}',
+  fromStaleFix:
+    'Your location could not be found, so distances are from where you were at {{time}}.',
+  distanceFromStaleFix: '{{distance}} from where you were at {{time}}',
+  mapHint: '“My location” goes to the shelters in the list.',
   notDownloaded: 'The register is not on this phone yet',
   noOrigin: 'Allow location or choose a home municipality to see the nearest shelter.',
   dataDate: 'Source: Myndigheten för civilt försvar. Data from {{date}}.',

@@ -7,13 +7,16 @@ import { TitleRow } from '@/components/layout/TitleRow';
 import { InteractiveMap } from '@/components/map/InteractiveMap';
 import { MapFilterSheet } from '@/components/map/MapFilterSheet';
 import { MapHeader } from '@/components/map/MapHeader';
+import { RoadLegend } from '@/components/map/RoadLegend';
+import { UnplacedEventsNote } from '@/components/map/UnplacedEventsNote';
 import { NearestShelterSection } from '@/components/shelters/NearestShelterSection';
 import { SourceErrors } from '@/components/status/SourceErrors';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { SOURCE_IDS } from '@/domain/events/event';
-import { countActiveFilters, createEventLayer } from '@/domain/map/eventLayer';
+import { countActiveFilters, createEventLayer, isRoadItem } from '@/domain/map/eventLayer';
 import { useMapItems } from '@/hooks/map/useMapItems';
+import { useMapSelection } from '@/hooks/map/useMapSelection';
 import { useMapView } from '@/hooks/map/useMapView';
 import { useShelterState } from '@/hooks/shelters/useShelters';
 import { useRuntime } from '@/hooks/useRuntime';
@@ -38,6 +41,8 @@ export function MapScreen() {
     () => (MapView ? createEventLayer(items, homeCode) : undefined),
     [MapView, items, homeCode],
   );
+  const content = { eventLayer, register: filters.showsShelters ? register : null };
+  const selectionState = useMapSelection(content);
 
   const filterCount = countActiveFilters(filters);
   const header = (
@@ -60,11 +65,18 @@ export function MapScreen() {
     <>
       {MapView ? (
         <>
-          <MapHeader>{header}</MapHeader>
+          <MapHeader>
+            {header}
+            <UnplacedEventsNote
+              items={eventLayer?.unplacedItems ?? []}
+              onShow={() => selectionState.setSelection({ type: 'unplaced' })}
+            />
+            {items.some(isRoadItem) && <RoadLegend />}
+          </MapHeader>
           <InteractiveMap
             MapView={MapView}
-            eventLayer={eventLayer}
-            register={filters.showsShelters ? register : null}
+            {...content}
+            selectionState={selectionState}
             radiusMeters={RADIUS_METERS}
             onLoadError={onLoadError}
           />

@@ -13,21 +13,21 @@ import { Button } from '@/components/ui/Button';
 import { FactList } from '@/components/ui/FactList';
 import { Notice } from '@/components/ui/Notice';
 import { Typography } from '@/components/ui/Typography';
-import { getDistanceMeters } from '@/domain/places/geometry';
 import { getMunicipalityName } from '@/domain/places/municipalities';
 import type { ShelterRegister } from '@/domain/shelters/register';
 import { buildDirectionsUrl, type Shelter } from '@/domain/shelters/shelter';
-import { useUserArea } from '@/hooks/places/useUserArea';
-import { useShelterState } from '@/hooks/shelters/useShelters';
+import { usePositionFollowing } from '@/hooks/places/usePosition';
+import { useShelterOrigin, useShelterState } from '@/hooks/shelters/useShelters';
 import { useServices } from '@/hooks/useRuntime';
 import { useTranslator } from '@/hooks/useTranslator';
-import { describeCapacity, formatDistance, getShelterName } from '@/i18n/shelterText';
+import { describeCapacity, describeDistance, getShelterName } from '@/i18n/shelterText';
 
 function ShelterDetail({ shelter, register }: { shelter: Shelter; register: ShelterRegister }) {
   const translator = useTranslator();
-  const { t, language } = translator;
+  const { t } = translator;
   const { openUrl } = useServices();
-  const { position } = useUserArea();
+  const shelterOrigin = useShelterOrigin();
+  usePositionFollowing();
   const openDirections = () => openUrl(buildDirectionsUrl(shelter, Platform.OS));
 
   return (
@@ -48,7 +48,7 @@ function ShelterDetail({ shelter, register }: { shelter: Shelter; register: Shel
           { label: t('shelters.facts.capacity'), value: describeCapacity(shelter, translator) },
           {
             label: t('shelters.facts.distance'),
-            value: position && formatDistance(getDistanceMeters(position, shelter), language),
+            value: describeDistance(shelter, shelterOrigin, translator),
           },
           { label: t('shelters.facts.id'), value: shelter.id },
           { label: t('shelters.facts.coordinates'), value: `${shelter.lat}, ${shelter.lon}` },

@@ -5,10 +5,16 @@ import { ScreenTitle } from '@/components/layout/ScreenTitle';
 import { TitleRow } from '@/components/layout/TitleRow';
 import { InteractiveMap } from '@/components/map/InteractiveMap';
 import { MapHeader } from '@/components/map/MapHeader';
-import { MissingRegister, ShelterAdvice } from '@/components/shelters/RegisterNotices';
+import {
+  MapOriginHint,
+  MissingRegister,
+  ShelterAdvice,
+} from '@/components/shelters/RegisterNotices';
 import { ShelterList } from '@/components/shelters/ShelterList';
 import { Notice } from '@/components/ui/Notice';
+import { useMapSelection } from '@/hooks/map/useMapSelection';
 import { useMapView } from '@/hooks/map/useMapView';
+import { usePositionFollowing } from '@/hooks/places/usePosition';
 import { useShelterState } from '@/hooks/shelters/useShelters';
 import { useTranslator } from '@/hooks/useTranslator';
 
@@ -20,6 +26,13 @@ export function SheltersScreen() {
   const { MapView, onLoadError, notice } = useMapView();
   const { register } = useShelterState();
   const [view, setView] = useState<(typeof VIEWS)[number]>('list');
+  const selectionState = useMapSelection({ register });
+  usePositionFollowing();
+
+  function changeView(newView: typeof view): void {
+    setView(newView);
+    selectionState.setSelection(null);
+  }
 
   const header = (
     <>
@@ -44,10 +57,12 @@ export function SheltersScreen() {
       <MapHeader>
         {header}
         {register ? <ShelterAdvice /> : <MissingRegister />}
+        {register && <MapOriginHint />}
       </MapHeader>
       <InteractiveMap
         MapView={MapView}
         register={register}
+        selectionState={selectionState}
         radiusMeters={RADIUS_METERS}
         onLoadError={onLoadError}
       />

@@ -3,15 +3,14 @@ import type { ReactNode } from 'react';
 import type { Viewport } from '@/domain/map/clustering';
 import type { BoundingBox, Position, Shape } from '@/domain/places/geometry';
 
-export const MARKER_SIZE = 56;
-
 export interface MapMarker {
   /** Changes whenever `position`, `label` or `content` does, so a view need not compare them. */
   key: string;
   position: Position;
   label: string;
   zIndex: number;
-  /** `MARKER_SIZE` square, centred on the position. */
+  size: number;
+  /** `size` square, centred on the position. */
   content: ReactNode;
 }
 

@@ -1,22 +1,24 @@
-// Turns events and shelters into the markers and overlays that a map view draws.
+// Turns events and shelters into the markers that a map view draws.
 import { getSeverityRank } from '@/domain/events/event';
 import type { FeedItem } from '@/domain/events/ranking';
-import type { Position, Shape } from '@/domain/places/geometry';
+import type { Position } from '@/domain/places/geometry';
 import type { Shelter } from '@/domain/shelters/shelter';
 import { joinSentences } from '@/domain/text/normalization';
 import { getDisplayText, getEventLabel } from '@/i18n/eventText';
 import { getShelterName } from '@/i18n/shelterText';
 import type { Translator } from '@/i18n/translator';
-import type { MapMarker, MapOverlay } from '@/services/map/mapView';
-import type { Colors } from '@/theme/colors';
+import type { MapMarker } from '@/services/map/mapView';
 
-import { EventMarkerView, PositionMarkerView, ShelterMarkerView } from './MarkerViews';
-import { getEventTone } from '../events/EventChips';
+import {
+  EventMarkerView,
+  type IndicatorType,
+  IndicatorView,
+  MARKER_SIZES,
+  ShelterMarkerView,
+} from './MarkerViews';
 
-const Z_INDEXES = { position: 0, shelter: 1, event: 2, polygon: 0, line: 10 };
-/** Wide enough to tap. */
-const LINE_WIDTH = 7;
-const FILL_ALPHA_HEX = '2E';
+/** An event adds its severity's rank. */
+const Z_INDEXES = { selection: 0, shelter: 1, event: 2, position: 10 };
 
 function createMarker(
   { lon, lat }: Position,
@@ -26,7 +28,7 @@ function createMarker(
   return { ...fields, position: { lon, lat }, key: `${id} ${lon} ${lat} ${fields.label}` };
 }
 
-function describeEvent({ event }: FeedItem, translator: Translator): string {
+export function describeEvent({ event }: FeedItem, translator: Translator): string {
   const severity = translator.t(`events.severities.${event.severity}`);
   return `${getEventLabel(event, translator)}, ${severity}: ${getDisplayText(event, translator).headline}`;
 }
@@ -50,7 +52,12 @@ export function createEventMarker(
   const content = <EventMarkerView item={item} count={pointCount} />;
   return createMarker(
     position,
-    { label, content, zIndex: Z_INDEXES.event + getSeverityRank(severity) },
+    {
+      label,
+      content,
+      size: MARKER_SIZES.item,
+      zIndex: Z_INDEXES.event + getSeverityRank(severity),
+    },
     id,
   );
 }
@@ -71,35 +78,23 @@ export function createShelterMarker(
           shelter.isRestricted && t('shelters.restricted'),
         ]);
   const content = <ShelterMarkerView count={pointCount} isRestricted={shelter.isRestricted} />;
-  return createMarker(position, { label, content, zIndex: Z_INDEXES.shelter }, shelter.id);
-}
-
-export function createPositionMarker(position: Position, { t }: Translator): MapMarker {
   return createMarker(
     position,
-    { label: t('map.you'), content: <PositionMarkerView />, zIndex: Z_INDEXES.position },
-    'position',
+    { label, content, size: MARKER_SIZES.item, zIndex: Z_INDEXES.shelter },
+    shelter.id,
   );
 }
 
-export function createOverlays(
-  item: FeedItem,
-  shapes: readonly Shape[],
-  colors: Colors,
-  translator: Translator,
-): MapOverlay[] {
-  const strokeColor = colors.tones[getEventTone(item)].text;
-  const severityRank = getSeverityRank(item.event.severity);
-  return shapes
-    .filter((shape) => shape.type !== 'Point')
-    .map((shape, index) => ({
-      // iOS redraws a polygon only when its vertex count changes, so an update gets a new key.
-      key: `${item.event.id} ${item.event.updatedAt} ${index}`,
-      shape,
-      label: describeEvent(item, translator),
-      zIndex: (shape.type === 'Polygon' ? Z_INDEXES.polygon : Z_INDEXES.line) + severityRank,
-      strokeColor,
-      strokeWidth: shape.type === 'Polygon' ? 2 : LINE_WIDTH,
-      fillColor: strokeColor + FILL_ALPHA_HEX,
-    }));
+export function createIndicator(
+  type: IndicatorType,
+  position: Position,
+  { t }: Translator,
+): MapMarker {
+  const label = t(type === 'position' ? 'map.you' : 'map.selected');
+  const content = <IndicatorView type={type} />;
+  return createMarker(
+    position,
+    { label, content, size: MARKER_SIZES[type], zIndex: Z_INDEXES[type] },
+    type,
+  );
 }
