@@ -1,6 +1,11 @@
+// Lets this file import TypeScript.
+import 'tsx/cjs';
+
 import type { ExpoConfig } from 'expo/config';
 
 import { version } from './package.json';
+import { getBuildNumber } from './scripts/release/buildNumber';
+import { PRIVACY_MANIFEST } from './scripts/release/privacyManifest';
 
 const APP_ID = 'se.varsko.app';
 const BRAND_COLOR = '#1B4F8A';
@@ -10,12 +15,26 @@ const LOCATION_PURPOSE = {
   sv: 'Varsko använder din plats för att visa varningar och skyddsrum nära dig. Den lämnar aldrig telefonen.',
 };
 
+// Never shown. expo-location links CoreMotion, so App Store Connect refuses a build without it.
+const MOTION_PURPOSE = {
+  en: 'Varsko does not read motion data. Its location library can, but the app never asks it to.',
+  sv: 'Varsko läser inte rörelsedata. Appens platsbibliotek kan göra det, men appen ber aldrig om det.',
+};
+
+const createLocale = (language: 'en' | 'sv') => ({
+  ios: {
+    NSLocationWhenInUseUsageDescription: LOCATION_PURPOSE[language],
+    NSMotionUsageDescription: MOTION_PURPOSE[language],
+  },
+});
+
 const androidMapKey = process.env.GOOGLE_MAPS_ANDROID_KEY?.trim() || undefined;
 const hasCriticalAlerts = process.env.IOS_CRITICAL_ALERTS?.trim().toLowerCase() === 'true';
 const iosMapKey = process.env.GOOGLE_MAPS_IOS_KEY?.trim() || undefined;
 
-/** `assetDirectory` is relative to the Expo project root, which differs for the dev entry. */
-export function createAppConfig(assetDirectory: string): ExpoConfig {
+/** `repositoryRoot` is relative to the Expo project root, which differs for the dev entry. */
+export function createAppConfig(repositoryRoot: string): ExpoConfig {
+  const assetDirectory = `${repositoryRoot}/assets`;
   const getImagePath = (name: string) => `${assetDirectory}/images/${name}.png`;
   const fonts = ['Regular', 'Medium', 'Bold'].map(
     (weight) => `${assetDirectory}/fonts/GoogleSans-${weight}.ttf`,
@@ -29,12 +48,12 @@ export function createAppConfig(assetDirectory: string): ExpoConfig {
     platforms: ['ios', 'android'],
     userInterfaceStyle: 'automatic',
     icon: getImagePath('icon'),
-    locales: {
-      en: { ios: { NSLocationWhenInUseUsageDescription: LOCATION_PURPOSE.en } },
-      sv: { ios: { NSLocationWhenInUseUsageDescription: LOCATION_PURPOSE.sv } },
-    },
+    locales: { en: createLocale('en'), sv: createLocale('sv') },
     ios: {
       bundleIdentifier: APP_ID,
+      buildNumber: String(getBuildNumber(version)),
+      appleTeamId: process.env.APPLE_TEAM_ID?.trim() || undefined,
+      privacyManifests: PRIVACY_MANIFEST,
       infoPlist: { RCTAsyncStorageExcludeFromBackup: true },
       config: { usesNonExemptEncryption: false },
       entitlements: {
@@ -44,6 +63,7 @@ export function createAppConfig(assetDirectory: string): ExpoConfig {
     },
     android: {
       package: APP_ID,
+      versionCode: getBuildNumber(version),
       allowBackup: false,
       adaptiveIcon: {
         foregroundImage: getImagePath('adaptive-icon'),
@@ -66,7 +86,7 @@ export function createAppConfig(assetDirectory: string): ExpoConfig {
           locationWhenInUsePermission: LOCATION_PURPOSE.en,
           locationAlwaysPermission: false,
           locationAlwaysAndWhenInUsePermission: false,
-          motionUsagePermission: false,
+          motionUsagePermission: MOTION_PURPOSE.en,
         },
       ],
       [
@@ -94,6 +114,7 @@ export function createAppConfig(assetDirectory: string): ExpoConfig {
           iosGoogleMapsApiKey: iosMapKey,
         },
       ],
+      `${repositoryRoot}/scripts/release/withReleaseBuild.ts`,
     ],
     extra: {
       trafficApiKey: process.env.TRAFIKVERKET_API_KEY ?? '',
@@ -103,4 +124,4 @@ export function createAppConfig(assetDirectory: string): ExpoConfig {
   };
 }
 
-export default createAppConfig('./assets');
+export default createAppConfig('.');

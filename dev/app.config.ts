@@ -5,7 +5,7 @@ import type { ExpoConfig } from 'expo/config';
 import { createAppConfig } from '../app.config';
 
 const config: ExpoConfig = {
-  ...createAppConfig('../assets'),
+  ...createAppConfig('..'),
   platforms: ['ios', 'android', 'web'],
 };
 

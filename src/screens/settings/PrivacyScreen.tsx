@@ -3,28 +3,24 @@ import { StackScreen } from '@/components/layout/ScrollScreen';
 import { Card, RowCard } from '@/components/ui/Card';
 import { Typography } from '@/components/ui/Typography';
 import { WebLinkRow } from '@/components/ui/WebLinkRow';
+import { MAP_PRIVACY_URL, PRIVACY_POLICY } from '@/content/privacyPolicy';
 import { useTranslator } from '@/hooks/useTranslator';
 
-const TOPICS = ['location', 'storage', 'sources', 'map'] as const;
-
 export function PrivacyScreen() {
-  const { t } = useTranslator();
+  const { t, language } = useTranslator();
   return (
     <StackScreen>
       <ScreenTitle>{t('settings.privacy.title')}</ScreenTitle>
-      {TOPICS.map((topic) => (
-        <Card key={topic}>
+      {PRIVACY_POLICY.map(({ title, text }) => (
+        <Card key={title.en}>
           <Typography variant="subheading" headingLevel={2}>
-            {t(`settings.privacy.${topic}Title`)}
+            {title[language]}
           </Typography>
-          <Typography>{t(`settings.privacy.${topic}Text`)}</Typography>
+          <Typography>{text[language]}</Typography>
         </Card>
       ))}
       <RowCard>
-        <WebLinkRow
-          url="https://policies.google.com/privacy"
-          title={t('settings.privacy.mapPolicy')}
-        />
+        <WebLinkRow url={MAP_PRIVACY_URL} title={t('settings.privacy.mapPolicy')} />
       </RowCard>
     </StackScreen>
   );
