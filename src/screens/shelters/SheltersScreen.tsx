@@ -45,7 +45,7 @@ export function SheltersScreen() {
         options={VIEWS}
         value={view}
         getOptionLabel={(option) => t(`shelters.views.${option}`)}
-        onChange={setView}
+        onChange={changeView}
       />
       {view === 'map' && !MapView && <Notice tone="neutral" {...notice} />}
     </>
