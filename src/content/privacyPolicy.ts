@@ -35,7 +35,7 @@ export const PRIVACY_POLICY: readonly { title: LocalizedText; text: LocalizedTex
   {
     title: { sv: 'Det du skickar', en: 'What you send' },
     text: {
-      sv: '”Jag är OK” öppnar ett färdigt sms till de kontakter du väljer. Det innehåller ingen position, och du skickar det själv. Det du delar eller skriver ut går till den app du väljer. ”Vägbeskrivning” ger kartappen bara skyddsrummets koordinater.',
+      sv: '”Jag är okej” öppnar ett färdigt sms till de kontakter du väljer. Det innehåller ingen position, och du skickar det själv. Det du delar eller skriver ut går till den app du väljer. ”Vägbeskrivning” ger kartappen bara skyddsrummets koordinater.',
       en: '“I’m OK” opens a ready text message to the contacts you choose. It holds no position, and you send it yourself. What you share or print goes to the app you pick. “Directions” gives the maps app only the shelter’s coordinates.',
     },
   },
