@@ -15,7 +15,7 @@ function DrawnMarker({ map, marker, onPress }: LayerProps & { marker: MapMarker 
     zIndex,
     size,
   } = marker;
-  const interactive = onPress !== undefined;
+  const interactive = onPress !== undefined && !marker.isDecorative;
   const reportPress = useEffectEvent(() => onPress?.(marker.key));
 
   useEffect(() => {

@@ -236,6 +236,14 @@ describe('the selection', () => {
     );
   });
 
+  test.each([
+    ['under', 1, /Södra vägen 1/],
+    ['above', 0, /Norra vägen 2/],
+  ])('of a marker %s the card pans the map %d times', async (_name, panCount, label) => {
+    await selectMarker(label);
+    expect(animateToRegion).toHaveBeenCalledTimes(panCount);
+  });
+
   test('of a road puts a wider line beneath it', async () => {
     await renderMap();
     fireEvent.press(screen.UNSAFE_getByType('Polyline'));

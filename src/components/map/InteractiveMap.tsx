@@ -3,10 +3,10 @@ import { type ComponentType, useMemo, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
 
-import { addMargin, getInitialBox } from '@/domain/map/camera';
+import { addMargin, getInitialBox, getRevealBox } from '@/domain/map/camera';
 import type { Viewport } from '@/domain/map/clustering';
-import type { MapContent } from '@/domain/map/selection';
-import { createBoxAround } from '@/domain/places/geometry';
+import { type MapContent, type MapSelection, resolveSelection } from '@/domain/map/selection';
+import { createBoxAround, type Position } from '@/domain/places/geometry';
 import type { MapSelectionState } from '@/hooks/map/useMapSelection';
 import { usePositionFollowing } from '@/hooks/places/usePosition';
 import { useUserArea } from '@/hooks/places/useUserArea';
@@ -19,7 +19,7 @@ import { useColors } from '@/theme/useColors';
 import { MapCaveats } from './MapCaveats';
 import { createSceneBuilder } from './mapScene';
 import { MyLocationButton } from './MyLocationButton';
-import { SelectionCard } from './SelectionCard';
+import { estimateCardHeight, SelectionCard } from './SelectionCard';
 
 const MIN_ZOOM_RADIUS_METERS = 10;
 
@@ -37,11 +37,12 @@ function FramedMap(props: InteractiveMapProps & { homeCode: string | null }) {
   const translator = useTranslator();
   const colors = useColors();
   const { position } = useUserArea();
+  const { width, fontScale } = useWindowDimensions();
   usePositionFollowing();
   const [cameraBox, setCameraBox] = useState(() => getInitialBox(homeCode, radiusMeters.home));
   const [viewport, setViewport] = useState<Viewport>({
     box: cameraBox,
-    widthPx: useWindowDimensions().width,
+    widthPx: width,
   });
 
   const builder = useMemo(() => createSceneBuilder(colors, translator), [colors, translator]);
@@ -54,12 +55,19 @@ function FramedMap(props: InteractiveMapProps & { homeCode: string | null }) {
     [builder, scene, selection, position],
   );
 
+  function revealSelection(newSelection: MapSelection, markerPosition: Position): void {
+    const entryCount = resolveSelection(newSelection, { eventLayer, register }).length;
+    const box = getRevealBox(viewport, markerPosition, estimateCardHeight(entryCount) * fontScale);
+    if (box) setCameraBox(box);
+  }
+
   const handlePress = useLatestCallback((key: string | null) => {
-    const result = [...markers, ...overlays]
-      .find((feature) => feature.key === key)
-      ?.getPressResult();
+    const hasKey = (feature: { key: string }) => feature.key === key;
+    const marker = markers.find(hasKey);
+    const result = (marker ?? overlays.find(hasKey))?.getPressResult();
     setSelection(result?.selection ?? null);
     if (result?.zoomBox) setCameraBox(addMargin(result.zoomBox, MIN_ZOOM_RADIUS_METERS));
+    if (marker && result?.selection) revealSelection(result.selection, marker.position);
   });
 
   return (

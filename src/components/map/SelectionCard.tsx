@@ -1,5 +1,6 @@
 import { FlatList, StyleSheet, View } from 'react-native';
 
+import { MAX_CARD_FRACTION } from '@/domain/map/camera';
 import type { MapSelectionState } from '@/hooks/map/useMapSelection';
 import { useTranslator } from '@/hooks/useTranslator';
 import { RADIUS, SPACE } from '@/theme/metrics';
@@ -9,6 +10,14 @@ import { EventRow } from '../events/EventRow';
 import { ShelterRow } from '../shelters/ShelterRow';
 import { IconButton } from '../ui/IconButton';
 import { Typography } from '../ui/Typography';
+
+const HEADER_HEIGHT = 60;
+const ROW_HEIGHT = 140;
+
+/** An estimate at the default text size, so that the map can pan as the card opens. */
+export function estimateCardHeight(entryCount: number): number {
+  return HEADER_HEIGHT + entryCount * ROW_HEIGHT;
+}
 
 /** The card at the foot of the map: the tapped thing, or a list of those on the same point. */
 export function SelectionCard({ selection, entries, setSelection }: MapSelectionState) {
@@ -45,7 +54,7 @@ export function SelectionCard({ selection, entries, setSelection }: MapSelection
 }
 
 const styles = StyleSheet.create({
-  card: { maxHeight: '65%', margin: SPACE.sm, borderRadius: RADIUS.sheet },
+  card: { maxHeight: `${MAX_CARD_FRACTION * 100}%`, margin: SPACE.sm, borderRadius: RADIUS.sheet },
   header: {
     flexDirection: 'row',
     alignItems: 'center',

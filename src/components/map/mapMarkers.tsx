@@ -94,7 +94,13 @@ export function createIndicator(
   const content = <IndicatorView type={type} />;
   return createMarker(
     position,
-    { label, content, size: MARKER_SIZES[type], zIndex: Z_INDEXES[type] },
+    {
+      label,
+      content,
+      size: MARKER_SIZES[type],
+      zIndex: Z_INDEXES[type],
+      isDecorative: type === 'selection',
+    },
     type,
   );
 }

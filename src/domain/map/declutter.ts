@@ -1,5 +1,6 @@
+import { getPixelScale } from './camera';
 import type { Cluster, Viewport } from './clustering';
-import { getBoxCenter, getLongitudeScale, isInBox, type Position } from '../places/geometry';
+import { isInBox, type Position } from '../places/geometry';
 
 const MIN_SPACING_PX = 46;
 const DIRECTION_COUNT = 8;
@@ -16,21 +17,9 @@ export interface PlacedCluster extends Cluster {
   anchor?: Position;
 }
 
-function getPixelScale({ box, widthPx }: Viewport) {
-  const lonPerPx = (box[2] - box[0]) / widthPx;
-  const latPerPx = lonPerPx * getLongitudeScale(getBoxCenter(box).lat);
-  return {
-    lonPerPx,
-    latPerPx,
-    /** Along the longer axis, since markers are square. */
-    getSpacingPx: (a: Position, b: Position) =>
-      Math.max(Math.abs(a.lon - b.lon) / lonPerPx, Math.abs(a.lat - b.lat) / latPerPx),
-  };
-}
-
 /**
  * Moves `clusters` out from under `obstacles`, where they could be neither seen nor tapped.
- * None is dropped: one with no free position nearby stays where it is.
+ * None is dropped: one with no free position nearby takes the least crowded one.
  */
 export function avoidObstacles(
   clusters: readonly Cluster[],
@@ -38,24 +27,31 @@ export function avoidObstacles(
   viewport: Viewport,
 ): PlacedCluster[] {
   const { lonPerPx, latPerPx, getSpacingPx } = getPixelScale(viewport);
-  const isClearOf = (position: Position, others: readonly Position[]) =>
-    others.every((other) => getSpacingPx(position, other) >= MIN_SPACING_PX);
+  const getClearancePx = (position: Position, others: readonly Position[]) =>
+    others.reduce((min, other) => Math.min(min, getSpacingPx(position, other)), MIN_SPACING_PX);
+
+  function findClearestPosition(start: Position, others: readonly Position[]): Position {
+    let best = { position: start, clearancePx: getClearancePx(start, others) };
+    for (const { x, y } of OFFSETS_PX) {
+      if (best.clearancePx === MIN_SPACING_PX) break;
+      const position = { lon: start.lon + x * lonPerPx, lat: start.lat + y * latPerPx };
+      const clearancePx = isInBox(position, viewport.box) ? getClearancePx(position, others) : 0;
+      if (clearancePx > best.clearancePx) best = { position, clearancePx };
+    }
+    return best.position;
+  }
 
   const placedClusters: PlacedCluster[] = [];
   const blockedPositions = [...obstacles];
-  const findFreePosition = ({ lon, lat }: Position) =>
-    OFFSETS_PX.map(({ x, y }) => ({ lon: lon + x * lonPerPx, lat: lat + y * latPerPx })).find(
-      (position) =>
-        isInBox(position, viewport.box) &&
-        isClearOf(position, blockedPositions) &&
-        isClearOf(position, placedClusters),
-    );
-
   // Largest first, so that a city's cluster displaces a village's and not the reverse.
   for (const cluster of [...clusters].sort((a, b) => b.pointCount - a.pointCount)) {
-    const position = isClearOf(cluster, blockedPositions) ? undefined : findFreePosition(cluster);
-    placedClusters.push(position ? { ...cluster, ...position, anchor: cluster } : cluster);
-    if (position) blockedPositions.push(position);
+    if (getClearancePx(cluster, blockedPositions) === MIN_SPACING_PX) {
+      placedClusters.push(cluster);
+      continue;
+    }
+    const position = findClearestPosition(cluster, [...obstacles, ...placedClusters]);
+    placedClusters.push({ ...cluster, ...position, anchor: cluster });
+    blockedPositions.push(position);
   }
   return placedClusters;
 }

@@ -9,6 +9,8 @@ export interface MapMarker {
   position: Position;
   label: string;
   zIndex: number;
+  /** True for a marker that only highlights another, and so takes no focus of its own. */
+  isDecorative?: boolean;
   size: number;
   /** `size` square, centred on the position. */
   content: ReactNode;
