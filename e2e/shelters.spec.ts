@@ -88,6 +88,9 @@ test('with no area, the list is alphabetical and keeps loading as it scrolls', a
   await expect(app.shelterRows.first()).toContainText('Ale ·', { timeout: 45_000 });
   await app.shelterRows.first().hover();
   await expect(async () => {
+    // At the very end a wheel sends no scroll event, which the browser's list needs to draw more.
+    await page.mouse.wheel(0, -100);
+    await page.evaluate(() => new Promise(requestAnimationFrame));
     await page.mouse.wheel(0, 4000);
     await expect(app.shelterRows.filter({ hasNotText: 'Ale ·' }).first()).toBeVisible({
       timeout: 300,
