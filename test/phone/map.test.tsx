@@ -357,6 +357,13 @@ describe('after the user has moved, the nearest shelter changes', () => {
   });
 });
 
+test('the shelter map says that "My location" goes to the listed shelters', async () => {
+  moveDevice(SOUTH_SHELTER);
+  renderApp('shelters');
+  await pressButton('Map', 'radio');
+  expect(await screen.findByText(/goes to the shelters in the list/)).toBeOnTheScreen();
+});
+
 test('the position is no longer followed after leaving Shelters', async () => {
   moveDevice(SOUTH_SHELTER);
   renderApp('shelters');
