@@ -36,8 +36,8 @@ const iosMapKey = process.env.GOOGLE_MAPS_IOS_KEY?.trim() || undefined;
 export function createAppConfig(repositoryRoot: string): ExpoConfig {
   const assetDirectory = `${repositoryRoot}/assets`;
   const getImagePath = (name: string) => `${assetDirectory}/images/${name}.png`;
-  const fonts = ['Regular', 'Medium', 'Bold'].map(
-    (weight) => `${assetDirectory}/fonts/GoogleSans-${weight}.ttf`,
+  const fonts = ['GoogleSans-Regular', 'GoogleSans-Medium', 'GoogleSans-Bold', 'Ionicons'].map(
+    (name) => `${assetDirectory}/fonts/${name}.ttf`,
   );
 
   return {

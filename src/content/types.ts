@@ -1,12 +1,11 @@
-import type Ionicons from '@expo/vector-icons/Ionicons';
-
+import type { IconName } from '@/theme/icons';
 import type { ChecklistItem } from '@/domain/prepare/checklist';
 import type { LocalizedText } from '@/domain/prepare/localizedText';
 
 import type { AdvicePage } from './pages';
 import type { AdviceSource } from './sources';
 
-export type ContentIcon = keyof typeof Ionicons.glyphMap;
+export type ContentIcon = IconName;
 
 export interface PhoneNumber {
   number: string;

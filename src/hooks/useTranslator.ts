@@ -1,9 +1,10 @@
-import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
+import { createContext, use } from 'react';
 
-import type { Translator } from '@/i18n/translator';
+import type { Language } from '@/domain/text/language';
+import { getTranslator, type Translator } from '@/i18n/translator';
+
+export const LanguageContext = createContext<Language>('en');
 
 export function useTranslator(): Translator {
-  const { i18n } = useTranslation();
-  return useMemo(() => ({ t: i18n.t, language: i18n.language === 'sv' ? 'sv' : 'en' }), [i18n]);
+  return getTranslator(use(LanguageContext));
 }

@@ -1,4 +1,4 @@
-import { createInstance, type i18n, type TFunction } from 'i18next';
+import { createInstance, type TFunction } from 'i18next';
 
 import type { Language } from '@/domain/text/language';
 
@@ -16,9 +16,9 @@ export interface Translator {
   language: Language;
 }
 
-const instances: Partial<Record<Language, i18n>> = {};
+const translators: Partial<Record<Language, Translator>> = {};
 
-function createI18n(language: Language): i18n {
+function createTranslator(language: Language): Translator {
   const instance = createInstance();
   void instance.init({
     lng: language,
@@ -27,14 +27,10 @@ function createI18n(language: Language): i18n {
     // Translations are shown as plain text. The print-out escapes its own HTML.
     interpolation: { escapeValue: false },
   });
-  return instance;
+  return { t: instance.t, language };
 }
 
 /** One instance per language, so that only the language in use is loaded. */
-export function getI18n(language: Language): i18n {
-  return (instances[language] ??= createI18n(language));
-}
-
 export function getTranslator(language: Language): Translator {
-  return { t: getI18n(language).t, language };
+  return (translators[language] ??= createTranslator(language));
 }

@@ -1,5 +1,4 @@
-import { createStackNavigator } from '@react-navigation/stack';
-import { StyleSheet } from 'react-native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
 import { ErrorBoundary } from '@/components/layout/ErrorBoundary';
 import { useReducedMotion } from '@/hooks/useReducedMotion';
@@ -35,7 +34,7 @@ import { WebPageScreen } from '@/screens/WebPageScreen';
 import type { RootStackParamList } from './routes';
 import { TabNavigator } from './TabNavigator';
 
-const Stack = createStackNavigator<RootStackParamList>();
+const Stack = createNativeStackNavigator<RootStackParamList>();
 
 // With Metro's inline requires, `getComponent` defers a screen's modules until it is opened.
 export function StackNavigator({ isOnboarded }: { isOnboarded: boolean }) {
@@ -44,7 +43,6 @@ export function StackNavigator({ isOnboarded }: { isOnboarded: boolean }) {
     <Stack.Navigator
       screenOptions={{
         headerShown: false,
-        cardStyle: styles.card,
         animation: isMotionReduced ? 'none' : undefined,
       }}
       screenLayout={({ children, navigation }) => (
@@ -103,7 +101,3 @@ export function StackNavigator({ isOnboarded }: { isOnboarded: boolean }) {
     </Stack.Navigator>
   );
 }
-
-const styles = StyleSheet.create({
-  card: { flex: 1 },
-});

@@ -1,7 +1,7 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { Icon } from '@/components/ui/Icon';
+import { Icon, type IconName } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
 import { Typography } from '@/components/ui/Typography';
 import { useUnreadItems } from '@/hooks/events/useUnread';
@@ -14,14 +14,14 @@ import type { TabParamList } from './routes';
 
 type TabName = keyof TabParamList;
 
-const TAB_ICONS = {
-  Home: 'home',
-  Feed: 'newspaper',
-  Map: 'map',
-  Shelters: 'business',
-  Prepare: 'checkbox',
-  Settings: 'settings',
-} as const satisfies Record<TabName, string>;
+const TAB_ICONS: Record<TabName, { selected: IconName; unselected: IconName }> = {
+  Home: { selected: 'home', unselected: 'home-outline' },
+  Feed: { selected: 'newspaper', unselected: 'newspaper-outline' },
+  Map: { selected: 'map', unselected: 'map-outline' },
+  Shelters: { selected: 'business', unselected: 'business-outline' },
+  Prepare: { selected: 'checkbox', unselected: 'checkbox-outline' },
+  Settings: { selected: 'settings', unselected: 'settings-outline' },
+};
 
 // The widths that six Swedish labels need in one row, at the default text size.
 const MIN_REGULAR_WIDTH = 375;
@@ -59,7 +59,7 @@ function Tab({ name, isSelected, layout, badgeCount, onPress }: TabProps) {
     >
       <View>
         <Icon
-          name={isSelected ? TAB_ICONS[name] : `${TAB_ICONS[name]}-outline`}
+          name={TAB_ICONS[name][isSelected ? 'selected' : 'unselected']}
           size={24}
           color={color}
         />

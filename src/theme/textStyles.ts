@@ -5,12 +5,14 @@ export const FONTS = {
   regular: 'GoogleSans-Regular',
   medium: 'GoogleSans-Medium',
   bold: 'GoogleSans-Bold',
+  icons: 'Ionicons',
 } as const;
 
 export const FONT_ASSETS = {
   [FONTS.regular]: require('../../assets/fonts/GoogleSans-Regular.ttf'),
   [FONTS.medium]: require('../../assets/fonts/GoogleSans-Medium.ttf'),
   [FONTS.bold]: require('../../assets/fonts/GoogleSans-Bold.ttf'),
+  [FONTS.icons]: require('../../assets/fonts/Ionicons.ttf'),
 };
 
 export const TEXT_STYLES = {

@@ -1,14 +1,13 @@
 import { StatusBar } from 'expo-status-bar';
 import { type ReactNode, useCallback, useEffect, useState } from 'react';
-import { I18nextProvider } from 'react-i18next';
 import { useColorScheme } from 'react-native';
 
 import { resolveLanguage } from '@/domain/text/language';
 import { useForegroundEffect } from '@/hooks/useForegroundEffect';
 import { ReducedMotionContext, useSystemReducedMotion } from '@/hooks/useReducedMotion';
 import { useServices } from '@/hooks/useRuntime';
+import { LanguageContext } from '@/hooks/useTranslator';
 import { useSetting } from '@/hooks/useUserData';
-import { getI18n } from '@/i18n/translator';
 import { DARK_COLORS, LIGHT_COLORS } from '@/theme/colors';
 import { ColorsContext } from '@/theme/useColors';
 
@@ -28,11 +27,11 @@ export function AppearanceProvider({ children }: { children: ReactNode }) {
   useEffect(() => applySystemTheme(theme, colors.page), [applySystemTheme, theme, colors]);
 
   return (
-    <I18nextProvider i18n={getI18n(language)}>
+    <LanguageContext value={language}>
       <ColorsContext value={colors}>
         <StatusBar style={isDark ? 'light' : 'dark'} />
         <ReducedMotionContext value={isMotionReduced}>{children}</ReducedMotionContext>
       </ColorsContext>
-    </I18nextProvider>
+    </LanguageContext>
   );
 }

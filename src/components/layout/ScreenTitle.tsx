@@ -23,5 +23,5 @@ export function ScreenTitle({ variant = 'title', ...textProps }: TypographyProps
 }
 
 const styles = StyleSheet.create({
-  title: { flexShrink: 1, outlineWidth: 0 },
+  title: { flexShrink: 1 },
 });

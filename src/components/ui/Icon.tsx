@@ -1,9 +1,10 @@
-import Ionicons from '@expo/vector-icons/Ionicons';
-import type { ComponentProps } from 'react';
+import { Text } from 'react-native';
 
+import { getIconCharacter, type IconName } from '@/theme/icons';
+import { FONTS } from '@/theme/textStyles';
 import { useColors } from '@/theme/useColors';
 
-export type IconName = ComponentProps<typeof Ionicons>['name'];
+export type { IconName };
 
 interface IconProps {
   name: IconName;
@@ -14,5 +15,10 @@ interface IconProps {
 /** Always decorative: the meaning is in the text or label beside it. */
 export function Icon({ name, size = 20, color }: IconProps) {
   const colors = useColors();
-  return <Ionicons name={name} size={size} color={color ?? colors.primary} aria-hidden />;
+  const style = { fontFamily: FONTS.icons, fontSize: size, color: color ?? colors.primary };
+  return (
+    <Text aria-hidden allowFontScaling={false} style={style}>
+      {getIconCharacter(name)}
+    </Text>
+  );
 }
