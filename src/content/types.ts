@@ -1,6 +1,6 @@
-import type { IconName } from '@/theme/icons';
 import type { ChecklistItem } from '@/domain/prepare/checklist';
 import type { LocalizedText } from '@/domain/prepare/localizedText';
+import type { IconName } from '@/theme/icons';
 
 import type { AdvicePage } from './pages';
 import type { AdviceSource } from './sources';

@@ -63,12 +63,12 @@ export function createPolygonIndex(polygons: readonly Shape[]): PolygonIndex {
     const east = Math.max(start[0], end[0]);
     if (east < box[0] || west > box[2]) return false;
 
-    const crossesEdge = (edge: Edge) =>
-      edge.west <= east &&
-      edge.east >= west &&
-      getOrientation(start, end, edge.start) * getOrientation(start, end, edge.end) < 0 &&
-      getOrientation(edge.start, edge.end, start) * getOrientation(edge.start, edge.end, end) < 0;
-    return getBandsBetween(start, end).some((band) => band.some(crossesEdge));
+    for (const band of getBandsBetween(start, end)) {
+      for (const edge of band) {
+        if (edge.west <= east && edge.east >= west && crossesEdge(start, end, edge)) return true;
+      }
+    }
+    return false;
   }
 
   return {
@@ -86,6 +86,13 @@ export function createPolygonIndex(polygons: readonly Shape[]): PolygonIndex {
     crossesPath: (path) =>
       path.some((start, index) => crossesSegment(start, path[index + 1] ?? start)),
   };
+}
+
+function crossesEdge(start: Coordinate, end: Coordinate, edge: Edge): boolean {
+  return (
+    getOrientation(start, end, edge.start) * getOrientation(start, end, edge.end) < 0 &&
+    getOrientation(edge.start, edge.end, start) * getOrientation(edge.start, edge.end, end) < 0
+  );
 }
 
 /** Positive when `point` is left of the line from `start` to `end`, negative when right. */

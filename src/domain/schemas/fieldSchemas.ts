@@ -6,21 +6,44 @@ import { parseTimestamp } from '@/domain/time/timestamps';
 
 const MAX_ID_LENGTH = 100;
 
-const toText = (value: unknown) => (typeof value === 'string' ? value : '');
+export const readText = (value: unknown) => (typeof value === 'string' ? value : '');
+export const readLine = (value: unknown) => (value ? collapseWhitespace(readText(value)) : '');
+export const readTime = (value: unknown) => (value ? parseTimestamp(readText(value)) : null);
+export const readFlag = (value: unknown) =>
+  value === true || readText(value).trim().toLowerCase() === 'true';
 
-export const textField = z.unknown().transform(toText);
-export const lineField = z.unknown().transform((value) => collapseWhitespace(toText(value)));
-export const timeField = z.unknown().transform((value) => parseTimestamp(toText(value)));
+/** A number or a non-empty string. */
+export function readId(value: unknown): string | undefined {
+  const id = typeof value === 'number' ? String(value) : readText(value).trim();
+  return id !== '' && id.length <= MAX_ID_LENGTH ? id : undefined;
+}
 
-export const flagField = z
-  .unknown()
-  .transform((value) => value === true || toText(value).trim().toLowerCase() === 'true');
+export const textField = z.unknown().transform(readText);
+export const lineField = z.unknown().transform(readLine);
+export const timeField = z.unknown().transform(readTime);
+export const flagField = z.unknown().transform(readFlag);
 
-/** Required: a number or a non-empty string. */
-export const idField = z.union([
-  z.string().trim().min(1).max(MAX_ID_LENGTH),
-  z.number().transform(String),
-]);
+/** Required. */
+export const idField = z.preprocess(readId, z.string());
+
+type FieldReaders = Record<string, (value: unknown) => unknown>;
+
+/**
+ * An object whose fields all have a fallback. For objects that arrive by the thousand, where
+ * `z.object` spends more on tracking each field than on reading it.
+ */
+export function createLenientObject<Readers extends FieldReaders>(readers: Readers) {
+  const fields = Object.entries(readers).map(([name, readField]) => ({ name, readField }));
+  return z
+    .custom<Record<string, unknown>>(
+      (value) => typeof value === 'object' && value !== null && !Array.isArray(value),
+    )
+    .transform((rawObject) => {
+      const result: Record<string, unknown> = {};
+      for (const { name, readField } of fields) result[name] = readField(rawObject[name]);
+      return result as { [Name in keyof Readers]: ReturnType<Readers[Name]> };
+    });
+}
 
 /** Required: a `Timestamp` that the app wrote itself. */
 export const timestampSchema = z.string().regex(/^\d{4}-\d\d-\d\dT\d\d:\d\d:\d\d\.\d{3}Z$/);

@@ -10,7 +10,7 @@ function isPlausibleCoordinate(vertex: Coordinate): boolean {
 
 const MIN_VERTEX_COUNT = { Point: 1, LineString: 2, Polygon: 4 };
 
-function isValidShape(shape: Shape): boolean {
+export function isValidShape(shape: Shape): boolean {
   const paths = getPaths(shape);
   return (
     paths.length > 0 &&

@@ -1,7 +1,7 @@
-import { wktToGeoJSON } from 'betterknown';
 import { csvParseRows } from 'd3-dsv';
 
-import { isInBox, type Position, splitIntoShapes, SWEDEN_BOX } from '@/domain/places/geometry';
+import { isInBox, type Position, SWEDEN_BOX } from '@/domain/places/geometry';
+import { parseWkt } from '@/domain/places/wkt';
 import type { Shelter } from '@/domain/shelters/shelter';
 import { collapseWhitespace } from '@/domain/text/normalization';
 
@@ -25,15 +25,10 @@ export function cleanRegisterText(text: unknown): string {
 }
 
 function readPosition(wkt: string): Position | null {
-  try {
-    const geometry = wktToGeoJSON(wkt);
-    const [shape] = geometry ? splitIntoShapes(geometry) : [];
-    if (shape?.type !== 'Point') return null;
-    const [lon, lat] = shape.coordinates;
-    return isInBox({ lon, lat }, SWEDEN_BOX) ? { lon, lat } : null;
-  } catch {
-    return null;
-  }
+  const [shape] = parseWkt(wkt);
+  if (shape?.type !== 'Point') return null;
+  const [lon, lat] = shape.coordinates;
+  return isInBox({ lon, lat }, SWEDEN_BOX) ? { lon, lat } : null;
 }
 
 function createRowReader(header: readonly string[]) {

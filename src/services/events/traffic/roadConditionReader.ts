@@ -13,7 +13,7 @@ import {
 } from '@/domain/schemas/fieldSchemas';
 
 import type { RoadShapeScope } from '../source';
-import { countyCodesField, findTrafficAreas, TRAFFIC_PAGE_URL } from './trafficAreas';
+import { findTrafficAreas, readCountyCodes, TRAFFIC_PAGE_URL } from './trafficAreas';
 
 const NORMAL_CONDITION_CODE = '1';
 /** Code 4, ice- and snow-covered, is an ordinary winter road and not the worst level. */
@@ -36,7 +36,7 @@ const roadConditionSchema = z.object({
   Cause: wordListField,
   Measure: wordListField,
   LocationText: lineField,
-  CountyNo: countyCodesField,
+  CountyNo: z.unknown().transform(readCountyCodes),
   StartTime: timeField,
   EndTime: timeField,
   ModifiedTime: timeField,

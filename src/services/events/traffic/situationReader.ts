@@ -78,10 +78,7 @@ export function readSituation(
   if (!firstPhase?.classification) return null;
   const finalPause = laterPhases.at(-1)?.classification === null ? laterPhases.pop() : undefined;
 
-  const wktTexts = deviations.flatMap(({ Geometry }) => [
-    Geometry?.Point?.WGS84 ?? Geometry?.WGS84,
-    Geometry?.Line?.WGS84,
-  ]);
+  const wktTexts = deviations.flatMap(({ Geometry }) => Geometry);
   const shapes = [...new Set(wktTexts)].flatMap(readWktShapes);
   const countyCodes = deviations.flatMap(({ CountyNo }) => CountyNo);
   // An important notice concerns its counties, wherever its marker stands.
@@ -90,7 +87,6 @@ export function readSituation(
     deviations.some(({ MessageType }) => MessageType.toLowerCase() === 'viktig trafikinformation');
 
   return createIncomingEvent({
-    ...firstPhase.classification,
     id: `traffic-${id}`,
     source: 'traffic',
     issuedAt:
@@ -102,5 +98,6 @@ export function readSituation(
     areas: findTrafficAreas(isRegional ? [] : shapes, countyCodes, locator),
     shapes,
     url: TRAFFIC_PAGE_URL,
+    ...firstPhase.classification,
   });
 }

@@ -1,46 +1,58 @@
 import { z } from 'zod/v3';
 
 import {
+  createLenientObject,
   createListField,
   flagField,
   idField,
-  lineField,
-  textField,
-  timeField,
+  readFlag,
+  readId,
+  readLine,
+  readText,
+  readTime,
 } from '@/domain/schemas/fieldSchemas';
 
-import { countyCodesField } from './trafficAreas';
+import { readCountyCodes } from './trafficAreas';
 
 /** Recorded situations have a handful. The work of classifying grows with the square of the count. */
 const MAX_DEVIATION_COUNT = 100;
 
-const wktField = z.object({ WGS84: textField }).optional().catch(undefined);
+interface RawGeometry {
+  WGS84?: unknown;
+  Point?: RawGeometry | null;
+  Line?: RawGeometry | null;
+}
 
-const deviationSchema = z.object({
-  Id: idField.optional().catch(undefined),
-  MessageType: lineField,
-  MessageTypeValue: lineField,
-  MessageCode: lineField,
-  MessageCodeValue: lineField,
-  IconId: lineField,
-  Header: lineField,
-  Message: textField,
-  LocationDescriptor: lineField,
-  TemporaryLimit: lineField,
-  RoadNumber: lineField,
-  RoadName: lineField,
-  CountyNo: countyCodesField,
-  StartTime: timeField,
-  EndTime: timeField,
-  ValidUntilFurtherNotice: flagField,
-  CreationTime: timeField,
-  VersionTime: timeField,
-  Suspended: flagField,
-  Geometry: z
-    .object({ Point: wktField, Line: wktField, WGS84: textField })
-    .optional()
-    .catch(undefined),
-});
+/** The WKT of the point and of the line. */
+function readGeometry(value: unknown): string[] {
+  const geometry = value as RawGeometry | null | undefined;
+  return [geometry?.Point?.WGS84 ?? geometry?.WGS84, geometry?.Line?.WGS84].map(readText);
+}
+
+const DEVIATION_READERS = {
+  Id: readId,
+  MessageType: readLine,
+  MessageTypeValue: readLine,
+  MessageCode: readLine,
+  MessageCodeValue: readLine,
+  IconId: readLine,
+  Header: readLine,
+  Message: readText,
+  LocationDescriptor: readLine,
+  TemporaryLimit: readLine,
+  RoadNumber: readLine,
+  RoadName: readLine,
+  CountyNo: readCountyCodes,
+  StartTime: readTime,
+  EndTime: readTime,
+  ValidUntilFurtherNotice: readFlag,
+  CreationTime: readTime,
+  VersionTime: readTime,
+  Suspended: readFlag,
+  Geometry: readGeometry,
+};
+
+const deviationSchema = createLenientObject(DEVIATION_READERS);
 
 export const situationSchema = z.object({
   Id: idField.optional(),
@@ -57,7 +69,7 @@ export type Deviation = z.output<typeof deviationSchema>;
 export const SITUATION_FIELDS = [
   'Id',
   'Deleted',
-  ...Object.keys(deviationSchema.shape)
+  ...Object.keys(DEVIATION_READERS)
     .flatMap((name) => (name === 'Geometry' ? [`${name}.Point.WGS84`, `${name}.Line.WGS84`] : name))
     .map((name) => `Deviation.${name}`),
 ];

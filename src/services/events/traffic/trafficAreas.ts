@@ -1,11 +1,10 @@
-import { wktToGeoJSON } from 'betterknown';
-
 import type { Shape } from '@/domain/places/geometry';
 import type { MunicipalityLocator } from '@/domain/places/locator';
 import { COUNTRY_CODE, expandAreaCodes } from '@/domain/places/municipalities';
-import { createListField, idField } from '@/domain/schemas/fieldSchemas';
+import { parseWkt } from '@/domain/places/wkt';
+import { readId } from '@/domain/schemas/fieldSchemas';
 
-import { readShapes, simplifyShapes } from '../shapeReader';
+import { isValidShape, simplifyShapes } from '../shapeReader';
 
 /** Most items carry no link of their own. */
 export const TRAFFIC_PAGE_URL = 'https://www.trafikverket.se/trafikinformation/';
@@ -17,15 +16,14 @@ function toAreaCode(countyNumber: string): string {
   return countyNumber === '2' ? '01' : countyNumber.padStart(2, '0');
 }
 
-export const countyCodesField = createListField(idField.transform(toAreaCode));
+export function readCountyCodes(value: unknown): string[] {
+  return (Array.isArray(value) ? value : []).flatMap((item) => readId(item) ?? []).map(toAreaCode);
+}
 
 /** Missing or malformed WKT gives no shapes, and the caller falls back to the counties. */
-export function readWktShapes(wkt: string | undefined): Shape[] {
-  try {
-    return wkt ? simplifyShapes(readShapes(wktToGeoJSON(wkt)), SHAPE_TOLERANCE_DEGREES) : [];
-  } catch {
-    return [];
-  }
+export function readWktShapes(wkt: string): Shape[] {
+  const shapes = parseWkt(wkt);
+  return shapes.every(isValidShape) ? simplifyShapes(shapes, SHAPE_TOLERANCE_DEGREES) : [];
 }
 
 export function findTrafficAreas(
