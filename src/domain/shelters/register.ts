@@ -4,7 +4,7 @@ import KDBush from 'kdbush';
 import { MICRODEGREES_PER_DEGREE, openPack, TEXT_SEPARATOR, toIdKey } from './packFormat';
 import type { Shelter } from './shelter';
 import { type Cluster, createClusterer, type PointSet, type Viewport } from '../map/clustering';
-import type { Position } from '../places/geometry';
+import { getDistanceMeters, type Position } from '../places/geometry';
 
 export interface ShelterRegister {
   dataTime: number;
@@ -41,6 +41,17 @@ export function openRegister(buffer: ArrayBuffer): ShelterRegister {
     };
   }
 
+  /** Sorted again by the exact coordinates, since those in the index are rounded. */
+  function findNearestIndexes(origin: Position, count: number): number[] {
+    return around(spatialIndex, origin.lon, origin.lat, count)
+      .map((index) => ({
+        index,
+        distance: getDistanceMeters(origin, { lat: getLat(index), lon: getLon(index) }),
+      }))
+      .sort((a, b) => a.distance - b.distance)
+      .map(({ index }) => index);
+  }
+
   return {
     dataTime: pack.dataTime,
     shelterCount: pack.shelterCount,
@@ -56,7 +67,7 @@ export function openRegister(buffer: ArrayBuffer): ShelterRegister {
       return undefined;
     },
     listIndexes(origin, count) {
-      if (origin) return around(spatialIndex, origin.lon, origin.lat, count);
+      if (origin) return findNearestIndexes(origin, count);
       return Array.from({ length: Math.min(count, pack.shelterCount) }, (_, index) => index);
     },
     findNearestUsable({ lon, lat }) {

@@ -36,7 +36,8 @@ export async function packShelters(
   dataTime: number,
 ): Promise<ArrayBuffer> {
   const rows = await sortForDisplay(shelters);
-  const spatialIndex = new KDBush(rows.length, INDEX_NODE_SIZE);
+  // Single precision is accurate to half a metre and halves the index. The columns stay exact.
+  const spatialIndex = new KDBush(rows.length, INDEX_NODE_SIZE, Float32Array);
   const lines = await mapInTimeSlices(rows, ({ id, address, lon, lat }) => {
     spatialIndex.add(
       toMicrodegrees(lon) / MICRODEGREES_PER_DEGREE,
