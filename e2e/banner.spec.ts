@@ -149,7 +149,7 @@ test('an unreadable VMA points to the portal and P4', async ({ app, sources }) =
   sources.updateData({ vma: [{ unexpected: true }] });
   await app.openPath('/', { scenario: 'live' });
   await expect(app.banner).toContainText(
-    /Important Public Announcement.*Krisinformation\.se or listen to Sveriges Radio P4/,
+    /VMA.*could not be read.*Krisinformation\.se or listen to Sveriges Radio P4/,
   );
 });
 
