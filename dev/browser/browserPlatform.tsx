@@ -73,6 +73,7 @@ const services: Services = {
     sharedText.set(`Text message to ${phoneNumbers.join(', ')}\n\n${text}`),
   printHtml: printInFrame,
   openUrl: async (url) => void open(url, '_blank', 'noopener'),
+  clearBrowserData: async () => {},
   openSystemSettings: async () => sharedText.set('On a phone, the system settings open here.'),
   applySystemTheme(theme) {
     document.documentElement.style.colorScheme = theme === 'system' ? 'light dark' : theme;

@@ -1,6 +1,6 @@
 import AxeBuilder from '@axe-core/playwright';
 
-import { doubleTextSize, findLayoutFaults } from './layoutChecks';
+import { doubleTextSize, findBrokenBannerWords, findLayoutFaults } from './layoutChecks';
 import { expect } from '../support/fixtures';
 
 const WCAG_TAGS = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
@@ -16,4 +16,5 @@ export async function checkView(page, viewName) {
   expectSoftly(await page.evaluate(findLayoutFaults)).toEqual([]);
   await page.evaluate(doubleTextSize);
   await expectSoftly.poll(() => page.evaluate(findLayoutFaults)).toEqual([]);
+  expectSoftly(await page.evaluate(findBrokenBannerWords)).toEqual([]);
 }

@@ -133,6 +133,7 @@ function assembleRuntime(services: Services) {
         shelterStore.clearDownload(),
         notifier.clearNotifications(),
         clearLastBackgroundCheck(storage),
+        services.clearBrowserData(),
         services.background.setEnabled(false),
         services.notifications.replaceScheduled([]),
       ]);

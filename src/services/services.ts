@@ -95,6 +95,7 @@ export interface Services {
   printHtml(html: string): Promise<void>;
   /** Hands a URL to the system: its browser, dialler or maps app. */
   openUrl(url: string): Promise<void>;
+  clearBrowserData(): Promise<void>;
   openSystemSettings(): Promise<void>;
   /** Applies the theme to what the system draws: keyboard, pickers and the root view. */
   applySystemTheme(theme: 'system' | 'light' | 'dark', backgroundColor: string): void;

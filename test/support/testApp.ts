@@ -23,6 +23,7 @@ function createTestServices(server, requests, notifications, tray) {
     subscribeToConnectivity: jest.fn(),
     subscribeToForeground: jest.fn(),
     screenReader: { announceText: jest.fn() },
+    clearBrowserData: async () => {},
     storage: createMemoryStorage(),
     files: {
       openBundledFile: async () => null,
@@ -34,6 +35,7 @@ function createTestServices(server, requests, notifications, tray) {
     position: {
       getPermission: jest.fn(async () => 'granted'),
       getPosition: jest.fn(async () => null),
+      getLastKnownPosition: jest.fn(async () => null),
     },
     notifications: {
       getPermission: jest.fn(async () => 'granted'),

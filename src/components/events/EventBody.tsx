@@ -38,7 +38,7 @@ export function EventBody({ body, language, kind }: BodyProps & { kind: EventKin
     return (
       <View key={index}>
         {titleLength > 0 && (
-          <Typography variant="subheading" headingLevel={2} language={language}>
+          <Typography variant="subheading" role="heading" language={language}>
             {paragraph.slice(0, titleLength)}
           </Typography>
         )}

@@ -48,7 +48,7 @@ export function EventList(props: EventListProps) {
   const renderItem = ({ item }: { item: FeedItem }) => (
     <>
       {headingsByItem?.has(item) && (
-        <Typography variant="subheading" headingLevel={2} style={styles.heading}>
+        <Typography variant="subheading" role="heading" style={styles.heading}>
           {headingsByItem.get(item)}
         </Typography>
       )}

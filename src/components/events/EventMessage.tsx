@@ -85,7 +85,7 @@ export function EventMessage({ item }: { item: FeedItem }) {
       </Card>
       {showsOriginal && (
         <Card>
-          <Typography variant="captionStrong" headingLevel={2} isMuted>
+          <Typography variant="captionStrong" role="heading" isMuted>
             {t('events.detail.swedishOriginal')}
           </Typography>
           <Typography language="sv" selectable>

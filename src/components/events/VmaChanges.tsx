@@ -56,7 +56,7 @@ export function VmaChanges({ event }: { event: Event }) {
 
   return (
     <Card tone="moderate">
-      <Typography variant="subheading" headingLevel={2}>
+      <Typography variant="subheading" role="heading">
         {t('events.changes.title', { time })}
       </Typography>
       <Change

@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useIsNetworkDown } from '@/hooks/status/useSourceStatus';
 import { useTranslator } from '@/hooks/useTranslator';
 import { useUserData } from '@/hooks/useUserData';
+import { formatPlanValue } from '@/i18n/prepare/prepareText';
 
 import { RowCard } from '../ui/Card';
 import { ListRow } from '../ui/ListRow';
@@ -10,10 +11,12 @@ import { ListRow } from '../ui/ListRow';
 /** The household's own ways to get information, offered while the network is down. */
 export function OutageHelp() {
   const navigation = useNavigation();
-  const { t } = useTranslator();
-  const { radioFrequency, safetyPoint } = useUserData((state) => state.prepare.plan);
+  const { t, language } = useTranslator();
+  const plan = useUserData((state) => state.prepare.plan);
   if (!useIsNetworkDown()) return null;
 
+  const { safetyPoint } = plan;
+  const radioFrequency = formatPlanValue(plan, 'radioFrequency', language);
   return (
     <RowCard>
       {radioFrequency !== '' && (

@@ -21,7 +21,7 @@ function RecoveryView({ onRetry, onBack }: { onRetry(): void; onBack?(): void })
   return (
     <ScrollContent>
       <IconCircle name="build" size={56} tone="neutral" />
-      <Typography variant="title" headingLevel={1}>
+      <Typography variant="title" role="heading">
         {t('common.recovery.title')}
       </Typography>
       <Typography variant="lead">{t('common.recovery.message')}</Typography>

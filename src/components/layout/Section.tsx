@@ -17,7 +17,7 @@ export function Section({ title, action, children }: SectionProps) {
   return (
     <View>
       <TitleRow>
-        <Typography variant="heading" headingLevel={2} style={styles.title}>
+        <Typography variant="heading" role="heading" style={styles.title}>
           {title}
         </Typography>
         {action && <Button appearance="text" {...action} />}

@@ -25,7 +25,7 @@ export function MapFilterSheet({ onClose }: { onClose(): void }) {
       onClose={onClose}
       footer={<Button label={t('common.done')} onPress={onClose} />}
     >
-      <Typography variant="subheading" headingLevel={3}>
+      <Typography variant="subheading" role="heading">
         {t('map.minSeverity')}
       </Typography>
       <PillGroup
@@ -39,7 +39,7 @@ export function MapFilterSheet({ onClose }: { onClose(): void }) {
         onChange={(minSeverity) => setFilters({ ...filters, minSeverity })}
       />
       <View>
-        <Typography variant="subheading" headingLevel={3}>
+        <Typography variant="subheading" role="heading">
           {t('map.layers')}
         </Typography>
         <SwitchRow

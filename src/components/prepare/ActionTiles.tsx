@@ -37,7 +37,7 @@ function TileGroup({ group, children }: { group: CardGroup; children?: ReactNode
   const { t } = useTranslator();
   return (
     <View style={styles.group}>
-      <Typography variant="label" isMuted headingLevel={3}>
+      <Typography variant="label" isMuted role="heading">
         {t(`prepare.actionCards.groups.${group}`)}
       </Typography>
       <View style={styles.grid}>

@@ -56,7 +56,7 @@ export function Checklist({
   const renderRow = useCallback(
     ({ item: row }: { item: ChecklistRow }) =>
       typeof row === 'string' ? (
-        <Typography variant="subheading" headingLevel={2} style={styles.heading}>
+        <Typography variant="subheading" role="heading" style={styles.heading}>
           {t(`prepare.needs.${row}`)}
         </Typography>
       ) : (

@@ -58,7 +58,7 @@ function listChanges(
 function ChangeGroup({ title, children }: { title: string; children: ReactNode }) {
   return (
     <View style={styles.group}>
-      <Typography variant="label" isMuted headingLevel={3}>
+      <Typography variant="label" isMuted role="heading">
         {title}
       </Typography>
       {children}

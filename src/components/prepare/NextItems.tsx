@@ -30,7 +30,7 @@ function NextItems() {
   if (items.length === 0) return <Typography>{t('prepare.progress.complete')}</Typography>;
   return (
     <View style={styles.nextItems}>
-      <Typography variant="captionStrong" isMuted headingLevel={3}>
+      <Typography variant="captionStrong" isMuted role="heading">
         {t('prepare.progress.next')}
       </Typography>
       {items.map((item) => (

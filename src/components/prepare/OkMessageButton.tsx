@@ -60,7 +60,7 @@ function OkMessageSheet({ onClose }: { onClose(): void }) {
         <Typography variant="lead">{text}</Typography>
       </Card>
       <View>
-        <Typography variant="label" headingLevel={3}>
+        <Typography variant="label" role="heading">
           {t('prepare.okMessage.recipients')}
         </Typography>
         {contacts.map(({ id, name, phoneNumber }) => (

@@ -60,7 +60,7 @@ export function SignalCard({ signal }: { signal: Signal }) {
   return (
     <Card>
       <View>
-        <Typography variant="subheading" headingLevel={2} color={color}>
+        <Typography variant="subheading" role="heading" color={color}>
           {signal.name[language]}
         </Typography>
         <Typography variant="label">{signal.meaning[language]}</Typography>

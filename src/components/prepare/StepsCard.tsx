@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { Ref } from 'react';
-import { Platform, StyleSheet, View, type ViewProps } from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 
 import type { ActionCard } from '@/content/cards/types';
 import { useSpeech } from '@/hooks/events/useSpeech';
@@ -34,7 +34,7 @@ export function StepsCard({ title, steps, titleRef, onLayout }: StepsCardProps) 
   return (
     <Card onLayout={onLayout} style={styles.card}>
       <TitleRow>
-        <View ref={titleRef} accessible role="heading" aria-level={2} style={styles.title}>
+        <View ref={titleRef} accessible role="heading" style={styles.title}>
           <Typography variant="subheading" color={colors.primary}>
             {title}
           </Typography>
@@ -47,11 +47,6 @@ export function StepsCard({ title, steps, titleRef, onLayout }: StepsCardProps) 
           onPress={() => toggleSpeech(buildStepsSpeech(title, steps, translator))}
         />
       </TitleRow>
-      {isSpeaking && Platform.OS === 'ios' && (
-        <Typography variant="caption" isMuted>
-          {t('prepare.actionCards.silentMode')}
-        </Typography>
-      )}
       <AdvicePoints points={points} isOrdered />
       {nextSteps && (
         <Button

@@ -57,7 +57,7 @@ export function Sheet({ title, onClose, children, footer }: SheetProps) {
           style={[styles.sheet, { backgroundColor: colors.card, paddingBottom: insets.bottom }]}
         >
           <View style={styles.header}>
-            <Typography variant="heading" headingLevel={2} style={styles.title}>
+            <Typography variant="heading" role="heading" style={styles.title}>
               {title}
             </Typography>
             <IconButton

@@ -8,7 +8,6 @@ export interface TypographyProps extends TextProps {
   variant?: TextVariant;
   color?: string;
   isMuted?: boolean;
-  headingLevel?: 1 | 2 | 3;
   /** Set it for text that may differ from the app's language. */
   language?: Language;
 }
@@ -17,7 +16,6 @@ export function Typography({
   variant = 'body',
   color,
   isMuted,
-  headingLevel,
   language,
   style,
   ...textProps
@@ -25,8 +23,7 @@ export function Typography({
   const colors = useColors();
   return (
     <Text
-      {...(headingLevel && { role: 'heading', 'aria-level': headingLevel })}
-      {...(language && { lang: language, accessibilityLanguage: LANGUAGE_TAGS[language] })}
+      accessibilityLanguage={language && LANGUAGE_TAGS[language]}
       {...textProps}
       style={[
         styles.text,

@@ -35,7 +35,6 @@ export const prepare = {
     goTo: '{{label}}: go to these steps',
     step: 'Step {{number}}',
     spokenRange: '{{from}} to {{to}}',
-    silentMode: 'No sound? Turn off silent mode.',
     related: 'More advice',
   },
   beat: {

@@ -31,18 +31,6 @@ export const settings = {
   },
   privacy: {
     title: 'Privacy',
-    locationTitle: 'Your location',
-    locationText:
-      'It is used only while the app is open and is never sent or saved. The phone remembers just the municipality, for background checks.',
-    sourcesTitle: 'The authorities',
-    sourcesText:
-      'Varsko asks each source for the whole country and filters on the phone. Like any website, a source sees your IP address.',
-    mapTitle: 'The map',
-    mapText:
-      'Google draws the map and sees the area you view. A map opens on your home municipality, an event or all of Sweden, and goes to your position only when you tap “My location”.',
     mapPolicy: 'Google’s privacy policy',
-    storageTitle: 'What you enter',
-    storageText:
-      'Places, checklists and your household plan stay on this phone and are left out of cloud backups. They leave it only in a copy, text or print-out that you make yourself. There is no account, advertising or analytics.',
   },
 };

@@ -37,7 +37,6 @@ export const prepare: typeof english = {
     goTo: '{{label}}: gå till de stegen',
     step: 'Steg {{number}}',
     spokenRange: '{{from}} till {{to}}',
-    silentMode: 'Hörs inget? Stäng av tyst läge.',
     related: 'Fler råd',
   },
   beat: {

@@ -33,18 +33,6 @@ export const settings: typeof english = {
   },
   privacy: {
     title: 'Integritet',
-    locationTitle: 'Din plats',
-    locationText:
-      'Den används bara när appen är öppen och varken skickas eller sparas. Telefonen minns bara kommunen, för kontroller i bakgrunden.',
-    sourcesTitle: 'Myndigheterna',
-    sourcesText:
-      'Varsko hämtar uppgifter för hela landet från varje källa och sorterar i telefonen. Som alla webbplatser ser källan din IP-adress.',
-    mapTitle: 'Kartan',
-    mapText:
-      'Google ritar kartan och ser vilket område du tittar på. En karta öppnas på din hemkommun, en händelse eller hela Sverige, och går till din position först när du trycker på ”Min plats”.',
     mapPolicy: 'Googles integritetspolicy',
-    storageTitle: 'Det du fyller i',
-    storageText:
-      'Platser, checklistor och hushållets plan stannar i telefonen och ingår inte i säkerhetskopior i molnet. De lämnar den bara i en kopia, text eller utskrift som du själv gör. Det finns inget konto, ingen reklam och ingen statistikinsamling.',
   },
 };

@@ -5,6 +5,7 @@ import { ScreenTitle } from '@/components/layout/ScreenTitle';
 import { StackScreen } from '@/components/layout/ScrollScreen';
 import { Section } from '@/components/layout/Section';
 import { AdviceCredit } from '@/components/prepare/AdviceCredit';
+import { OwnPlanSection } from '@/components/prepare/OwnPlanSection';
 import { SignalCard } from '@/components/prepare/SignalCard';
 import { StepsCard } from '@/components/prepare/StepsCard';
 import { ActionCardRow } from '@/components/prepare/TopicRows';
@@ -44,6 +45,7 @@ export function SirenScreen() {
           <SignalCard key={signal.id} signal={signal} />
         ))}
       </Section>
+      <OwnPlanSection />
       <AdviceCredit advice={ACTION_CARDS.vma} />
     </StackScreen>
   );

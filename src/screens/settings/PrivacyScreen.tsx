@@ -13,7 +13,7 @@ export function PrivacyScreen() {
       <ScreenTitle>{t('settings.privacy.title')}</ScreenTitle>
       {PRIVACY_POLICY.map(({ title, text }) => (
         <Card key={title.en}>
-          <Typography variant="subheading" headingLevel={2}>
+          <Typography variant="subheading" role="heading">
             {title[language]}
           </Typography>
           <Typography>{text[language]}</Typography>

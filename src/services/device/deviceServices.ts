@@ -15,6 +15,7 @@ import type { Services } from '../services';
 import { hasMapKey, readAppConfig } from './appConfig';
 import { subscribeToForeground } from './appState';
 import { deviceBackground } from './deviceBackground';
+import { clearBrowserData } from './deviceBrowserData';
 import { DeviceBrowserView } from './DeviceBrowserView';
 import { DeviceDatePicker } from './DeviceDatePicker';
 import { deviceFilePicker } from './deviceFilePicker';
@@ -80,6 +81,7 @@ export function createDeviceServices(): Services {
     async openUrl(url) {
       await openURL(url);
     },
+    clearBrowserData: () => clearBrowserData(),
     openSystemSettings: () => openSettings(),
     applySystemTheme(theme, backgroundColor) {
       Appearance.setColorScheme(theme === 'system' ? 'unspecified' : theme);
