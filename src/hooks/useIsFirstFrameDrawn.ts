@@ -1,12 +1,11 @@
-import { useEffect, useState } from 'react';
+import { startTransition, useEffect, useState } from 'react';
 
-/** Turns true one frame after the first render with `isEnabled`. Costly children can wait for it. */
-export function useIsFirstFrameDrawn(isEnabled = true): boolean {
+/** Turns true after the first frame, in a render that a tap can interrupt. */
+export function useIsFirstFrameDrawn(): boolean {
   const [isDrawn, setIsDrawn] = useState(false);
   useEffect(() => {
-    if (!isEnabled) return undefined;
-    const frameId = requestAnimationFrame(() => setIsDrawn(true));
+    const frameId = requestAnimationFrame(() => startTransition(() => setIsDrawn(true)));
     return () => cancelAnimationFrame(frameId);
-  }, [isEnabled]);
+  }, []);
   return isDrawn;
 }

@@ -20,17 +20,16 @@ import { useTranslator } from '@/hooks/useTranslator';
 import { SPACE } from '@/theme/metrics';
 import { useColors } from '@/theme/useColors';
 
-function HomeSections() {
+/** These start below the first screen, which is drawn without waiting for them. */
+function LowerSections() {
+  if (!useIsFirstFrameDrawn()) return null;
   return (
-    <View style={styles.sections}>
-      <FollowedPlacesSection />
-      <EventSection segment="crisis" />
-      <ReadinessSection />
+    <>
       <EventSection segment="weather" />
       <EventSection segment="traffic" />
       <PoliceSection />
       <NearestShelterSection />
-    </View>
+    </>
   );
 }
 
@@ -38,8 +37,6 @@ export function HomeScreen() {
   const { t } = useTranslator();
   const colors = useColors();
   const { isRefreshing, refreshSources } = useRefresh();
-  // The banner is drawn on its own first, so that it does not wait for a dozen rows.
-  const showsSections = useIsFirstFrameDrawn();
 
   return (
     <ScrollContent
@@ -63,7 +60,12 @@ export function HomeScreen() {
       <SirenTestNotice />
       <OutageHelp />
       <PositionNotice />
-      {showsSections && <HomeSections />}
+      <View style={styles.sections}>
+        <FollowedPlacesSection />
+        <EventSection segment="crisis" />
+        <ReadinessSection />
+        <LowerSections />
+      </View>
     </ScrollContent>
   );
 }
