@@ -4,9 +4,14 @@
 export function doubleTextSize() {
   // react-native-web drops `maxFontSizeMultiplier`, so it is read from the React element.
   function getScale(element) {
-    const fiber = Object.entries(element).find(([key]) => key.startsWith('__reactFiber'))?.[1];
-    const owners = [fiber?.return, fiber?.return?.return, fiber?.return?.return?.return];
-    return Math.min(2, ...owners.map((owner) => owner?.memoizedProps?.maxFontSizeMultiplier ?? 2));
+    let fiber = Object.entries(element).find(([key]) => key.startsWith('__reactFiber'))?.[1];
+    for (; fiber; fiber = fiber.return) {
+      const maxScale =
+        fiber.memoizedProps?.maxFontSizeMultiplier ??
+        fiber.alternate?.memoizedProps?.maxFontSizeMultiplier;
+      if (maxScale) return Math.min(2, maxScale);
+    }
+    return 2;
   }
 
   const elements = [

@@ -14,7 +14,7 @@ interface Edge {
 }
 
 /**
- * Edges bucketed into latitude bands. A storm places thousands of events in municipalities, and
+ * Edges bucketed into latitude bands. One poll can place thousands of events in municipalities, and
  * a query against this index reads a few edges where a plain polygon test reads all of them.
  */
 export interface PolygonIndex {

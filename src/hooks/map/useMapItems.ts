@@ -9,7 +9,7 @@ import { useSetting } from '../useUserData';
 
 export function useMapItems(): readonly FeedItem[] {
   const [filters] = useSetting('mapFilters');
-  // Deferred, so that indexing a storm for the map never delays the banner.
+  // Deferred, so that indexing a large event list for the map never delays the banner.
   const listedItems = useDeferredValue(useFeedItems(SOURCE_IDS));
   const normalRoads = useFeedValue((feed) => feed.bySource.roadCondition.mapOnlyItems);
   return useMemo(
