@@ -33,6 +33,19 @@ function createProject(displayName, directory, options) {
 }
 
 const nodeOptions = {
+  // Jest's sandbox makes each lookup of a global slow, which dominates the property tests.
+  sandboxInjectedGlobals: [
+    'Array',
+    'JSON',
+    'Map',
+    'Math',
+    'Number',
+    'Object',
+    'Promise',
+    'Set',
+    'String',
+    'Symbol',
+  ],
   transform: { '\\.m?[jt]sx?$': 'babel-jest' },
   setupFilesAfterEnv: ['<rootDir>/test/support/logicSetup.ts'],
 };

@@ -68,7 +68,6 @@ function startNotifications(runtime: Runtime, syncReminders: () => unknown): Sto
     areaContext.subscribe(syncNotifications),
     subscribeToValue(store, () => store.getState().settings, syncNotifications),
     subscribeToValue(store, () => store.getState().prepare, syncReminders),
-    subscribeToValue(store, () => store.getState().settings.notifyReview, syncReminders),
     subscribeToValue(store, runtime.getLanguage, syncReminders),
     subscribeToValue(
       permission,

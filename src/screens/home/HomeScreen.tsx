@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { RefreshControl, StyleSheet, View } from 'react-native';
 
 import { EventSection, PoliceSection } from '@/components/events/EventSection';
@@ -33,6 +34,26 @@ function LowerSections() {
   );
 }
 
+/** Memoized, so that the refresh indicator does not render it again just as a response arrives. */
+const HomeContent = memo(function HomeContent() {
+  return (
+    <>
+      <StatusBanner />
+      <QuickActions />
+      <VmaNotices />
+      <SirenTestNotice />
+      <OutageHelp />
+      <PositionNotice />
+      <View style={styles.sections}>
+        <FollowedPlacesSection />
+        <EventSection segment="crisis" />
+        <ReadinessSection />
+        <LowerSections />
+      </View>
+    </>
+  );
+});
+
 export function HomeScreen() {
   const { t } = useTranslator();
   const colors = useColors();
@@ -54,18 +75,7 @@ export function HomeScreen() {
           onPress={refreshSources}
         />
       </TitleRow>
-      <StatusBanner />
-      <QuickActions />
-      <VmaNotices />
-      <SirenTestNotice />
-      <OutageHelp />
-      <PositionNotice />
-      <View style={styles.sections}>
-        <FollowedPlacesSection />
-        <EventSection segment="crisis" />
-        <ReadinessSection />
-        <LowerSections />
-      </View>
+      <HomeContent />
     </ScrollContent>
   );
 }

@@ -12,6 +12,7 @@ import { getTranslator, type Translator } from '@/i18n/translator';
 import { selectDatedItems } from '@/redux/prepareSelectors';
 
 import type { ScheduledNotification } from '../alerts/alertServices';
+import { subscribeToValue } from '../async/observable';
 import { createSerialQueue } from '../async/serialQueue';
 import { createErrorLogger } from '../diagnostics/errorLog';
 import type { Runtime } from '../runtime';
@@ -97,5 +98,6 @@ export function createReminderScheduler({ services, store, notifier, getLanguage
   /** Never rejects. After a failure, the next call schedules everything again. */
   const syncReminders = () =>
     enqueueTask(applySchedule).catch(createErrorLogger('Schedule reminders'));
+  subscribeToValue(store, () => store.getState().settings.notifyReview, syncReminders);
   return { syncReminders };
 }
