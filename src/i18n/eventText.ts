@@ -75,6 +75,7 @@ export function getShortText(event: Event, translator: Translator): LocalizedEve
   if (event.kind === 'policeEvent') {
     return { ...text, headline: text.headline.replace(POLICE_TIME_PREFIX_PATTERN, '') };
   }
+  if (event.kind === 'roadCondition') return { ...text, summary: text.body.replace(/\n/g, ' · ') };
   if (event.kind !== 'vma') return text;
   const { instructions, otherSentences } = parseVmaMessage({ headline: '', body: text.body });
   return { ...text, summary: (instructions.length > 0 ? instructions : otherSentences).join(' ') };
