@@ -27,6 +27,11 @@ test('acceptance 11: three of ten ticked, then reset, gives 0/10', async ({ app,
   await expect(getProgress(page)).toHaveText('0/10');
 });
 
+test("a reminder's link scrolls to its item", async ({ app, page }) => {
+  await app.openPath('/prepare/crisis?itemId=cash');
+  await expect(page.getByRole('checkbox', { name: /^Cash/ })).toBeInViewport();
+});
+
 test('a family prepares, goes offline, restarts and finds it all intact', async ({
   app,
   page,

@@ -27,7 +27,7 @@ function limitTextLength({ headline, body, summary, areaLabel }: EventText): Eve
 export function createIncomingEvent(
   fields: Pick<IncomingEvent, RequiredEventFields> & Partial<IncomingEvent>,
 ): IncomingEvent {
-  const event = { ...OPTIONAL_FIELD_DEFAULTS, ...fields };
+  const event = Object.assign({}, OPTIONAL_FIELD_DEFAULTS, fields);
   return Object.assign(event, limitTextLength(event), {
     english: event.english && limitTextLength(event.english),
     sender: limitLength(event.sender, MAX_LINE_LENGTH),

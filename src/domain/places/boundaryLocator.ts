@@ -38,10 +38,13 @@ export function createBoundaryLocator(topology: BoundaryTopology): MunicipalityL
   }
 
   function findCandidates(box: BoundingBox): Boundary[] {
-    const candidates = getCellKeys(box).flatMap(
-      (key) => boundariesByCell.get(key)?.filter((entry) => doBoxesIntersect(entry.box, box)) ?? [],
-    );
-    return [...new Set(candidates)];
+    const candidates = new Set<Boundary>();
+    for (const key of getCellKeys(box)) {
+      for (const boundary of boundariesByCell.get(key) ?? []) {
+        if (doBoxesIntersect(boundary.box, box)) candidates.add(boundary);
+      }
+    }
+    return [...candidates];
   }
 
   const indexCache = new Map<Boundary, PolygonIndex>();
@@ -51,16 +54,16 @@ export function createBoundaryLocator(topology: BoundaryTopology): MunicipalityL
     return index;
   }
 
-  function findInShape(shape: Shape): Boundary[] {
+  function addCodesInShape(codes: Set<string>, shape: Shape): void {
     const shapeIndex = shape.type === 'Polygon' ? createPolygonIndex([shape]) : null;
-    return findCandidates(shapeIndex?.box ?? getBoundingBox([shape])).filter((boundary) => {
-      const seat = findMunicipality(boundary.code);
-      if (seat && shapeIndex?.containsCoordinate([seat.lon, seat.lat])) return true;
-      const index = getIndex(boundary);
-      return getPaths(shape).some(
-        (path) => (path[0] && index.containsCoordinate(path[0])) || index.crossesPath(path),
-      );
-    });
+    for (const boundary of findCandidates(shapeIndex?.box ?? getBoundingBox([shape]))) {
+      if (codes.has(boundary.code)) continue;
+      const seat = shapeIndex && findMunicipality(boundary.code);
+      const containsSeat = seat && shapeIndex.containsCoordinate([seat.lon, seat.lat]);
+      if (containsSeat || getPaths(shape).some(getIndex(boundary).intersectsPath)) {
+        codes.add(boundary.code);
+      }
+    }
   }
 
   return {
@@ -78,7 +81,9 @@ export function createBoundaryLocator(topology: BoundaryTopology): MunicipalityL
     },
     getAreaShapes: (codes) => mergeBoundaries(topology, codes),
     findInShapes(shapes) {
-      return [...new Set(shapes.flatMap(findInShape).map(({ code }) => code))].sort();
+      const codes = new Set<string>();
+      for (const shape of shapes) addCodesInShape(codes, shape);
+      return [...codes].sort();
     },
   };
 }

@@ -20,8 +20,8 @@ interface Edge {
 export interface PolygonIndex {
   box: BoundingBox;
   containsCoordinate(coordinate: Coordinate): boolean;
-  /** True when the path crosses an edge. Touching or running along one does not count. */
-  crossesPath(path: readonly Coordinate[]): boolean;
+  /** True when the path starts inside or crosses an edge. Touching an edge does not count. */
+  intersectsPath(path: readonly Coordinate[]): boolean;
 }
 
 const EDGES_PER_BAND = 4;
@@ -57,12 +57,8 @@ export function createPolygonIndex(polygons: readonly Shape[]): PolygonIndex {
   }
 
   function crossesSegment(start: Coordinate, end: Coordinate): boolean {
-    if ((start[1] < box[1] && end[1] < box[1]) || (start[1] > box[3] && end[1] > box[3]))
-      return false;
     const west = Math.min(start[0], end[0]);
     const east = Math.max(start[0], end[0]);
-    if (east < box[0] || west > box[2]) return false;
-
     for (const band of getBandsBetween(start, end)) {
       for (const edge of band) {
         if (edge.west <= east && edge.east >= west && crossesEdge(start, end, edge)) return true;
@@ -71,21 +67,35 @@ export function createPolygonIndex(polygons: readonly Shape[]): PolygonIndex {
     return false;
   }
 
-  return {
-    box,
-    containsCoordinate(point) {
-      // Even-odd ray casting, which handles holes and multiple parts alike.
-      let isInside = false;
-      for (const edge of bands[getBandIndex(point[1])] ?? []) {
-        const isUpward = edge.end[1] > point[1];
-        if (edge.start[1] > point[1] === isUpward) continue;
-        if (getOrientation(edge.start, edge.end, point) > 0 === isUpward) isInside = !isInside;
-      }
-      return isInside;
-    },
-    crossesPath: (path) =>
-      path.some((start, index) => crossesSegment(start, path[index + 1] ?? start)),
-  };
+  /** Even-odd ray casting, which handles holes and multiple parts alike. */
+  function containsCoordinate(point: Coordinate): boolean {
+    let isInside = false;
+    for (const edge of bands[getBandIndex(point[1])] ?? []) {
+      const isUpward = edge.end[1] > point[1];
+      if (edge.start[1] > point[1] === isUpward) continue;
+      if (getOrientation(edge.start, edge.end, point) > 0 === isUpward) isInside = !isInside;
+    }
+    return isInside;
+  }
+
+  const [minLon, minLat, maxLon, maxLat] = box;
+  function intersectsPath(path: readonly Coordinate[]): boolean {
+    let start = path[0];
+    if (!start) return false;
+    if (containsCoordinate(start)) return true;
+    for (const end of path) {
+      const isOutsideBox =
+        (end[1] < minLat && start[1] < minLat) ||
+        (end[1] > maxLat && start[1] > maxLat) ||
+        (end[0] < minLon && start[0] < minLon) ||
+        (end[0] > maxLon && start[0] > maxLon);
+      if (!isOutsideBox && end !== start && crossesSegment(start, end)) return true;
+      start = end;
+    }
+    return false;
+  }
+
+  return { box, containsCoordinate, intersectsPath };
 }
 
 function crossesEdge(start: Coordinate, end: Coordinate, edge: Edge): boolean {

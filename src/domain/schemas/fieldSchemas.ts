@@ -34,15 +34,16 @@ type FieldReaders = Record<string, (value: unknown) => unknown>;
  */
 export function createLenientObject<Readers extends FieldReaders>(readers: Readers) {
   const fields = Object.entries(readers).map(([name, readField]) => ({ name, readField }));
-  return z
-    .custom<Record<string, unknown>>(
-      (value) => typeof value === 'object' && value !== null && !Array.isArray(value),
-    )
-    .transform((rawObject) => {
-      const result: Record<string, unknown> = {};
-      for (const { name, readField } of fields) result[name] = readField(rawObject[name]);
-      return result as { [Name in keyof Readers]: ReturnType<Readers[Name]> };
-    });
+  return z.unknown().transform((value, context) => {
+    if (typeof value !== 'object' || value === null || Array.isArray(value)) {
+      context.addIssue({ code: 'custom', message: 'Expected an object' });
+      return z.NEVER;
+    }
+    const rawObject = value as Record<string, unknown>;
+    const result: Record<string, unknown> = {};
+    for (const { name, readField } of fields) result[name] = readField(rawObject[name]);
+    return result as { [Name in keyof Readers]: ReturnType<Readers[Name]> };
+  });
 }
 
 /** Required: a `Timestamp` that the app wrote itself. */

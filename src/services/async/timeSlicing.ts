@@ -1,4 +1,5 @@
-const TIME_SLICE_MS = 8;
+/** One frame. */
+const TIME_SLICE_MS = 16;
 
 export function yieldToEventLoop(): Promise<void> {
   return new Promise((resolve) => setTimeout(resolve, 0));

@@ -67,7 +67,7 @@ export function simplifyShapes(shapes: readonly Shape[], toleranceDegrees: numbe
 }
 
 /** The algorithm is recursive and quadratic at worst, so a long path is thinned in sections. */
-const SECTION_VERTEX_COUNT = 500;
+const SECTION_VERTEX_COUNT = 40;
 
 function simplifyPath(coordinates: Coordinate[], tolerance: number): Coordinate[] {
   const points = coordinates.map((vertex) => ({ x: vertex[0], y: vertex[1] }));

@@ -1,15 +1,13 @@
-import { z } from 'zod/v3';
-
 import type { IncomingEvent, Severity } from '@/domain/events/event';
 import { createIncomingEvent } from '@/domain/events/incomingEvent';
 import type { Shape } from '@/domain/places/geometry';
 import type { MunicipalityLocator } from '@/domain/places/locator';
 import {
-  createListField,
-  flagField,
-  idField,
-  lineField,
-  timeField,
+  createLenientObject,
+  readFlag,
+  readId,
+  readLine,
+  readTime,
 } from '@/domain/schemas/fieldSchemas';
 
 import type { RoadShapeScope } from '../source';
@@ -22,27 +20,29 @@ const SEVERITY_BY_CONDITION_CODE = new Map<string, Severity>([
   ['3', 'severe'],
 ]);
 
-const wordListField = createListField(lineField).transform((words) =>
-  words.filter(Boolean).join(', '),
-);
+function readWordList(value: unknown): string {
+  return (Array.isArray(value) ? value : []).map(readLine).filter(Boolean).join(', ');
+}
 
-const roadConditionSchema = z.object({
-  Id: idField,
-  Deleted: flagField,
-  ConditionCode: idField.optional(),
-  ConditionText: lineField,
-  ConditionInfo: wordListField,
-  Warning: wordListField,
-  Cause: wordListField,
-  Measure: wordListField,
-  LocationText: lineField,
-  CountyNo: z.unknown().transform(readCountyCodes),
-  StartTime: timeField,
-  EndTime: timeField,
-  ModifiedTime: timeField,
-});
+const ROAD_CONDITION_READERS = {
+  Id: readId,
+  Deleted: readFlag,
+  ConditionCode: readId,
+  ConditionText: readLine,
+  ConditionInfo: readWordList,
+  Warning: readWordList,
+  Cause: readWordList,
+  Measure: readWordList,
+  LocationText: readLine,
+  CountyNo: readCountyCodes,
+  StartTime: readTime,
+  EndTime: readTime,
+  ModifiedTime: readTime,
+};
 
-export const ROAD_CONDITION_FIELDS = Object.keys(roadConditionSchema.shape);
+const roadConditionSchema = createLenientObject(ROAD_CONDITION_READERS);
+
+export const ROAD_CONDITION_FIELDS = Object.keys(ROAD_CONDITION_READERS);
 
 export function toRoadEventId(roadId: string): string {
   return `roadCondition-${roadId}`;
@@ -60,6 +60,7 @@ export function readRoadCondition(
   locator: MunicipalityLocator,
 ): IncomingEvent | null {
   const road = roadConditionSchema.parse(rawItem);
+  if (!road.Id) throw new Error('Road condition has no Id');
   if (!road.ConditionCode) throw new Error(`Road condition Id=${road.Id} has no ConditionCode`);
 
   const id = toRoadEventId(road.Id);

@@ -3,7 +3,6 @@ import { z } from 'zod/v3';
 import {
   createLenientObject,
   createListField,
-  flagField,
   idField,
   readFlag,
   readId,
@@ -56,7 +55,6 @@ const deviationSchema = createLenientObject(DEVIATION_READERS);
 
 export const situationSchema = z.object({
   Id: idField.optional(),
-  Deleted: flagField,
   Deviation: z.array(deviationSchema).max(MAX_DEVIATION_COUNT).optional(),
 });
 

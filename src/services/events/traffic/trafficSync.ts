@@ -1,7 +1,5 @@
-import { z } from 'zod/v3';
-
 import type { SourceId } from '@/domain/events/event';
-import { flagField, idField } from '@/domain/schemas/fieldSchemas';
+import { createLenientObject, readFlag, readId } from '@/domain/schemas/fieldSchemas';
 import { DAY_MS } from '@/domain/time/durations';
 
 import { SourceError, toSourceError } from '../../http/sourceError';
@@ -33,9 +31,10 @@ export interface SyncPlan extends Pick<TrafficQuery, 'objectType' | 'fields'> {
 type TrafficRequest = SourceRequest & TrafficConnection;
 
 /** Parsed apart from the content, so that a deletion applies even if the content is unreadable. */
-const objectHeaderSchema = z
-  .object({ Id: idField.optional(), Deleted: flagField })
-  .catch({ Deleted: false });
+const objectHeaderSchema = createLenientObject({ Id: readId, Deleted: readFlag }).catch({
+  Id: undefined,
+  Deleted: false,
+});
 
 /** Fetches the changes since the stored cursor, or everything when those cannot be had whole. */
 export async function fetchTrafficUpdate(
