@@ -28,22 +28,22 @@ export const idField = z.preprocess(readId, z.string());
 
 type FieldReaders = Record<string, (value: unknown) => unknown>;
 
+export function isObject(value: unknown): value is Record<string, unknown> {
+  return typeof value === 'object' && value !== null && !Array.isArray(value);
+}
+
 /**
- * An object whose fields all have a fallback. For objects that arrive by the thousand, where
- * `z.object` spends more on tracking each field than on reading it.
+ * For objects that arrive by the thousand, where `z.object` spends more on tracking each field than
+ * on reading it. The reader throws for a value that is no object.
  */
-export function createLenientObject<Readers extends FieldReaders>(readers: Readers) {
+export function createObjectReader<Readers extends FieldReaders>(readers: Readers) {
   const fields = Object.entries(readers).map(([name, readField]) => ({ name, readField }));
-  return z.unknown().transform((value, context) => {
-    if (typeof value !== 'object' || value === null || Array.isArray(value)) {
-      context.addIssue({ code: 'custom', message: 'Expected an object' });
-      return z.NEVER;
-    }
-    const rawObject = value as Record<string, unknown>;
+  return (value: unknown) => {
+    if (!isObject(value)) throw new TypeError(`Expected an object, received type=${typeof value}`);
     const result: Record<string, unknown> = {};
-    for (const { name, readField } of fields) result[name] = readField(rawObject[name]);
+    for (const { name, readField } of fields) result[name] = readField(value[name]);
     return result as { [Name in keyof Readers]: ReturnType<Readers[Name]> };
-  });
+  };
 }
 
 /** Required: a `Timestamp` that the app wrote itself. */

@@ -6,6 +6,9 @@ import type { Shelter } from './shelter';
 import { type Cluster, createClusterer, type PointSet, type Viewport } from '../map/clustering';
 import { getDistanceMeters, type Position } from '../places/geometry';
 
+/** Extra candidates, for shelters at nearly the same distance as the last one requested. */
+const TIE_MARGIN_COUNT = 8;
+
 export interface ShelterRegister {
   dataTime: number;
   shelterCount: number;
@@ -43,12 +46,13 @@ export function openRegister(buffer: ArrayBuffer): ShelterRegister {
 
   /** Sorted again by the exact coordinates, since those in the index are rounded. */
   function findNearestIndexes(origin: Position, count: number): number[] {
-    return around(spatialIndex, origin.lon, origin.lat, count)
+    return around(spatialIndex, origin.lon, origin.lat, count + TIE_MARGIN_COUNT)
       .map((index) => ({
         index,
         distance: getDistanceMeters(origin, { lat: getLat(index), lon: getLon(index) }),
       }))
       .sort((a, b) => a.distance - b.distance)
+      .slice(0, count)
       .map(({ index }) => index);
   }
 

@@ -3,7 +3,7 @@ import { createIncomingEvent } from '@/domain/events/incomingEvent';
 import type { Shape } from '@/domain/places/geometry';
 import type { MunicipalityLocator } from '@/domain/places/locator';
 import {
-  createLenientObject,
+  createObjectReader,
   readFlag,
   readId,
   readLine,
@@ -40,7 +40,7 @@ const ROAD_CONDITION_READERS = {
   ModifiedTime: readTime,
 };
 
-const roadConditionSchema = createLenientObject(ROAD_CONDITION_READERS);
+const parseRoadCondition = createObjectReader(ROAD_CONDITION_READERS);
 
 export const ROAD_CONDITION_FIELDS = Object.keys(ROAD_CONDITION_READERS);
 
@@ -59,7 +59,7 @@ export function readRoadCondition(
   shapesByEventId: ReadonlyMap<string, readonly Shape[]>,
   locator: MunicipalityLocator,
 ): IncomingEvent | null {
-  const road = roadConditionSchema.parse(rawItem);
+  const road = parseRoadCondition(rawItem);
   if (!road.Id) throw new Error('Road condition has no Id');
   if (!road.ConditionCode) throw new Error(`Road condition Id=${road.Id} has no ConditionCode`);
 

@@ -10,7 +10,7 @@ import {
   categorizeDeviation,
   classifySituation,
 } from './situationClassification';
-import { type Deviation, partialSituationSchema, situationSchema } from './situationSchema';
+import { type Deviation, parseSituation, salvageDeviations } from './situationSchema';
 import { findTrafficAreas, readWktShapes, TRAFFIC_PAGE_URL } from './trafficAreas';
 
 /** Sorts before every timestamp; stands for a deviation without a start time. */
@@ -57,7 +57,7 @@ function buildPhases(
 
 /** The counties of an otherwise unreadable situation, or null. */
 export function readSituationCounties(rawItem: unknown): string[] | null {
-  const deviations = partialSituationSchema.safeParse(rawItem).data?.Deviation ?? [];
+  const deviations = salvageDeviations(rawItem);
   const countyCodes = deviations.flatMap(({ CountyNo }) => CountyNo);
   return countyCodes.length > 0 ? countyCodes : null;
 }
@@ -67,7 +67,7 @@ export function readSituation(
   rawItem: unknown,
   locator: MunicipalityLocator,
 ): IncomingEvent | null {
-  const situation = situationSchema.parse(rawItem);
+  const situation = parseSituation(rawItem);
   // Every field is optional in the service's schema, the situation's own id included.
   const id = situation.Id ?? situation.Deviation?.[0]?.Id;
   if (!id) throw new Error('Situation has neither Id nor Deviation.Id');

@@ -1,9 +1,6 @@
-import { z } from 'zod/v3';
-
 import {
-  createLenientObject,
-  createListField,
-  idField,
+  createObjectReader,
+  isObject,
   readFlag,
   readId,
   readLine,
@@ -51,19 +48,27 @@ const DEVIATION_READERS = {
   Geometry: readGeometry,
 };
 
-const deviationSchema = createLenientObject(DEVIATION_READERS);
+const readDeviation = createObjectReader(DEVIATION_READERS);
 
-export const situationSchema = z.object({
-  Id: idField.optional(),
-  Deviation: z.array(deviationSchema).max(MAX_DEVIATION_COUNT).optional(),
-});
+/** Throws for a malformed list, which makes the whole situation unreadable. */
+function readDeviations(value: unknown = []): Deviation[] {
+  if (!Array.isArray(value) || value.length > MAX_DEVIATION_COUNT) {
+    throw new Error(`Deviation is not an array of at most ${MAX_DEVIATION_COUNT} items`);
+  }
+  return value.map(readDeviation);
+}
 
-/** What can be read of a situation that `situationSchema` rejects. */
-export const partialSituationSchema = z.object({ Deviation: createListField(deviationSchema) });
+export const parseSituation = createObjectReader({ Id: readId, Deviation: readDeviations });
 
-export type Deviation = z.output<typeof deviationSchema>;
+/** The readable deviations of a situation that `parseSituation` rejects. */
+export function salvageDeviations(rawItem: unknown): Deviation[] {
+  const value = isObject(rawItem) && rawItem.Deviation;
+  return Array.isArray(value) ? value.filter(isObject).map(readDeviation) : [];
+}
 
-/** Derived from the schema, so that the request asks for exactly what the reader uses. */
+export type Deviation = ReturnType<typeof readDeviation>;
+
+/** Derived from the readers, so that the request asks for exactly what the reader uses. */
 export const SITUATION_FIELDS = [
   'Id',
   'Deleted',

@@ -1,5 +1,5 @@
 import type { SourceId } from '@/domain/events/event';
-import { createLenientObject, readFlag, readId } from '@/domain/schemas/fieldSchemas';
+import { isObject, readFlag, readId } from '@/domain/schemas/fieldSchemas';
 import { DAY_MS } from '@/domain/time/durations';
 
 import { SourceError, toSourceError } from '../../http/sourceError';
@@ -31,10 +31,10 @@ export interface SyncPlan extends Pick<TrafficQuery, 'objectType' | 'fields'> {
 type TrafficRequest = SourceRequest & TrafficConnection;
 
 /** Parsed apart from the content, so that a deletion applies even if the content is unreadable. */
-const objectHeaderSchema = createLenientObject({ Id: readId, Deleted: readFlag }).catch({
-  Id: undefined,
-  Deleted: false,
-});
+function readObjectHeader(item: unknown) {
+  const { Id, Deleted } = isObject(item) ? item : {};
+  return { Id: readId(Id), Deleted: readFlag(Deleted) };
+}
 
 /** Fetches the changes since the stored cursor, or everything when those cannot be had whole. */
 export async function fetchTrafficUpdate(
@@ -59,14 +59,14 @@ async function readPage(
   replacedEvents: SourceRequest['knownEvents'] = [],
 ): Promise<SourceUpdate> {
   const toEventId = ({ Id }: { Id?: string }) => Id && `${plan.sourceId}-${Id}`;
-  const headers = items.map((item) => objectHeaderSchema.parse(item));
+  const headers = items.map(readObjectHeader);
   const { events, unreadableItems, gapAreaCodes } = await plan.readItems(
     items.filter((_item, index) => !headers[index]?.Deleted),
   );
 
   const keptIds = new Set([
     ...events.map(({ id }) => id),
-    ...unreadableItems.map((item) => toEventId(objectHeaderSchema.parse(item))),
+    ...unreadableItems.map((item) => toEventId(readObjectHeader(item))),
   ]);
   // An unreadable item without an id could be any of the known events.
   const replacedIds = keptIds.has(undefined) ? [] : replacedEvents.map(({ id }) => id);
