@@ -3,7 +3,11 @@ import isEqual from 'fast-deep-equal';
 
 import { type Event, type IncomingEvent, SOURCE_IDS, type SourceId } from '@/domain/events/event';
 import { mergePushedEvent } from '@/domain/events/merge';
-import { HIGH_PRIORITY_SOURCE_IDS, mapSources } from '@/domain/events/sourcePolicies';
+import {
+  HIGH_PRIORITY_SOURCE_IDS,
+  mapSources,
+  SOURCE_POLICIES,
+} from '@/domain/events/sourcePolicies';
 import { attachTranslations } from '@/domain/events/translations';
 import { demoteEndedVmaArticles } from '@/domain/events/vmaArticles';
 import type { SourceFailure, SourceStatus } from '@/domain/status/sourceHealth';
@@ -76,10 +80,12 @@ export function createEventRepository(options: RepositoryOptions) {
     // Its own query, so that a slow English list does not hold back the next Swedish one.
     const queryKey = ['englishList', sourceId];
     const previous = queryClient.getQueryData<EnglishList>(queryKey);
+    const waitForTurn = SOURCE_POLICIES[sourceId].isWarningSource ? undefined : waitForHighPriority;
     const list = await queryClient
       .fetchQuery({
         queryKey,
-        queryFn: () => fetchEnglishList(createRequestSender(services.fetch), previous),
+        queryFn: () =>
+          fetchEnglishList(createRequestSender(services.fetch, { waitForTurn }), previous),
         gcTime: Infinity,
       })
       // The query cache has logged the error.
