@@ -1,5 +1,5 @@
-/** One frame. */
-const TIME_SLICE_MS = 16;
+/** A VMA waits for one slice at each asynchronous step between its response and the banner. */
+const TIME_SLICE_MS = 8;
 
 export function yieldToEventLoop(): Promise<void> {
   return new Promise((resolve) => setTimeout(resolve, 0));
