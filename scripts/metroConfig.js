@@ -4,9 +4,10 @@ const { getDefaultConfig } = require('expo/metro-config');
 function createMetroConfig(projectRoot) {
   const config = getDefaultConfig(projectRoot);
   config.resolver.assetExts.push('topojson', 'bin');
-  // Inline requires evaluate a module at first use, which keeps most of the app out of launch.
+  // React Native's own defaults. Inline requires evaluate a module at first use, which keeps most
+  // of the app out of launch. Expo's import transform is larger and slower: it adds a getter per export.
   config.transformer.getTransformOptions = async () => ({
-    transform: { experimentalImportSupport: true, inlineRequires: true },
+    transform: { experimentalImportSupport: false, inlineRequires: true },
   });
   return config;
 }
