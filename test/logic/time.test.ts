@@ -1,8 +1,18 @@
+import { format } from 'date-fns/format';
+import { enUS } from 'date-fns/locale/en-US';
+import { sv } from 'date-fns/locale/sv';
 import fc from 'fast-check';
 
-import { HOUR_MS } from '@/domain/time/durations';
+import { DAY_MS, HOUR_MS } from '@/domain/time/durations';
 import { getSwedishOffsetMs, parseTimestamp } from '@/domain/time/timestamps';
-import { formatRelativeTime, formatTime } from '@/i18n/timeFormat';
+import {
+  formatAbsoluteTime,
+  formatDate,
+  formatDayAndTime,
+  formatRelativeTime,
+  formatTime,
+  formatUpcomingTime,
+} from '@/i18n/timeFormat';
 import { getTranslator } from '@/i18n/translator';
 
 import { START_TIME } from '../support/items';
@@ -56,4 +66,35 @@ test('an age that spans the change to summer time is real elapsed time', () => {
   expect(
     formatRelativeTime(parseTimestamp('2027-03-28T01:55:00+01:00'), now, getTranslator('en')),
   ).toBe('10 min ago');
+});
+
+describe.each([
+  ['sv', sv],
+  ['en', enUS],
+])('in language %s', (language, locale) => {
+  test.each([
+    ['d MMMM yyyy', formatDate],
+    ['EEE d MMM HH:mm', formatDayAndTime],
+    ['d MMM yyyy HH:mm (O)', formatAbsoluteTime],
+    ['EEEE HH:mm', (time) => formatUpcomingTime(time, time - 2 * DAY_MS, language)],
+  ])('property: "%s" agrees with the date-fns locale', (pattern, formatValue) => {
+    fc.assert(
+      fc.property(fc.noBias(fc.nat(365 * 24)), (hourCount) => {
+        const time = START_TIME + hourCount * HOUR_MS;
+        expect(formatValue(time, language)).toBe(format(time, pattern, { locale }));
+      }),
+      { numRuns: 150 },
+    );
+  });
+});
+
+test.each([
+  [0, 'GMT+0'],
+  [-330, 'GMT+5:30'],
+  [210, 'GMT-3:30'],
+])('a shared time with getTimezoneOffset()=%i is marked %s', (offsetMinutes, expected) => {
+  const offsetSpy = jest.spyOn(Date.prototype, 'getTimezoneOffset').mockReturnValue(offsetMinutes);
+  const text = formatAbsoluteTime(START_TIME, 'en');
+  offsetSpy.mockRestore();
+  expect(text).toContain(`(${expected})`);
 });

@@ -1,4 +1,4 @@
-import { format } from 'date-fns/format';
+import { lightFormat } from 'date-fns/lightFormat';
 
 import { findDeletions, mergePrepareData, revertMerge } from '@/domain/prepare/merge';
 import {
@@ -42,7 +42,7 @@ export async function saveCopy(
   state: RootState,
 ): Promise<string | null> {
   // With seconds, since iOS refuses a name that is taken.
-  const name = `varsko-${format(Date.now(), 'yyyy-MM-dd-HHmmss')}.json`;
+  const name = `varsko-${lightFormat(Date.now(), 'yyyy-MM-dd-HHmmss')}.json`;
   return (await filePicker.saveFile(name, serializeCopy(state))) ? name : null;
 }
 
