@@ -1,10 +1,9 @@
-import { createContext, use } from 'react';
+import { use } from 'react';
+import { I18nContext } from 'react-i18next';
 
-import type { Language } from '@/domain/text/language';
 import { getTranslator, type Translator } from '@/i18n/translator';
 
-export const LanguageContext = createContext<Language>('en');
-
+/** Each language has its own instance, so the subscriptions of `useTranslation` are not needed. */
 export function useTranslator(): Translator {
-  return getTranslator(use(LanguageContext));
+  return getTranslator(use(I18nContext).i18n.language === 'sv' ? 'sv' : 'en');
 }

@@ -1,4 +1,4 @@
-import { createInstance, type TFunction } from 'i18next';
+import { createInstance, type i18n, type TFunction } from 'i18next';
 
 import type { Language } from '@/domain/text/language';
 
@@ -16,9 +16,11 @@ export interface Translator {
   language: Language;
 }
 
-const translators: Partial<Record<Language, Translator>> = {};
+type InstanceTranslator = Translator & { instance: i18n };
 
-function createTranslator(language: Language): Translator {
+const translators: Partial<Record<Language, InstanceTranslator>> = {};
+
+function createTranslator(language: Language): InstanceTranslator {
   const instance = createInstance();
   void instance.init({
     lng: language,
@@ -27,10 +29,10 @@ function createTranslator(language: Language): Translator {
     // Translations are shown as plain text. The print-out escapes its own HTML.
     interpolation: { escapeValue: false },
   });
-  return { t: instance.t, language };
+  return { t: instance.t, language, instance };
 }
 
 /** One instance per language, so that only the language in use is loaded. */
-export function getTranslator(language: Language): Translator {
+export function getTranslator(language: Language): InstanceTranslator {
   return (translators[language] ??= createTranslator(language));
 }

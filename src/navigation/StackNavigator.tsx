@@ -1,4 +1,5 @@
-import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { createStackNavigator } from '@react-navigation/stack';
+import { StyleSheet } from 'react-native';
 
 import { ErrorBoundary } from '@/components/layout/ErrorBoundary';
 import { useReducedMotion } from '@/hooks/useReducedMotion';
@@ -34,7 +35,7 @@ import { WebPageScreen } from '@/screens/WebPageScreen';
 import type { RootStackParamList } from './routes';
 import { TabNavigator } from './TabNavigator';
 
-const Stack = createNativeStackNavigator<RootStackParamList>();
+const Stack = createStackNavigator<RootStackParamList>();
 
 // With Metro's inline requires, `getComponent` defers a screen's modules until it is opened.
 export function StackNavigator({ isOnboarded }: { isOnboarded: boolean }) {
@@ -43,6 +44,7 @@ export function StackNavigator({ isOnboarded }: { isOnboarded: boolean }) {
     <Stack.Navigator
       screenOptions={{
         headerShown: false,
+        cardStyle: styles.card,
         animation: isMotionReduced ? 'none' : undefined,
       }}
       screenLayout={({ children, navigation }) => (
@@ -101,3 +103,8 @@ export function StackNavigator({ isOnboarded }: { isOnboarded: boolean }) {
     </Stack.Navigator>
   );
 }
+
+const styles = StyleSheet.create({
+  // Bounds a card to the window, so that its own list scrolls and its footer stays in view.
+  card: { flex: 1 },
+});

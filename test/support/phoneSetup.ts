@@ -1,4 +1,6 @@
 // Native modules are mocked, so these tests check the app's calls and props, not native behaviour.
+import 'react-native-gesture-handler/jestSetup';
+
 jest.mock('expo', () => {
   const expo = jest.requireActual('expo');
   const isAndroid = require('react-native').Platform.OS === 'android';

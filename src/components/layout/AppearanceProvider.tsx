@@ -1,13 +1,14 @@
 import { StatusBar } from 'expo-status-bar';
 import { type ReactNode, useCallback, useEffect, useState } from 'react';
+import { I18nextProvider } from 'react-i18next';
 import { useColorScheme } from 'react-native';
 
 import { resolveLanguage } from '@/domain/text/language';
 import { useForegroundEffect } from '@/hooks/useForegroundEffect';
 import { ReducedMotionContext, useSystemReducedMotion } from '@/hooks/useReducedMotion';
 import { useServices } from '@/hooks/useRuntime';
-import { LanguageContext } from '@/hooks/useTranslator';
 import { useSetting } from '@/hooks/useUserData';
+import { getTranslator } from '@/i18n/translator';
 import { DARK_COLORS, LIGHT_COLORS } from '@/theme/colors';
 import { ColorsContext } from '@/theme/useColors';
 
@@ -27,11 +28,11 @@ export function AppearanceProvider({ children }: { children: ReactNode }) {
   useEffect(() => applySystemTheme(theme, colors.page), [applySystemTheme, theme, colors]);
 
   return (
-    <LanguageContext value={language}>
+    <I18nextProvider i18n={getTranslator(language).instance}>
       <ColorsContext value={colors}>
         <StatusBar style={isDark ? 'light' : 'dark'} />
         <ReducedMotionContext value={isMotionReduced}>{children}</ReducedMotionContext>
       </ColorsContext>
-    </LanguageContext>
+    </I18nextProvider>
   );
 }
