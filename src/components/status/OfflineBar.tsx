@@ -6,11 +6,10 @@ import { formatTime } from '@/i18n/timeFormat';
 
 import { TopStrip } from '../layout/TopStrip';
 
-export function OfflineBar() {
+function OfflineStrip() {
   const { t, language } = useTranslator();
   const now = useNow();
   const statuses = useSourceStatuses();
-  if (useIsOnline()) return null;
 
   // The sources are in order of importance, so this is the VMA's time whenever there is one.
   const fetchedAt = Object.values(statuses).find((status) => status.fetchedAt)?.fetchedAt;
@@ -18,4 +17,8 @@ export function OfflineBar() {
     ? t('status.offline', { time: formatTime(fetchedAt, now, language) })
     : t('status.offlineWithoutData');
   return <TopStrip icon="cloud-offline" tone="neutral" text={text} />;
+}
+
+export function OfflineBar() {
+  return useIsOnline() ? null : <OfflineStrip />;
 }

@@ -1,12 +1,16 @@
+import { useCallback, useSyncExternalStore } from 'react';
+
 import type { SourceId } from '@/domain/events/event';
-import { WARNING_SOURCE_IDS } from '@/domain/events/sourcePolicies';
+import { type BySource, WARNING_SOURCE_IDS } from '@/domain/events/sourcePolicies';
 import {
   getSourceHealth,
   getWorstHealth,
   isFailureCurrent,
   type SourceHealth,
+  type SourceStatus,
 } from '@/domain/status/sourceHealth';
 import { getWarningCoverage, type WarningCoverage } from '@/domain/status/warningCoverage';
+import { subscribeToAll } from '@/services/async/observable';
 
 import { useNow } from '../useClock';
 import { useObservable } from '../useObservable';
@@ -16,14 +20,26 @@ export function useSourceStatuses() {
   return useObservable(useRuntime().repository.statuses);
 }
 
+/** Renders again only when the derived value changes, not at every poll and clock tick. */
+function useStatusValue<T extends string | boolean>(
+  selectValue: (statuses: BySource<SourceStatus>, now: number) => T,
+): T {
+  const { repository, clock } = useRuntime();
+  const subscribe = useCallback(
+    (listener: () => void) => subscribeToAll([repository.statuses, clock], listener),
+    [repository, clock],
+  );
+  return useSyncExternalStore(subscribe, () => selectValue(repository.statuses.get(), clock.get()));
+}
+
 /** The worst health among `sourceIds`, for `areaCodes` or else the whole country. */
 export function useSourceHealth(
   sourceIds: readonly SourceId[],
   areaCodes?: readonly string[],
 ): SourceHealth {
-  const statuses = useSourceStatuses();
-  const now = useNow();
-  return getWorstHealth(sourceIds.map((id) => getSourceHealth(id, statuses[id], now, areaCodes)));
+  return useStatusValue((statuses, now) =>
+    getWorstHealth(sourceIds.map((id) => getSourceHealth(id, statuses[id], now, areaCodes))),
+  );
 }
 
 export function useWarningCoverage(municipalityCodes: readonly string[]): WarningCoverage {
@@ -32,10 +48,10 @@ export function useWarningCoverage(municipalityCodes: readonly string[]): Warnin
 
 /** True when the phone is offline, or no warning source can be reached. */
 export function useIsNetworkDown(): boolean {
-  const statuses = useSourceStatuses();
-  const now = useNow();
-  return WARNING_SOURCE_IDS.every((id) => {
-    const { failure } = statuses[id];
-    return failure !== null && isFailureCurrent(failure, now);
-  });
+  return useStatusValue((statuses, now) =>
+    WARNING_SOURCE_IDS.every((id) => {
+      const { failure } = statuses[id];
+      return failure !== null && isFailureCurrent(failure, now);
+    }),
+  );
 }

@@ -39,3 +39,11 @@ export function subscribeToValue(
     listener();
   });
 }
+
+export function subscribeToAll(
+  sources: readonly Pick<Observable<unknown>, 'subscribe'>[],
+  listener: () => void,
+): () => void {
+  const unsubscribers = sources.map((source) => source.subscribe(listener));
+  return () => unsubscribers.forEach((unsubscribe) => unsubscribe());
+}

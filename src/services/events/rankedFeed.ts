@@ -7,7 +7,7 @@ import {
 } from '@/domain/events/ranking';
 import { type BySource, mapSources } from '@/domain/events/sourcePolicies';
 
-import type { Observable } from '../async/observable';
+import { type Observable, subscribeToAll } from '../async/observable';
 import type { AreaContext } from '../places/areaContext';
 
 export interface RankedFeed {
@@ -49,10 +49,6 @@ export function observeRankedFeed(
       }
       return feed;
     },
-    subscribe(listener) {
-      const inputs = [events, areaContext, clock];
-      const unsubscribers = inputs.map((input) => input.subscribe(listener));
-      return () => unsubscribers.forEach((unsubscribe) => unsubscribe());
-    },
+    subscribe: (listener) => subscribeToAll([events, areaContext, clock], listener),
   };
 }
