@@ -48,15 +48,15 @@ const towns = geonamesRows
 
 const sortedRows = [...scbRows].sort((a, b) => a.code.localeCompare(b.code));
 
-/** Writes one row per line, so that a regenerated table gives a readable diff. */
-function writeTable(fileName: string, table: Record<string, object[]>): void {
+/** `separator` stands between the entries of each list in `table`. */
+function writeTable(fileName: string, separator: string, table: Record<string, unknown[]>): void {
   const sections = Object.entries(table).map(
-    ([key, rows]) => `"${key}": [\n${rows.map((row) => JSON.stringify(row)).join(',\n')}\n]`,
+    ([key, entries]) => `"${key}": [\n${entries.map((entry) => JSON.stringify(entry)).join(separator)}\n]`,
   );
   writeFileSync(path.join(OUTPUT_DIRECTORY, fileName), `{\n${sections.join(',\n')}\n}\n`);
 }
 
-writeTable('placeTable.json', {
+writeTable('placeTable.json', ',\n', {
   counties: [...new Map(sortedRows.map(({ code, county }) => [code.slice(0, 2), county]))].map(
     ([code, name]) => ({ code, name }),
   ),
@@ -66,7 +66,11 @@ writeTable('placeTable.json', {
     return { code, name: municipality.trim(), lat: seat.lat, lon: seat.lon };
   }),
 });
-writeTable('townTable.json', {
-  towns: towns.map(({ name, code, lat, lon }) => ({ name, code, lat, lon })),
+// Columns, which compile to less bytecode than one object per town.
+writeTable('townTable.json', ',', {
+  names: towns.map(({ name }) => name),
+  codes: towns.map(({ code }) => code),
+  lats: towns.map(({ lat }) => lat),
+  lons: towns.map(({ lon }) => lon),
 });
 console.log(`Wrote ${sortedRows.length} municipalities and ${towns.length} towns.`);

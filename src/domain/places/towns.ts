@@ -8,4 +8,9 @@ interface Town extends Position {
 }
 
 // Separate from the municipality table, which is needed for the first screen; this one is not.
-export const TOWNS: readonly Town[] = townTable.towns;
+export const TOWNS: readonly Town[] = townTable.names.map((name, index) => ({
+  name,
+  code: townTable.codes[index] ?? '',
+  lat: townTable.lats[index] ?? NaN,
+  lon: townTable.lons[index] ?? NaN,
+}));
