@@ -51,7 +51,8 @@ const sortedRows = [...scbRows].sort((a, b) => a.code.localeCompare(b.code));
 /** `separator` stands between the entries of each list in `table`. */
 function writeTable(fileName: string, separator: string, table: Record<string, unknown[]>): void {
   const sections = Object.entries(table).map(
-    ([key, entries]) => `"${key}": [\n${entries.map((entry) => JSON.stringify(entry)).join(separator)}\n]`,
+    ([key, entries]) =>
+      `"${key}": [\n${entries.map((entry) => JSON.stringify(entry)).join(separator)}\n]`,
   );
   writeFileSync(path.join(OUTPUT_DIRECTORY, fileName), `{\n${sections.join(',\n')}\n}\n`);
 }

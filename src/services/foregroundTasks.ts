@@ -58,12 +58,18 @@ function startNotifications(runtime: Runtime, syncReminders: () => unknown): Sto
   const { syncNotifications } = notifier;
   const permission = new QueryObserver(queryClient, getPermissionQuery(services, 'notifications'));
 
-  // A refusal shows in the self-check, as a missing background check.
-  services.background.setEnabled(true).catch(createErrorLogger('Enable background checks'));
-  // After an update, this puts the new channels in the system's settings before they are needed.
-  notifier.configureChannels().catch(createErrorLogger('Configure channels'));
-  // Retries a failure, follows a new time zone and refills the capped schedule.
-  void repository.waitForAttempts(HIGH_PRIORITY_SOURCE_IDS).then(syncReminders);
+  async function updateSystemSetup(): Promise<void> {
+    await runtime.whenFirstFrameDrawn;
+    // A refusal shows in the self-check, as a missing background check.
+    services.background.setEnabled(true).catch(createErrorLogger('Enable background checks'));
+    // After an update, this puts the new channels in the system's settings before they are needed.
+    notifier.configureChannels().catch(createErrorLogger('Configure channels'));
+    await repository.waitForAttempts(HIGH_PRIORITY_SOURCE_IDS);
+    // Retries a failure, follows a new time zone and refills the capped schedule.
+    syncReminders();
+  }
+
+  void updateSystemSetup();
   return [
     areaContext.subscribe(syncNotifications),
     subscribeToValue(store, () => store.getState().settings, syncNotifications),

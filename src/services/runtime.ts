@@ -7,6 +7,7 @@ import { getTranslator } from '@/i18n/translator';
 import { clearLastBackgroundCheck, runBackgroundCheck } from './alerts/backgroundCheck';
 import { createNotifier } from './alerts/notifier';
 import { createPushCoordinator } from './alerts/pushCoordinator';
+import { createDeferred } from './async/deferred';
 import { createObservable } from './async/observable';
 import { clearErrorLog, logError } from './diagnostics/errorLog';
 import { createEventRepository } from './events/eventRepository';
@@ -42,6 +43,7 @@ function assembleRuntime(services: Services) {
   const getLanguage = () =>
     resolveLanguage(store.getState().settings.language, services.getLanguageTag());
 
+  const firstFrame = createDeferred();
   const clock = createSourceClock(storage);
   const connectivity = createObservable<Connectivity>({ isOnline: true, isMetered: true });
   const getLocator = createLocatorLoader(services.files);
@@ -63,6 +65,7 @@ function assembleRuntime(services: Services) {
     services,
     queryClient,
     clock,
+    whenFirstFrameDrawn: firstFrame.promise,
     createSource: (sourceId) =>
       createSource(sourceId, {
         getLocator,
@@ -114,6 +117,10 @@ function assembleRuntime(services: Services) {
       clock.loadOffset(),
       repository.restoreSources(HIGH_PRIORITY_SOURCE_IDS),
     ]),
+
+    /** Work that the first screen does not need waits for this. A background check must not. */
+    whenFirstFrameDrawn: firstFrame.promise,
+    reportFirstFrame: firstFrame.resolve,
 
     /** Downloads the shapes of the roads that only the map shows. */
     async loadAllRoads(): Promise<void> {

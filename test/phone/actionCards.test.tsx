@@ -23,7 +23,7 @@ function allowLocation() {
 
 describe('the beat', () => {
   beforeEach(async () => {
-    renderApp('prepare/now/cardiac-arrest');
+    await renderApp('prepare/now/cardiac-arrest');
     await pressButton(/^Start beat/);
     Vibration.vibrate.mockClear();
   });
@@ -41,7 +41,7 @@ describe('the beat', () => {
 });
 
 test('a first-aid card keeps the screen awake until it is left', async () => {
-  renderApp('prepare/now/choking');
+  await renderApp('prepare/now/choking');
   await screen.findByText('Give up to 5 back blows.');
   const [tag] = activateKeepAwakeAsync.mock.lastCall;
   expect(deactivateKeepAwake).not.toHaveBeenCalledWith(tag);
@@ -51,7 +51,7 @@ test('a first-aid card keeps the screen awake until it is left', async () => {
 });
 
 test("a card is read aloud with a language tag that the platform's engine accepts", async () => {
-  renderApp('prepare/now/air-raid');
+  await renderApp('prepare/now/air-raid');
   await pressButton(/^Read aloud/);
   expect(speak).toHaveBeenCalledWith(
     expect.stringContaining('Step 1. Head straight for the closest shelter'),
@@ -62,7 +62,7 @@ test("a card is read aloud with a language tag that the platform's engine accept
 describe('beside 112', () => {
   test("stand the phone's coordinates and municipality, which the call does not carry", async () => {
     allowLocation();
-    renderApp('prepare/now/fire');
+    await renderApp('prepare/now/fire');
     expect(await screen.findByText('55.6059 N, 13.0007 E')).toBeOnTheScreen();
     expect(screen.getByText('Your position: Malmö')).toBeOnTheScreen();
 
@@ -71,7 +71,7 @@ describe('beside 112', () => {
   });
 
   test('the home municipality does not stand in for a missing position, which can be requested', async () => {
-    renderApp('prepare/numbers');
+    await renderApp('prepare/numbers');
     await screen.findByText(/^Location is off/);
     expect(screen.queryByText(/Uppsala/)).toBeNull();
 

@@ -13,7 +13,7 @@ async function setConnected(isConnected) {
 let server;
 beforeEach(async () => {
   server = await resetPhone();
-  renderApp();
+  await renderApp();
   await screen.findByText('No active warnings for your area');
   await setConnected(false);
 });

@@ -7,7 +7,7 @@ import { pressButton, renderApp, resetPhone } from '../support/phoneApp';
 beforeEach(() => resetPhone());
 
 async function openFormWithText() {
-  renderApp('prepare/power-cut');
+  await renderApp('prepare/power-cut');
   await pressButton('Add own item');
   fireEvent.changeText(screen.getByLabelText('Name'), 'Lamp oil');
 }
@@ -53,7 +53,7 @@ describe('a link to a tab while a form is open', () => {
 });
 
 test('saving a labelled place returns to the list without a discard question', async () => {
-  renderApp('settings/places');
+  await renderApp('settings/places');
   await pressButton('Follow a place');
   fireEvent.press(await screen.findByText('Ale'));
   fireEvent.changeText(screen.getByLabelText(/Your name for it/), 'Mum');

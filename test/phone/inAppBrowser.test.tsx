@@ -7,7 +7,7 @@ import { advanceTime, pressButton, renderApp, resetPhone } from '../support/phon
 
 beforeEach(async () => {
   await resetPhone({ weather: [createWarning()] });
-  renderApp('event/weather-1-10');
+  await renderApp('event/weather-1-10');
   await pressButton('Open at source', 'link');
 });
 

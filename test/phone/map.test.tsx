@@ -51,7 +51,7 @@ beforeEach(async () => {
 });
 
 async function renderMap() {
-  renderApp('map');
+  await renderApp('map');
   await screen.findByLabelText(/^2 events/);
 }
 
@@ -115,7 +115,7 @@ describe('when tiles do not load', () => {
   });
 
   test('the shelters show as a list', async () => {
-    renderApp('shelters');
+    await renderApp('shelters');
     await pressButton('Map', 'radio');
     await advanceTime(15_000);
 
@@ -134,7 +134,7 @@ describe('when tiles do not load', () => {
 });
 
 test('without a key, the items show as a list', async () => {
-  renderAppWithServices('map', { MapView: null });
+  await renderAppWithServices('map', { MapView: null });
   await screen.findByText(/Besvärligt/);
 
   expect(screen.getByText(/The map is not set up/)).toBeOnTheScreen();
@@ -142,7 +142,7 @@ test('without a key, the items show as a list', async () => {
 });
 
 test("the mini-map draws the event's shape", async () => {
-  renderApp('event/weather-1-10');
+  await renderApp('event/weather-1-10');
   await screen.findByTestId('event-detail');
   expect(screen.UNSAFE_getByType('Polygon').props.coordinates).toContainEqual({
     latitude: 59.83,
@@ -169,7 +169,7 @@ test('the map says how many roads it leaves out', async () => {
       createRoadCondition({ id: String(index) }),
     ),
   });
-  renderApp('map');
+  await renderApp('map');
   expect(await screen.findByText(/^2 roads are not shown/)).toBeOnTheScreen();
 });
 
@@ -177,7 +177,7 @@ test('a shooting with only a county is counted above the map, and can be opened'
   server.updateData({
     police: [createPoliceItem({ type: 'Skottlossning', municipality: undefined })],
   });
-  renderApp('map');
+  await renderApp('map');
   await pressButton('Show: 1 event is not on the map (severe)');
   expect(screen.getByTestId('event-row')).toHaveTextContent(/Skottlossning/);
 });
@@ -185,7 +185,7 @@ test('a shooting with only a county is counted above the map, and can be opened'
 test('a shelter 1 km from roadworks is drawn too, with a line to its position', async () => {
   const path = [[SOUTH_SHELTER.lon, SOUTH_SHELTER.lat + 0.009]];
   server.updateData({ roadCondition: [], traffic: [createSituation(['roadwork'], { path })] });
-  renderApp('map');
+  await renderApp('map');
   await screen.findByLabelText(/^Roadworks/);
   const { coordinate } = (await screen.findByLabelText(/Södra vägen 1/)).props;
 
@@ -270,7 +270,7 @@ describe('"You are here"', () => {
 
 describe('"My location"', () => {
   async function pressButtons(...names) {
-    renderApp('map');
+    await renderApp('map');
     await screen.findByLabelText('My location');
     await advanceTime(100);
     for (const name of names) await pressButton(name);

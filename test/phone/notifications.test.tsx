@@ -106,7 +106,7 @@ describe('a VMA while the app is open', () => {
 
 test('turning VMA notifications on announces a VMA in force before the next poll', async () => {
   await resetPhone(data, { notifyVma: false });
-  renderApp('settings/self-check');
+  await renderApp('settings/self-check');
   await pressButton('Turn on');
   await advanceTime(SECOND_MS);
   expect(mockSystem.tray.get('vma-1')).toMatchObject({ hasSound: true });
@@ -118,7 +118,7 @@ test("allowing notifications in the system's prompt announces a VMA in force", a
   requestPermissionsAsync.mockImplementationOnce(() =>
     getPermissionsAsync.mockResolvedValue({ granted: true })(),
   );
-  renderApp('settings');
+  await renderApp('settings');
   await pressButton('Allow notifications');
   await advanceTime(SECOND_MS);
   expect(mockSystem.tray.get('vma-1')).toMatchObject({ hasSound: true });
@@ -136,7 +136,7 @@ describe('"Will I be warned?"', () => {
     await AsyncStorage.setItem('varsko/last-background-check', JSON.stringify(lastCheck));
     mockSystem.channels.set('vma-alarm', { bypassDnd: true, ...vmaChannel });
     getPermissionsAsync.mockResolvedValue({ granted: true, ios: { allowsSound } });
-    renderApp('settings/self-check');
+    await renderApp('settings/self-check');
     return screen.findByTestId('self-check-verdict');
   }
 
@@ -178,7 +178,7 @@ describe('"Will I be warned?"', () => {
     const share = jest.spyOn(Share, 'share').mockResolvedValue({});
     const server = await resetPhone();
     server.setFault('weather', 'disconnect');
-    renderApp('settings/self-check');
+    await renderApp('settings/self-check');
     await advanceTime(SECOND_MS);
     await pressButton(/^Share the error log/);
     await advanceTime(SECOND_MS);

@@ -27,7 +27,7 @@ beforeEach(() => resetPhone());
 
 async function renderAppWithPlan(path) {
   await AsyncStorage.mergeItem(USER_DATA_KEY, JSON.stringify({ prepare: PREPARE_DATA }));
-  renderApp(path);
+  await renderApp(path);
 }
 
 async function readStoredText() {
@@ -42,7 +42,7 @@ function getDatePickerProps() {
 }
 
 test("a date from the system's picker schedules quiet reminders and reviews", async () => {
-  renderApp('prepare/power-cut');
+  await renderApp('prepare/power-cut');
   await pressButton('Add own item');
   fireEvent.changeText(screen.getByLabelText('Name'), 'Lamp oil');
   await pressButton('Choose in calendar');
@@ -65,7 +65,7 @@ test("a date from the system's picker schedules quiet reminders and reviews", as
 
 test('with notifications denied, the water check promises no reminder', async () => {
   getPermissionsAsync.mockResolvedValue({ granted: false, canAskAgain: false });
-  renderApp('prepare/crisis');
+  await renderApp('prepare/crisis');
   await pressButton(/^Drinking water/, 'checkbox');
   expect(await screen.findByText(/Varsko cannot remind you/)).toBeOnTheScreen();
   expect(screen.queryByText('Remind me')).toBeNull();
@@ -152,20 +152,20 @@ describe('the file pickers', () => {
       android: 'ERR_PICKER_CANCELLED',
     });
     jest.spyOn(Directory, 'pickDirectoryAsync').mockRejectedValue({ code });
-    renderApp('prepare/copy');
+    await renderApp('prepare/copy');
     await pressButton(/^Save a copy/);
     await advanceTime(500);
     expect(screen.queryByText(/Saved as|did not work/)).toBeNull();
   });
 
   test('a file that is not ours is refused with the cause', async () => {
-    renderApp('prepare/copy');
+    await renderApp('prepare/copy');
     await openFile('Milk, bread');
     expect(await screen.findByText(/not a copy from Varsko/)).toBeOnTheScreen();
   });
 
   test('a picked copy is stored, until the merge is undone', async () => {
-    renderApp('prepare/copy');
+    await renderApp('prepare/copy');
     await openFile(
       JSON.stringify({
         format: 'varsko-copy',
@@ -186,7 +186,7 @@ if (Platform.OS === 'android') {
   test("the system's Back returns to the previous onboarding step", async () => {
     await resetPhone({}, { isOnboarded: false, homeMunicipality: null });
     const exitApp = jest.spyOn(BackHandler, 'exitApp');
-    renderApp();
+    await renderApp();
     await pressButton('Get started');
     await pressButton('Skip');
     await act(async () => DeviceEventEmitter.emit('hardwareBackPress'));

@@ -1,21 +1,18 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { render, screen } from '@testing-library/react-native';
-import { registerRootComponent } from 'expo';
+import { screen } from '@testing-library/react-native';
 import { BackgroundTaskResult } from 'expo-background-task';
 import { scheduleNotificationAsync } from 'expo-notifications';
 import { defineTask } from 'expo-task-manager';
 import { Platform } from 'react-native';
 
 import { createVma } from '../support/items';
-import { resetPhone } from '../support/phoneApp';
+import { renderRootComponent, resetPhone } from '../support/phoneApp';
 
-let RootComponent;
 let runBackgroundTask;
 
 beforeAll(async () => {
   await resetPhone({ vma: [createVma()] });
   require('../../index');
-  [RootComponent] = registerRootComponent.mock.lastCall;
   [, runBackgroundTask] = defineTask.mock.lastCall;
 });
 
@@ -37,6 +34,6 @@ test('the background task alone, with no screen mounted, fetches, stores and not
 });
 
 test('the root component shows the VMA on the banner', async () => {
-  render(<RootComponent />);
+  await renderRootComponent();
   expect(await screen.findByTestId('status-banner')).toHaveTextContent(/VMA.*Giftig rök/);
 });

@@ -30,7 +30,7 @@ const findFirstShelterRow = async () => (await screen.findAllByTestId('shelter-r
 describe('after the user has moved, the nearest shelter changes', () => {
   async function launchAndMove(path) {
     moveDevice(SOUTH_SHELTER);
-    renderApp(path);
+    await renderApp(path);
     await screen.findByLabelText(/^Södra vägen 1.* 0 m/);
     moveDevice(NORTH_SHELTER);
   }
@@ -54,14 +54,14 @@ describe('after the user has moved, the nearest shelter changes', () => {
 
 test('the shelter map says that "My location" goes to the listed shelters', async () => {
   moveDevice(SOUTH_SHELTER);
-  renderApp('shelters');
+  await renderApp('shelters');
   await pressButton('Map', 'radio');
   expect(await screen.findByText(/goes to the shelters in the list/)).toBeOnTheScreen();
 });
 
 test('the position is no longer followed after leaving Shelters', async () => {
   moveDevice(SOUTH_SHELTER);
-  renderApp('shelters');
+  await renderApp('shelters');
   await pressButton('Home', 'tab');
   await advanceTime(100);
   getCurrentPositionAsync.mockClear();
@@ -70,7 +70,7 @@ test('the position is no longer followed after leaving Shelters', async () => {
 });
 
 test('following the position never prompts for permission', async () => {
-  renderApp('shelters');
+  await renderApp('shelters');
   await findFirstShelterRow();
   await advanceTime(5000);
   expect(requestForegroundPermissionsAsync).not.toHaveBeenCalled();
@@ -83,7 +83,7 @@ test("when a fix times out, shelters are listed from the system's last known pos
     coords: toLatLng(SOUTH_SHELTER),
     timestamp: START_TIME - 12 * MINUTE_MS,
   });
-  renderApp('shelters');
+  await renderApp('shelters');
   await findFirstShelterRow();
   await advanceTime(20_000);
 
@@ -92,7 +92,7 @@ test("when a fix times out, shelters are listed from the system's last known pos
 });
 
 test("Directions opens walking directions in the platform's maps app", async () => {
-  renderApp(`shelter/${SOUTH_SHELTER.id}`);
+  await renderApp(`shelter/${SOUTH_SHELTER.id}`);
   await pressButton('Directions');
 
   expect(openURL).toHaveBeenCalledWith(

@@ -19,7 +19,7 @@ async function openPlaceSheet(placeCount = 1) {
       notify: true,
     }));
   await AsyncStorage.mergeItem(USER_DATA_KEY, JSON.stringify({ places: { followedPlaces } }));
-  renderApp('settings/places');
+  await renderApp('settings/places');
   await pressButton(/Mum/);
 }
 

@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, renderAsync, screen } from '@testing-library/react-native';
 import { registerRootComponent } from 'expo';
 import { getLinkingURL } from 'expo-linking';
 import { getForegroundPermissionsAsync } from 'expo-location';
@@ -44,12 +44,17 @@ export function launchProductionEntry() {
   jest.isolateModules(() => require('../../index'));
 }
 
+/** Mounts what the entry has registered, and lets the stored data load. */
+export async function renderRootComponent() {
+  const [RootComponent] = registerRootComponent.mock.lastCall;
+  await renderAsync(<RootComponent />);
+}
+
 /** Launches and renders the production entry, opened by a link to `path` if one is given. */
-export function renderApp(path) {
+export async function renderApp(path) {
   getLinkingURL.mockReturnValue(path ? `varsko://${path}` : null);
   launchProductionEntry();
-  const [RootComponent] = registerRootComponent.mock.lastCall;
-  render(<RootComponent />);
+  await renderRootComponent();
 }
 
 export function advanceTime(durationMs) {
@@ -57,10 +62,10 @@ export function advanceTime(durationMs) {
 }
 
 /** Like `renderApp`, with some of the production services replaced. */
-export function renderAppWithServices(path, serviceOverrides) {
+export async function renderAppWithServices(path, serviceOverrides) {
   getLinkingURL.mockReturnValue(`varsko://${path}`);
   const runtime = createRuntime({ ...createDeviceServices(), ...serviceOverrides });
-  render(<App runtime={runtime} />);
+  await renderAsync(<App runtime={runtime} />);
 }
 
 export async function pressButton(name, role = 'button') {

@@ -80,11 +80,12 @@ export async function launchTestApp({ data = {}, settings = {}, services: overri
     runtime: null,
 
     /** Starts a new runtime on the same storage. */
-    async restartApp() {
+    async restartApp({ drawsFirstFrame = true } = {}) {
       app.closeApp();
       await waitForPendingTasks();
       app.runtime = createRuntime(services);
       await app.runtime.whenReady;
+      if (drawsFirstFrame) app.runtime.reportFirstFrame();
       app.setConnectivity({});
     },
     /** Starts the foreground work. Needs fake timers. */

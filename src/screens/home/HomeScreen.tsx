@@ -16,7 +16,7 @@ import { StatusBanner } from '@/components/status/StatusBanner';
 import { VmaNotices } from '@/components/status/VmaNotices';
 import { IconButton } from '@/components/ui/IconButton';
 import { useRefresh } from '@/hooks/events/useRefresh';
-import { useIsFirstFrameDrawn } from '@/hooks/useIsFirstFrameDrawn';
+import { useIsFirstFrameDrawn } from '@/hooks/useFirstFrame';
 import { useTranslator } from '@/hooks/useTranslator';
 import { SPACE } from '@/theme/metrics';
 import { useColors } from '@/theme/useColors';

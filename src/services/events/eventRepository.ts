@@ -18,7 +18,10 @@ import { createSourceQuery, type SourceQuery, type SourceQueryOptions } from './
 import { createObservable } from '../async/observable';
 import { createRequestSender } from '../http/httpClient';
 
-interface RepositoryOptions extends Pick<SourceQueryOptions, 'services' | 'clock'> {
+interface RepositoryOptions extends Pick<
+  SourceQueryOptions,
+  'services' | 'clock' | 'whenFirstFrameDrawn'
+> {
   queryClient: QueryClient;
   createSource(sourceId: SourceId): Source;
   isEnglishSelected(): boolean;

@@ -20,6 +20,7 @@ export interface SourceQueryOptions {
   services: Pick<Services, 'fetch' | 'storage' | 'files'>;
   queryClient: QueryClient;
   clock: SourceClock;
+  whenFirstFrameDrawn: Promise<void>;
   getSource(sourceId: SourceId): Source;
   waitForHighPriority(): Promise<unknown>;
 }
@@ -62,6 +63,8 @@ export function createSourceQuery(sourceId: SourceId, options: SourceQueryOption
   }
 
   async function fetchData(signal: AbortSignal): Promise<SourceData> {
+    // Their stored events can be megabytes, which are parsed in one call.
+    if (priority === 'low') await options.whenFirstFrameDrawn;
     await restoreData();
     const { error: previousError } = query.state;
     const source = options.getSource(sourceId);
