@@ -45,6 +45,25 @@ test('events on the very same point open as a list', async ({ app, page, sources
   await expect(app.eventRows).toHaveCount(2);
 });
 
+test("a card with a long list leaves room for the map provider's logo", async ({
+  app,
+  page,
+  sources,
+}) => {
+  sources.updateData({
+    police: Array.from({ length: 9 }, (_, id) => createPoliceItem({ id: id + 1 })),
+  });
+  await app.openPath('/map', { scenario: 'live' });
+  await getMarker(page, /^9 events/).click();
+  await expect(app.eventRows.first()).toBeVisible();
+
+  const isLogoAreaUncovered = await page.getByRole('region', { name: 'Map' }).evaluate((map) => {
+    const { left, bottom } = map.getBoundingClientRect();
+    return map.contains(document.elementFromPoint(left + 40, bottom - 32));
+  });
+  expect(isLogoAreaUncovered).toBe(true);
+});
+
 test('both maps move to a new home municipality', async ({ app, page }) => {
   const getTownLabel = (name) =>
     page.getByRole('region', { name: 'Map' }).getByText(name, { exact: true });
