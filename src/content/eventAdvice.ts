@@ -43,6 +43,6 @@ export function getEventAdviceIds({ event, isEnded, isRoutine }: EventState): Ad
   if (event.kind === 'vma') return ['vma'];
   if (event.kind === 'news' && !isRoutine) return ['information'];
   if (event.kind === 'roadCondition' && event.severity !== 'info') return ['winter-roads'];
-  if (event.kind === 'policeEvent' && event.severity === 'severe') return ['attack'];
+  if (event.kind === 'policeEvent' && !isRoutine) return ['attack'];
   return [];
 }

@@ -66,3 +66,9 @@ test('an ended warning gets no advice', async () => {
   advanceClock(13 * HOUR_MS);
   expect(getEventAdviceIds(app.getItems()[0])).toEqual([]);
 });
+
+test('a shooting that is over three hours old gets no advice to run and hide', async () => {
+  const app = await launchAndPoll({ police: [createPoliceItem({ type: 'Skottlossning' })] });
+  advanceClock(3 * HOUR_MS);
+  expect(getEventAdviceIds(app.getItems()[0])).toEqual([]);
+});
