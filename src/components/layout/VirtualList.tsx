@@ -22,7 +22,8 @@ export function VirtualList<Item>({ header, ...listProps }: VirtualListProps<Ite
       keyboardShouldPersistTaps="handled"
       initialNumToRender={5}
       maxToRenderPerBatch={5}
-      windowSize={3}
+      // Two screens each way: a fling stops at the last measured row.
+      windowSize={5}
       contentContainerStyle={{ paddingHorizontal: SPACE.lg, paddingBottom: bottom + SPACE.lg }}
       ListHeaderComponent={<View style={styles.header}>{header}</View>}
       ItemSeparatorComponent={RowGap}
