@@ -1,12 +1,12 @@
 import type { LocalizedText } from '@/domain/prepare/localizedText';
+import type { IconName } from '@/theme/icons';
 
 import type { AdviceId } from './advice';
 import type { ActionCardId } from './cards/cardIds';
-import type { ContentIcon } from './types';
 
 export interface LibrarySubject {
   id: string;
-  icon: ContentIcon;
+  icon: IconName;
   title: LocalizedText;
   summary: LocalizedText;
   /** Words that the search counts for every topic, so that "insulin power cut" finds insulin. */

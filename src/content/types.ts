@@ -5,8 +5,6 @@ import type { IconName } from '@/theme/icons';
 import type { AdvicePage } from './pages';
 import type { AdviceSource } from './sources';
 
-export type ContentIcon = IconName;
-
 export interface PhoneNumber {
   number: string;
   purpose: LocalizedText;
@@ -33,7 +31,7 @@ export interface Advice {
 }
 
 export interface AdviceSection extends Advice {
-  icon: ContentIcon;
+  icon: IconName;
   title: LocalizedText;
 }
 
