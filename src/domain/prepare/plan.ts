@@ -39,9 +39,9 @@ const FM_BAND_MHZ = { min: 87.5, max: 108 };
 /** From a short code such as 112 to the longest international number. */
 const PHONE_DIGIT_COUNT = { min: 3, max: 15 };
 
-/** Parses text such as "102,5" or "FM 102.5 MHz" to "102.5". Null outside the FM band. */
+/** Parses text such as "102,5" or "P4 102.5 MHz" to "102.5". Null outside the FM band. */
 export function parseRadioFrequency(text: string): string | null {
-  const numberText = text.replace(/\s|fm|mhz/gi, '').replace(',', '.');
+  const numberText = text.replace(/\s|p4|fm|mhz/gi, '').replace(',', '.');
   if (!/^\d{2,3}(?:\.\d{1,2})?$/.test(numberText)) return null;
   const frequency = Number(numberText);
   return frequency >= FM_BAND_MHZ.min && frequency <= FM_BAND_MHZ.max ? String(frequency) : null;

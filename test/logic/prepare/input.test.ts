@@ -117,7 +117,7 @@ describe('typed amounts', () => {
 });
 
 describe('P4 frequencies', () => {
-  test.each(['102.5', '102,5', ' FM 102,50 MHz '])('"%s" is 102.5', (text) => {
+  test.each(['102.5', '102,5', ' FM 102,50 MHz ', 'P4 102,5'])('"%s" is 102.5', (text) => {
     expect(parseRadioFrequency(text)).toBe('102.5');
   });
 
