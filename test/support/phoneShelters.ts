@@ -16,12 +16,16 @@ export const [SOUTH_SHELTER, NORTH_SHELTER] = [
   isRestricted: false,
 }));
 
-const whenPacked = packShelters([SOUTH_SHELTER, NORTH_SHELTER], START_TIME);
+let shelterPack;
+// Packing yields to timers, so it must finish before the first test installs fake ones.
+beforeAll(async () => {
+  shelterPack = await packShelters([SOUTH_SHELTER, NORTH_SHELTER], START_TIME);
+});
 
 /** Leaves only a register of the two shelters on disk, where release 1.0.0 stored it. */
 export async function storeShelters() {
   for (const file of [...Paths.document.list(), ...Paths.cache.list()]) file.delete();
-  new File(Paths.document, SHELTERS_FILE_NAME).write(new Uint8Array(await whenPacked));
+  new File(Paths.document, SHELTERS_FILE_NAME).write(new Uint8Array(shelterPack));
 }
 
 export const toLatLng = ({ lat, lon }) => ({ latitude: lat, longitude: lon });
