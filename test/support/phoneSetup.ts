@@ -95,3 +95,7 @@ jest.mock('react-native-maps', () => {
     PROVIDER_GOOGLE: 'google',
   };
 });
+
+// The preset reports version 1000.0.0, which the stack navigator takes for one before 0.82.
+const { Platform, ReactNativeVersion } = require('react-native');
+Object.assign(Platform.constants.reactNativeVersion, ReactNativeVersion);
