@@ -1,5 +1,4 @@
 import { createStackNavigator } from '@react-navigation/stack';
-import { StyleSheet } from 'react-native';
 
 import { ErrorBoundary } from '@/components/layout/ErrorBoundary';
 import { useReducedMotion } from '@/hooks/useReducedMotion';
@@ -44,7 +43,6 @@ export function StackNavigator({ isOnboarded }: { isOnboarded: boolean }) {
     <Stack.Navigator
       screenOptions={{
         headerShown: false,
-        cardStyle: styles.card,
         animation: isMotionReduced ? 'none' : undefined,
       }}
       screenLayout={({ children, navigation }) => (
@@ -103,8 +101,3 @@ export function StackNavigator({ isOnboarded }: { isOnboarded: boolean }) {
     </Stack.Navigator>
   );
 }
-
-const styles = StyleSheet.create({
-  // Bounds a card to the window, so that its own list scrolls and its footer stays in view.
-  card: { flex: 1 },
-});
