@@ -40,3 +40,8 @@ test('the library leads from the tab to a section, by subject', async ({ app }) 
 
   await expect(app.getText('no more than 15 minutes')).toBeVisible();
 });
+
+test("a link to a card's part opens at that part", async ({ app }) => {
+  await app.openPath('/prepare/now/cardiac-arrest?part=recovery-position');
+  await expect(app.getText(/^Lay the nearer arm out/)).toBeInViewport();
+});

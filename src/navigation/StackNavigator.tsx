@@ -1,4 +1,5 @@
 import { createStackNavigator } from '@react-navigation/stack';
+import { StyleSheet } from 'react-native';
 
 import { ErrorBoundary } from '@/components/layout/ErrorBoundary';
 import { useReducedMotion } from '@/hooks/useReducedMotion';
@@ -44,6 +45,7 @@ export function StackNavigator({ isOnboarded }: { isOnboarded: boolean }) {
       screenOptions={{
         headerShown: false,
         animation: isMotionReduced ? 'none' : undefined,
+        cardStyle: styles.card,
       }}
       screenLayout={({ children, navigation }) => (
         <ErrorBoundary onBack={navigation.canGoBack() ? navigation.goBack : undefined}>
@@ -101,3 +103,8 @@ export function StackNavigator({ isOnboarded }: { isOnboarded: boolean }) {
     </Stack.Navigator>
   );
 }
+
+const styles = StyleSheet.create({
+  // Bounds a card from its first layout, which is when a link scrolls to its target.
+  card: { flex: 1 },
+});
