@@ -4,6 +4,8 @@ const { getDefaultConfig } = require('expo/metro-config');
 function createMetroConfig(projectRoot) {
   const config = getDefaultConfig(projectRoot);
   config.resolver.assetExts.push('topojson', 'bin');
+  // The default is a single worker on two cores.
+  config.maxWorkers = Math.max(config.maxWorkers, 2);
   // React Native's own defaults. Inline requires evaluate a module at first use, which keeps most
   // of the app out of launch. Expo's import transform is larger and slower: it adds a getter per export.
   config.transformer.getTransformOptions = async () => ({
