@@ -56,6 +56,7 @@ module.exports = {
   maxWorkers: '100%',
   projects: [
     createProject('logic', 'logic', nodeOptions),
+    createProject('release', 'release', nodeOptions),
     createProject('recordings', 'recordings', nodeOptions),
     ...['ios', 'android'].map((platform) =>
       createProject(platform, 'phone', {

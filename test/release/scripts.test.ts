@@ -4,12 +4,12 @@ import { createTownLocator } from '@/domain/places/townLocator';
 import { DAY_MS } from '@/domain/time/durations';
 import { createRequestSender } from '@/services/http/httpClient';
 
-import { buildScenarioData } from '../../../dev/scenarios/scenarios';
-import { createSourceServer, SERVER_ERROR } from '../../../dev/sources/sourceServer';
-import { assertAndroidSigning } from '../../../scripts/release/buildEnvironment';
-import { getBuildNumber } from '../../../scripts/release/buildNumber';
-import { assertReleaseData } from '../../../scripts/release/releaseData';
-import { checkSources } from '../../../scripts/release/sourceReports';
+import { buildScenarioData } from '../../dev/scenarios/scenarios';
+import { createSourceServer, SERVER_ERROR } from '../../dev/sources/sourceServer';
+import { assertAndroidSigning } from '../../scripts/release/buildEnvironment';
+import { getBuildNumber } from '../../scripts/release/buildNumber';
+import { assertReleaseData } from '../../scripts/release/releaseData';
+import { checkSources } from '../../scripts/release/sourceReports';
 
 describe('the data check before a build', () => {
   const createDataDirectory = ({ ageDays, hasBoundaries = true }) => ({

@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 
-import { getPolicyPath, renderPolicyPage } from '../../../scripts/release/privacyPolicyPage';
+import { getPolicyPath, renderPolicyPage } from '../../scripts/release/privacyPolicyPage';
 
 function readListingField(language, name) {
   const sections = readFileSync(`store/listing.${language}.md`, 'utf8').split('\n## ');

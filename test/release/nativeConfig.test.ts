@@ -16,8 +16,8 @@ import { DAY_MS } from '@/domain/time/durations';
 import { packShelters } from '@/services/shelters/packShelters';
 import { BOUNDARIES_FILE_NAME, SHELTERS_FILE_NAME } from '@/services/storage/fileService';
 
-import { dependencies, version } from '../../../package.json';
-import { getBuildNumber } from '../../../scripts/release/buildNumber';
+import { dependencies, version } from '../../package.json';
+import { getBuildNumber } from '../../scripts/release/buildNumber';
 
 // Jest compiles TypeScript itself.
 jest.mock('tsx/cjs', () => ({}));
@@ -276,7 +276,7 @@ describe('the critical alerts entitlement', () => {
 
   test('is absent by default', () => {
     jest.replaceProperty(process, 'env', { ...process.env, IOS_CRITICAL_ALERTS: '' });
-    expect(Object.keys(require('../../../app.config').default.ios.entitlements)).toEqual([
+    expect(Object.keys(require('../../app.config').default.ios.entitlements)).toEqual([
       'com.apple.developer.usernotifications.time-sensitive',
     ]);
   });
